@@ -1,0 +1,4 @@
+export interface NetworkMonitor {
+  /** Calls `listener` when connectivity changes. Returns the function that unsubscribes. */
+  subscribe(listener: (isConnected: boolean) => void): () => void;
+}
