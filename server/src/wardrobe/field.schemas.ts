@@ -24,7 +24,7 @@ export const calendarDateSchema = z.iso
 export const timestampSchema = z.iso
   .datetime()
   .refine((time) => time >= '1900', 'year must be >= 1900');
-export const hexColorSchema = z.string().regex(/^#[0-9a-f]{6}$/i);
+export const hexColorSchema = z.string().regex(/^#[0-9a-fA-F]{6}$/);
 export const currencySchema = z.string().regex(/^[A-Z]{3}$/);
 export const latitudeSchema = z.number().min(-90).max(90);
 export const longitudeSchema = z.number().min(-180).max(180);

@@ -20,7 +20,7 @@ export const citySchema = z
   })
   .meta({ id: 'City' });
 
-const collectionFieldsSchema = z
+export const collectionFieldsSchema = z
   .object({
     name: nameSchema,
     type: z.enum(COLLECTION_TYPES),

@@ -21,7 +21,7 @@ import { defineMutationSchema, emptyArgsSchema } from '../sync/mutation.schema.j
 
 const PRICE_PATTERN = new RegExp(`^\\d{1,${FIELD_LIMITS.priceIntegerDigits}}(\\.\\d{1,3})?$`);
 
-const itemFieldsSchema = z
+export const itemFieldsSchema = z
   .object({
     name: nameSchema,
     category: z.enum(CATEGORIES),

@@ -33,7 +33,7 @@ const backgroundSchema = z
       type: z.literal('gradient'),
       value: z
         .string()
-        .regex(/^#[0-9a-f]{6},#[0-9a-f]{6}$/i)
+        .regex(/^#[0-9a-fA-F]{6},#[0-9a-fA-F]{6}$/)
         .describe('Top color, bottom color.'),
     }),
     z.object({ type: z.literal('image'), value: mediaKeySchema }),
@@ -53,12 +53,12 @@ const inspirationImageSchema = z
 const shoppingLinkSchema = z
   .object({
     id: idSchema,
-    url: createTextSchema(FIELD_LIMITS.urlLength).regex(/^https?:\/\/\S+$/i),
+    url: createTextSchema(FIELD_LIMITS.urlLength).regex(/^[Hh][Tt][Tt][Pp][Ss]?:\/\/\S+$/),
     title: createTextSchema(FIELD_LIMITS.linkTitleLength).nullable(),
   })
   .meta({ id: 'ShoppingLink' });
 
-const outfitFieldsSchema = z
+export const outfitFieldsSchema = z
   .object({
     name: nameSchema,
     occasion: z.enum(OCCASIONS),
