@@ -1,0 +1,23 @@
+// Expo's fetch needs its native module. React Native's own fetch can reach a real server from Jest.
+process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
+
+const roots = ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/test'];
+
+function createPlatformProject(platform) {
+  return {
+    roots,
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['**/*.test.tsx'],
+    setupFilesAfterEnv: ['<rootDir>/test/setupNativeModules.ts'],
+  };
+}
+
+module.exports = {
+  testTimeout: 30_000,
+  projects: [
+    { roots, displayName: 'node', testMatch: ['**/*.test.ts'] },
+    createPlatformProject('ios'),
+    createPlatformProject('android'),
+  ],
+};
