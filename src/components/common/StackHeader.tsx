@@ -1,0 +1,75 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+
+import { sizes, spacing } from '../../styles/layout';
+import { fontScaleLimits } from '../../styles/typography';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+interface Props {
+  title?: string;
+  /** Modal screens use `close`. */
+  leading?: 'back' | 'close';
+  /** Defaults to going back. */
+  onPressLeading?: () => void;
+  /** The actions at the end of the row. */
+  children?: ReactNode;
+}
+
+const LEADING_BUTTONS = {
+  back: { icon: Platform.OS === 'android' ? 'arrow-left' : 'chevron-left', label: 'Back' },
+  close: { icon: 'close', label: 'Close' },
+} as const;
+
+export function StackHeader({
+  title,
+  leading = 'back',
+  onPressLeading,
+  children,
+}: Props): ReactElement {
+  const navigation = useNavigation();
+
+  return (
+    <View style={styles.header}>
+      <View style={styles.side}>
+        <IconButton
+          {...LEADING_BUTTONS[leading]}
+          iconSize={26}
+          onPress={onPressLeading ?? (() => navigation.goBack())}
+        />
+      </View>
+      {title !== undefined && (
+        <Text
+          role="heading"
+          variant="section"
+          numberOfLines={1}
+          maxFontSizeMultiplier={fontScaleLimits.compact}
+          style={styles.title}
+        >
+          {title}
+        </Text>
+      )}
+      <View style={[styles.side, styles.actions]}>{children}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    minHeight: 56,
+    paddingHorizontal: spacing.sm,
+  },
+  // Equal base widths center the title; wider actions take their space from it.
+  side: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    minWidth: 2 * sizes.touchTarget,
+  },
+  actions: { justifyContent: 'flex-end' },
+  title: { flexShrink: 1 },
+});

@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { Text as NativeText, type TextProps, type TextStyle } from 'react-native';
+
+import { useTheme } from '../../contexts/ThemeContext';
+import type { ColorToken } from '../../styles/colors';
+import { fontScaleLimits, typography, type TextVariant } from '../../styles/typography';
+
+interface Props extends TextProps {
+  variant?: TextVariant;
+  color?: ColorToken;
+  align?: TextStyle['textAlign'];
+}
+
+export function Text({
+  variant = 'body',
+  color = 'foreground',
+  align,
+  style,
+  ...textProps
+}: Props): ReactElement {
+  const { colors } = useTheme();
+
+  return (
+    <NativeText
+      maxFontSizeMultiplier={fontScaleLimits.default}
+      {...textProps}
+      style={[typography[variant], { color: colors[color], textAlign: align }, style]}
+    />
+  );
+}

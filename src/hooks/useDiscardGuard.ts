@@ -1,0 +1,35 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useRef } from 'react';
+
+import { useServices } from '../contexts/ServicesContext';
+
+interface DiscardGuard {
+  /** Call after a successful save and before navigating away. */
+  allowLeaving: () => void;
+}
+
+/** Asks before a back button, a swipe or Android's back action discards unsaved changes. */
+export function useDiscardGuard(hasUnsavedChanges: boolean): DiscardGuard {
+  const { dialogs } = useServices();
+  const navigation = useNavigation();
+  const isLeavingAllowed = useRef(false);
+
+  usePreventRemove(hasUnsavedChanges, async ({ data }) => {
+    const shouldLeave =
+      isLeavingAllowed.current ||
+      (await dialogs.confirm({
+        title: 'Discard changes?',
+        message: "Your changes haven't been saved.",
+        confirmLabel: 'Discard',
+        cancelLabel: 'Keep editing',
+        isDestructive: true,
+      }));
+    if (shouldLeave) navigation.dispatch(data.action);
+  });
+
+  return {
+    allowLeaving: () => {
+      isLeavingAllowed.current = true;
+    },
+  };
+}
