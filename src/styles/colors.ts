@@ -8,6 +8,8 @@ export const lightColors = {
   accent: '#F4C753',
   onAccent: '#1E1E1E',
   accentSoft: '#FFE9B1',
+  /** A fill under `foreground` lines. */
+  illustrationAccent: '#F4C753',
   foreground: '#1E1E1E',
   foregroundMuted: '#625845',
   border: '#E6E2D6',
@@ -20,6 +22,9 @@ export const lightColors = {
   scrim: 'rgba(23, 22, 20, 0.5)',
 };
 
+/** Behind the garments of promotional pictures, in both color schemes. */
+export const flatLayColors = { yellow: '#FFE9B1', sage: '#E3EAD9', blue: '#DFE7F2' } as const;
+
 export type Colors = typeof lightColors;
 export type ColorToken = keyof Colors;
 
@@ -29,6 +34,7 @@ export const darkColors: Colors = {
   surface: '#26241F',
   tile: '#D9D5C9',
   accentSoft: '#4A3D17',
+  illustrationAccent: '#A8842A',
   foreground: '#F5F2EA',
   foregroundMuted: '#B5AD9B',
   border: '#36332C',

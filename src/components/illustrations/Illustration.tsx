@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+
+import { useTheme } from '../../contexts/ThemeContext';
+import type { IllustrationLayer } from './illustrationLayers';
+import { ILLUSTRATION_VARIANTS, type IllustrationVariant } from './illustrationVariants';
+
+interface Props {
+  variant: IllustrationVariant;
+  width?: number;
+}
+
+const VIEW_BOX = { width: 200, height: 160 };
+const BACKDROP_PATH = 'M24 92C16 48 56 12 104 12s84 30 78 76s-40 64-86 64s-66-24-72-60Z';
+
+/** Decorative line art, hidden from screen readers. */
+export function Illustration({ variant, width = 220 }: Props): ReactElement {
+  const { colors } = useTheme();
+  const fillColors = {
+    paper: colors.background,
+    accent: colors.illustrationAccent,
+    ink: colors.foreground,
+  };
+
+  return (
+    <View aria-hidden>
+      <Svg
+        width={width}
+        height={(width * VIEW_BOX.height) / VIEW_BOX.width}
+        viewBox={`0 0 ${VIEW_BOX.width} ${VIEW_BOX.height}`}
+      >
+        <Path d={BACKDROP_PATH} fill={colors.accentSoft} />
+        {ILLUSTRATION_VARIANTS[variant].map(({ path, fill, isDashed }: IllustrationLayer) => (
+          <Path
+            key={path}
+            d={path}
+            fill={fill ? fillColors[fill] : 'none'}
+            stroke={colors.foreground}
+            strokeWidth={2.4}
+            strokeLinecap="round"
+            strokeLinejoin="round"
+            strokeDasharray={isDashed ? [3, 5] : undefined}
+          />
+        ))}
+      </Svg>
+    </View>
+  );
+}
