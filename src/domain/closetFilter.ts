@@ -1,0 +1,17 @@
+import type { Category, ColorName, Season } from './entities';
+
+export type PriceBand = 'under25' | 'from25' | 'from100' | 'from250' | 'otherCurrency';
+export type ClosetSort = 'newest' | 'name' | 'mostWorn' | 'leastWorn' | 'price';
+
+/** An item must match every given field, and any one value of a list. */
+export interface ClosetFilter {
+  searchText?: string;
+  category?: Category;
+  colorNames?: ColorName[];
+  /** An item without seasons matches every season. */
+  seasons?: Season[];
+  brandIds?: string[];
+  labels?: string[];
+  priceBand?: PriceBand;
+  sort?: ClosetSort;
+}

@@ -1,0 +1,29 @@
+import { useServices } from '../contexts/ServicesContext';
+import { readEntityRow } from '../db/entityTables';
+import { profiles } from '../db/schema';
+import type { Profile } from '../domain/entities';
+import { EMPTY_PROFILE, PROFILE_ROW_ID } from '../domain/mutations/profileRules';
+import { useLocalQuery } from './useLocalQuery';
+
+export interface ResolvedProfile extends Profile {
+  tempUnit: 'C' | 'F';
+  mainCurrency: string;
+  isLoaded: boolean;
+}
+
+/** The user's settings. A unit or currency that was never chosen follows the device's locale. */
+export function useProfile(): ResolvedProfile {
+  const { locale } = useServices();
+  const row = useLocalQuery({
+    key: ['profile'],
+    tables: [profiles],
+    read: (sql) => readEntityRow(sql, 'profile', PROFILE_ROW_ID),
+  });
+  const profile = row ?? EMPTY_PROFILE;
+  return {
+    ...profile,
+    tempUnit: profile.tempUnit ?? locale.temperatureUnit,
+    mainCurrency: profile.mainCurrency ?? locale.currency,
+    isLoaded: row !== undefined,
+  };
+}
