@@ -1,4 +1,5 @@
-import { differenceInDays, subDays } from 'date-fns';
+import { differenceInDays } from 'date-fns/differenceInDays';
+import { subDays } from 'date-fns/subDays';
 import { deleteFinishedAiJobsBefore } from '../db/aiJobRepository';
 import { readLocalValue, writeLocalValue, type LocalValue } from '../db/localValueRepository';
 import { listReferencedMediaKeys } from '../db/mediaReferences';
