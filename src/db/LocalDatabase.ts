@@ -18,6 +18,8 @@ function createSql(query: SqliteConnection['query']): Sql {
       const rows = await query(statement, parameters);
       return { rows: method === 'get' ? rows[0] : rows };
     },
+    // Drizzle reads `casing` only from its third argument.
+    undefined,
     { casing: 'snake_case' },
   );
 }
@@ -26,11 +28,18 @@ function createSql(query: SqliteConnection['query']): Sql {
 export class LocalDatabase {
   private readonly mutex = new Mutex();
   private readonly changeListeners = new Set<ChangeListener>();
+  private writtenTableNames = new Set<string>();
 
   /** For reads outside a transaction. Using it inside `write` deadlocks. */
   readonly reader: Sql = createSql((statement, parameters) =>
     this.mutex.runExclusive(() => this.connection.query(statement, parameters)),
   );
+
+  private readonly transaction: Sql = createSql((statement, parameters) => {
+    const tableName = WRITTEN_TABLE_NAME.exec(statement)?.[1];
+    if (tableName) this.writtenTableNames.add(tableName);
+    return this.connection.query(statement, parameters);
+  });
 
   private constructor(private readonly connection: SqliteConnection) {}
 
@@ -49,15 +58,10 @@ export class LocalDatabase {
   /** Runs `operation` in a transaction, then reports the written tables to the listeners. */
   async write<Result>(operation: (transaction: Sql) => Promise<Result>): Promise<Result> {
     const tableNames = new Set<string>();
-    const transaction = createSql((statement, parameters) => {
-      const tableName = WRITTEN_TABLE_NAME.exec(statement)?.[1];
-      if (tableName) tableNames.add(tableName);
-      return this.connection.query(statement, parameters);
+    const result = await this.mutex.runExclusive(() => {
+      this.writtenTableNames = tableNames;
+      return runTransaction(this.connection, () => operation(this.transaction));
     });
-
-    const result = await this.mutex.runExclusive(() =>
-      runTransaction(this.connection, () => operation(transaction)),
-    );
     this.changeListeners.forEach((listener) => listener(tableNames));
     return result;
   }
