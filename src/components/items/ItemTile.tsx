@@ -1,12 +1,12 @@
 import { memo, type ReactElement } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import type { ItemView } from '../../db/itemRepository';
-import { createThemedStyles } from '../../styles/createThemedStyles';
-import { radii, spacing } from '../../styles/layout';
+import { spacing } from '../../styles/layout';
 import { Badge } from '../common/Badge';
 import { FadingPressable } from '../common/FadingPressable';
-import { Icon, type IconName } from '../common/Icon';
+import type { IconName } from '../common/Icon';
+import { SelectionMark } from '../common/SelectionMark';
 import { ItemImage } from './ItemImage';
 
 export interface TileBadge {
@@ -24,8 +24,6 @@ interface Props {
   style?: StyleProp<ViewStyle>;
 }
 
-const CHECK_SIZE = 24;
-
 export const ItemTile = memo(function ItemTile({
   item,
   onPress,
@@ -34,8 +32,6 @@ export const ItemTile = memo(function ItemTile({
   badge,
   style,
 }: Props): ReactElement {
-  const styles = useStyles();
-
   return (
     <FadingPressable
       role={isSelected === undefined ? 'button' : 'checkbox'}
@@ -51,34 +47,11 @@ export const ItemTile = memo(function ItemTile({
           <Badge {...badge} iconColor="accent" />
         </View>
       )}
-      {isSelected && (
-        <View style={styles.outline}>
-          <View style={styles.check}>
-            <Icon name="check" size={16} color="onAccent" />
-          </View>
-        </View>
-      )}
+      {isSelected && <SelectionMark />}
     </FadingPressable>
   );
 });
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   badgeArea: { position: 'absolute', left: spacing.xs, right: spacing.xs, bottom: spacing.xs },
-  outline: {
-    position: 'absolute',
-    inset: 0,
-    alignItems: 'flex-end',
-    padding: spacing.xs,
-    borderRadius: radii.md,
-    borderWidth: 2.5,
-    borderColor: colors.accent,
-  },
-  check: {
-    width: CHECK_SIZE,
-    height: CHECK_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.full,
-    backgroundColor: colors.accent,
-  },
-}));
+});

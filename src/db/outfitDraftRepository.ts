@@ -1,0 +1,59 @@
+import {
+  createArrangedDraft,
+  createDraftFromOutfit,
+  type OutfitDraft,
+  type OutfitSeed,
+} from '../domain/outfitDraft';
+import type { Sql } from './LocalDatabase';
+import { readLocalValue, writeLocalValue, type LocalValue } from './localValueRepository';
+import { findOutfitView, listCanvasItems } from './outfitRepository';
+
+/** The drafts that were neither saved nor discarded, most recently edited first. */
+export const OUTFIT_DRAFTS: LocalValue<OutfitDraft[]> = { key: 'outfitDrafts', defaultValue: [] };
+
+/** Names a saved outfit or a draft, or else the content of a new outfit. */
+export interface DraftRequest extends OutfitSeed {
+  outfitId?: string;
+  itemIds?: string[];
+}
+
+export interface OpenedDraft {
+  draft: OutfitDraft;
+  isRestored: boolean;
+}
+
+/** Returns null when `request.outfitId` names neither a draft nor an outfit. */
+export async function openDraft(
+  sql: Sql,
+  request: DraftRequest,
+  newOutfitId: string,
+): Promise<OpenedDraft | null> {
+  const { outfitId, itemIds, ...seed } = request;
+  const storedDrafts = itemIds ? [] : await readLocalValue(sql, OUTFIT_DRAFTS);
+  const storedDraft = storedDrafts.find((draft) =>
+    outfitId ? draft.outfitId === outfitId : draft.base === null,
+  );
+  if (storedDraft) return { draft: storedDraft, isRestored: true };
+
+  if (outfitId) {
+    const outfit = await findOutfitView(sql, outfitId);
+    return outfit && { draft: createDraftFromOutfit(outfit), isRestored: false };
+  }
+  const items = await listCanvasItems(sql, itemIds ?? []);
+  return { draft: createArrangedDraft(newOutfitId, items, seed), isRestored: false };
+}
+
+async function listOtherDrafts(sql: Sql, outfitId: string): Promise<OutfitDraft[]> {
+  return (await readLocalValue(sql, OUTFIT_DRAFTS)).filter((draft) => draft.outfitId !== outfitId);
+}
+
+export async function storeDraft(sql: Sql, draft: OutfitDraft): Promise<void> {
+  await writeLocalValue(sql, OUTFIT_DRAFTS, [
+    draft,
+    ...(await listOtherDrafts(sql, draft.outfitId)),
+  ]);
+}
+
+export async function deleteDraft(sql: Sql, outfitId: string): Promise<void> {
+  await writeLocalValue(sql, OUTFIT_DRAFTS, await listOtherDrafts(sql, outfitId));
+}

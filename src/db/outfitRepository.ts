@@ -1,0 +1,127 @@
+import {
+  and,
+  count,
+  desc,
+  eq,
+  getTableColumns,
+  inArray,
+  max,
+  sql as fragment,
+  type SQL,
+} from 'drizzle-orm';
+import type { CanvasItem } from '../domain/canvas/geometry';
+import { sortByLayer } from '../domain/canvas/pieces';
+import { computeThumbnailSignature } from '../domain/canvas/thumbnailSignature';
+import type { Occasion, Outfit } from '../domain/entities';
+import { getDisplayedPhoto } from '../domain/itemPhoto';
+import type { Sql } from './LocalDatabase';
+import { collections, items, outfits, wearDays } from './schema';
+
+/** An outfit joined with its items. A piece whose item is deleted counts as missing instead. */
+export interface OutfitView extends Outfit {
+  /** The item of each piece, from back to front. */
+  items: CanvasItem[];
+  /** The signature that an up-to-date thumbnail has. */
+  currentSignature: string;
+  wearCount: number;
+  lastWornDate: string | null;
+}
+
+export interface OutfitFilter {
+  occasion?: Occasion;
+  collectionId?: string;
+  /** Only outfits that contain this item. */
+  itemId?: string;
+  outfitIds?: readonly string[];
+}
+
+/** The tables that an `OutfitView` is read from. */
+export const OUTFIT_VIEW_TABLES = [outfits, items, wearDays, collections];
+
+/** A JSON array is one parameter however long it is, and SQLite limits the parameter count. */
+function selectValues(values: readonly string[]): SQL {
+  return fragment`(select value from json_each(${JSON.stringify(values)}))`;
+}
+
+function buildCondition({
+  occasion,
+  collectionId,
+  itemId,
+  outfitIds,
+}: OutfitFilter): SQL | undefined {
+  const conditions: SQL[] = [];
+  if (occasion) conditions.push(eq(outfits.occasion, occasion));
+  if (outfitIds) conditions.push(inArray(outfits.id, selectValues(outfitIds)));
+  if (itemId) {
+    conditions.push(
+      fragment`exists (select 1 from json_each(${outfits.pieces}) where value ->> 'itemId' = ${itemId})`,
+    );
+  }
+  if (collectionId) {
+    const memberIds = fragment`(select value from ${collections}, json_each(${collections.outfitIds}) where ${collections.id} = ${collectionId})`;
+    conditions.push(inArray(outfits.id, memberIds));
+  }
+  return and(...conditions);
+}
+
+/** Keeps the order of `itemIds` and omits deleted items. */
+export async function listCanvasItems(sql: Sql, itemIds: readonly string[]): Promise<CanvasItem[]> {
+  const rows = await sql
+    .select()
+    .from(items)
+    .where(inArray(items.id, selectValues(itemIds)));
+  const rowsById = new Map(rows.map((row) => [row.id, row]));
+  return itemIds
+    .flatMap((itemId) => rowsById.get(itemId) ?? [])
+    .map((row) => {
+      const { id, name, category, garmentType, isBackgroundRemoved } = row;
+      return { id, name, category, garmentType, isBackgroundRemoved, ...getDisplayedPhoto(row) };
+    });
+}
+
+/** Newest first. */
+export async function listOutfitViews(sql: Sql, filter: OutfitFilter = {}): Promise<OutfitView[]> {
+  const rows = await sql
+    .select({
+      ...getTableColumns(outfits),
+      wearCount: count(wearDays.date),
+      lastWornDate: max(wearDays.date),
+    })
+    .from(outfits)
+    .leftJoin(wearDays, eq(wearDays.outfitId, outfits.id))
+    .where(buildCondition(filter))
+    .groupBy(outfits.id)
+    .orderBy(desc(outfits.createdAt), desc(outfits.id));
+
+  const itemIds = new Set(rows.flatMap((row) => row.pieces.map((piece) => piece.itemId)));
+  const itemsById = new Map(
+    (await listCanvasItems(sql, [...itemIds])).map((item) => [item.id, item]),
+  );
+
+  return rows.map((row) => {
+    const pieces = sortByLayer(row.pieces).filter((piece) => itemsById.has(piece.itemId));
+    const pieceItems = pieces.flatMap((piece) => itemsById.get(piece.itemId) ?? []);
+    return {
+      ...row,
+      pieces,
+      items: pieceItems,
+      missingPieceCount: row.missingPieceCount + row.pieces.length - pieces.length,
+      currentSignature: computeThumbnailSignature(row.canvasRevision, pieceItems),
+    };
+  });
+}
+
+export async function findOutfitView(sql: Sql, outfitId: string): Promise<OutfitView | null> {
+  const [outfit] = await listOutfitViews(sql, { outfitIds: [outfitId] });
+  return outfit ?? null;
+}
+
+/** Latest first. */
+export async function listWornDates(sql: Sql, outfitId: string): Promise<string[]> {
+  const rows = await sql
+    .select({ date: wearDays.date })
+    .from(wearDays)
+    .where(eq(wearDays.outfitId, outfitId))
+    .orderBy(desc(wearDays.date));
+  return rows.map((row) => row.date);
+}

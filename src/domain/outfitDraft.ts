@@ -1,0 +1,168 @@
+import { arrangePieces } from './canvas/arrange';
+import type { CanvasItem } from './canvas/geometry';
+import { sortByLayer } from './canvas/pieces';
+import type { Background, Outfit } from './entities';
+import type { MutationInput } from './mutations/mutation';
+import { createDefaultOutfitName } from './outfitName';
+
+/** The `tile` color of the light theme. A background is stored, so it ignores the color scheme. */
+export const DEFAULT_BACKGROUND: Background = { type: 'color', value: '#f2f0e8' };
+
+const DETAIL_FIELD_NAMES = [
+  'name',
+  'occasion',
+  'tempMinC',
+  'tempMaxC',
+  'inspirationImages',
+  'shoppingLinks',
+  'modelPreviewKey',
+  'modelPreviewItemIds',
+] as const;
+
+export type OutfitDetails = Pick<Outfit, (typeof DETAIL_FIELD_NAMES)[number]>;
+export type Canvas = Pick<Outfit, 'background' | 'pieces'>;
+
+export interface OutfitContent {
+  /** `name` is empty until the user enters one. */
+  details: OutfitDetails;
+  canvas: Canvas;
+}
+
+/** An outfit in the editor. */
+export interface OutfitDraft extends OutfitContent {
+  outfitId: string;
+  source: Outfit['source'];
+  /** The saved outfit as the editor opened it, or null for a new outfit. */
+  base: Outfit | null;
+}
+
+const EMPTY_CONTENT: OutfitContent = {
+  details: {
+    name: '',
+    occasion: 'casual',
+    tempMinC: null,
+    tempMaxC: null,
+    inspirationImages: [],
+    shoppingLinks: [],
+    modelPreviewKey: null,
+    modelPreviewItemIds: [],
+  },
+  canvas: { background: DEFAULT_BACKGROUND, pieces: [] },
+};
+
+export function getOutfitContent(outfit: Outfit): OutfitContent {
+  const { name, occasion, tempMinC, tempMaxC, inspirationImages, shoppingLinks } = outfit;
+  const { modelPreviewKey, modelPreviewItemIds, background, pieces } = outfit;
+  return {
+    details: {
+      name,
+      occasion,
+      tempMinC,
+      tempMaxC,
+      inspirationImages,
+      shoppingLinks,
+      modelPreviewKey,
+      modelPreviewItemIds,
+    },
+    canvas: { background, pieces },
+  };
+}
+
+export type OutfitSeed = Partial<
+  Pick<Outfit, 'name' | 'occasion' | 'tempMinC' | 'tempMaxC' | 'source'>
+>;
+
+export function createArrangedDraft(
+  outfitId: string,
+  items: readonly CanvasItem[],
+  seed: OutfitSeed,
+): OutfitDraft {
+  const {
+    name = '',
+    occasion = 'casual',
+    tempMinC = null,
+    tempMaxC = null,
+    source = 'manual',
+  } = seed;
+  return {
+    outfitId,
+    source,
+    base: null,
+    details: { ...EMPTY_CONTENT.details, name, occasion, tempMinC, tempMaxC },
+    canvas: { ...EMPTY_CONTENT.canvas, pieces: arrangePieces(items) },
+  };
+}
+
+export function createDraftFromOutfit(outfit: Outfit): OutfitDraft {
+  return { outfitId: outfit.id, source: outfit.source, base: outfit, ...getOutfitContent(outfit) };
+}
+
+function serializeCanvas({ background, pieces }: Canvas): string {
+  const layers = sortByLayer(pieces).map(({ itemId, x, y, scale, rotation }) => [
+    itemId,
+    x,
+    y,
+    scale,
+    rotation,
+  ]);
+  return JSON.stringify([background.value, layers]);
+}
+
+function getBaseContent({ base }: OutfitDraft): OutfitContent {
+  return base ? getOutfitContent(base) : EMPTY_CONTENT;
+}
+
+function hasCanvasChanged(draft: OutfitDraft): boolean {
+  return serializeCanvas(draft.canvas) !== serializeCanvas(getBaseContent(draft).canvas);
+}
+
+function getChangedDetails(draft: OutfitDraft): Partial<OutfitDetails> {
+  const baseDetails = getBaseContent(draft).details;
+  const changedNames = DETAIL_FIELD_NAMES.filter(
+    (name) => JSON.stringify(draft.details[name]) !== JSON.stringify(baseDetails[name]),
+  );
+  return Object.fromEntries(changedNames.map((name) => [name, draft.details[name]]));
+}
+
+export function hasUnsavedChanges(draft: OutfitDraft): boolean {
+  return hasCanvasChanged(draft) || Object.keys(getChangedDetails(draft)).length > 0;
+}
+
+interface SaveStamp {
+  canvasRevision: string;
+  createdAt: string;
+}
+
+/**
+ * Sends only what changed, so that edits to other fields on another device survive.
+ * An outfit without a name is named after `items`.
+ */
+export function createSaveMutations(
+  draft: OutfitDraft,
+  items: readonly CanvasItem[],
+  { canvasRevision, createdAt }: SaveStamp,
+): MutationInput[] {
+  const { outfitId: rowId, base, canvas, source } = draft;
+  const details = { ...draft.details, name: draft.details.name || createDefaultOutfitName(items) };
+  if (!base) {
+    return [
+      {
+        type: 'outfit.create',
+        rowId,
+        args: { ...details, ...canvas, canvasRevision, source, createdAt },
+      },
+    ];
+  }
+
+  const mutations: MutationInput[] = [];
+  const changedDetails = getChangedDetails({ ...draft, details });
+  if (Object.keys(changedDetails).length > 0) {
+    mutations.push({ type: 'outfit.update', rowId, args: changedDetails });
+  }
+  // Saving the canvas is also what clears "missing piece".
+  if (hasCanvasChanged(draft) || base.missingPieceCount > 0) {
+    const args = { ...canvas, canvasRevision, baseCanvasRevision: base.canvasRevision };
+    mutations.push({ type: 'outfit.saveCanvas', rowId, args });
+  }
+  return mutations;
+}

@@ -1,0 +1,59 @@
+import { useMemo, useState } from 'react';
+
+import type { CanvasItem } from '../domain/canvas/geometry';
+import { sortByLayer } from '../domain/canvas/pieces';
+import { createHistory, pushState, redoStep, undoStep } from '../domain/canvas/undoHistory';
+import type { Background, CanvasPiece } from '../domain/entities';
+import type { OutfitDetails, OutfitDraft } from '../domain/outfitDraft';
+
+export interface DraftState {
+  draft: OutfitDraft;
+  /** The item of each piece of the draft, from back to front. */
+  items: CanvasItem[];
+  canUndo: boolean;
+  canRedo: boolean;
+  undo: () => void;
+  redo: () => void;
+  editPieces: (edit: (pieces: CanvasPiece[]) => CanvasPiece[]) => void;
+  setBackground: (background: Background) => void;
+  editDetails: (changes: Partial<OutfitDetails>) => void;
+}
+
+/** The draft being edited. Undo covers the canvas. A piece whose item is deleted is left out. */
+export function useDraftState(
+  initialDraft: OutfitDraft,
+  itemsById: ReadonlyMap<string, CanvasItem>,
+): DraftState {
+  const [history, setHistory] = useState(() => createHistory(initialDraft.canvas));
+  const [details, setDetails] = useState(initialDraft.details);
+
+  const draft = useMemo(() => {
+    const pieces = sortByLayer(history.present.pieces).filter((piece) =>
+      itemsById.has(piece.itemId),
+    );
+    return { ...initialDraft, details, canvas: { ...history.present, pieces } };
+  }, [initialDraft, details, history.present, itemsById]);
+
+  function editPieces(edit: (pieces: CanvasPiece[]) => CanvasPiece[]): void {
+    setHistory((current) => {
+      const existingPieces = current.present.pieces.filter((piece) => itemsById.has(piece.itemId));
+      const pieces = edit(existingPieces);
+      return pieces === existingPieces
+        ? current
+        : pushState(current, { ...current.present, pieces });
+    });
+  }
+
+  return {
+    draft,
+    items: draft.canvas.pieces.flatMap((piece) => itemsById.get(piece.itemId) ?? []),
+    canUndo: history.past.length > 0,
+    canRedo: history.future.length > 0,
+    undo: () => setHistory(undoStep),
+    redo: () => setHistory(redoStep),
+    editPieces,
+    setBackground: (background) =>
+      setHistory((current) => pushState(current, { ...current.present, background })),
+    editDetails: (changes) => setDetails((current) => ({ ...current, ...changes })),
+  };
+}
