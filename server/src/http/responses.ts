@@ -6,7 +6,7 @@ import type { z } from 'zod';
 export interface ResponseSpec<Result> {
   status: number;
   content?: ZodContentObject;
-  send: (response: Response, result: Result) => void;
+  send: (response: Response, result: Result) => Response | Promise<void>;
 }
 
 export interface Image {

@@ -8,7 +8,8 @@ import {
 import { FIELD_LIMITS } from '../../wardrobe/vocabulary.js';
 import { defineMutationSchema, emptyArgsSchema } from '../sync/mutation.schema.js';
 
-const catalogKindSchema = z.enum(['brand', 'material']);
+export const catalogKindSchema = z.enum(['brand', 'material']);
+export type CatalogKind = z.infer<typeof catalogKindSchema>;
 
 export const catalogEntrySchema = z
   .object({

@@ -54,7 +54,7 @@ const newItemSchema = z.object({
 
 const photoOptionsSchema = z.object({ isBackgroundRemoved: z.boolean(), isEnhanced: z.boolean() });
 
-const brushStrokeSchema = z
+export const brushStrokeSchema = z
   .object({
     mode: z.enum(['erase', 'restore']),
     radius: fractionSchema.describe('Fraction of the width of the original photo.'),

@@ -6,5 +6,5 @@ export type MediaSize = z.infer<typeof mediaSizeSchema>;
 export const uploadSchema = z.object({
   file: z
     .custom<Buffer>((value) => Buffer.isBuffer(value), 'must be a file part')
-    .meta({ type: 'string', format: 'binary', description: 'A JPEG, PNG or WebP image.' }),
+    .meta({ type: 'string', format: 'binary', description: 'A JPEG or PNG image.' }),
 });

@@ -38,7 +38,7 @@ function defineChangeSchema<Entity extends string, Row extends z.ZodType>(
   return z.object({ entity: z.literal(entity), rowId: z.string(), row: z.union([row, z.null()]) });
 }
 
-const changeSchema = z
+export const changeSchema = z
   .discriminatedUnion('entity', [
     defineChangeSchema('profile', profileSchema),
     defineChangeSchema('item', itemSchema),
@@ -90,6 +90,7 @@ export const syncRequestSchema = z
     timeZone: z.string().max(100).optional().describe('IANA name. An unknown name is ignored.'),
   })
   .meta({ id: 'SyncRequest' });
+export type SyncRequest = z.infer<typeof syncRequestSchema>;
 
 export const syncResponseSchema = z
   .object({
@@ -105,3 +106,4 @@ export const syncResponseSchema = z
     entitlement: entitlementSchema,
   })
   .meta({ id: 'SyncResponse' });
+export type SyncResponse = z.infer<typeof syncResponseSchema>;

@@ -1,0 +1,20 @@
+import { drizzle } from 'drizzle-orm/node-postgres';
+import type { PgTransactionConfig } from 'drizzle-orm/pg-core';
+import type { Database, Executor } from './database.js';
+
+/**
+ * Use this in place of `database.transaction`, which never returns its connection to the pool when
+ * BEGIN fails, as it does while PostgreSQL restarts.
+ */
+export async function runTransaction<Result>(
+  database: Database,
+  work: (transaction: Executor) => Promise<Result>,
+  config?: PgTransactionConfig,
+): Promise<Result> {
+  const client = await database.$client.connect();
+  try {
+    return await drizzle({ client, casing: 'snake_case' }).transaction(work, config);
+  } finally {
+    client.release();
+  }
+}

@@ -1,0 +1,29 @@
+import { createApp } from './app.js';
+import { apiConfigSchema, readConfig } from './config.js';
+import { createCoreServices } from './core-services.js';
+import { startHttpServer } from './http/listen.js';
+import { PostgresRateLimiter } from './http/rate-limiter.js';
+import { SmtpMailSender } from './mail/smtp-mail-sender.js';
+import { runProcess, waitForShutdownSignal } from './process/lifecycle.js';
+
+await runProcess(async () => {
+  const config = readConfig(apiConfigSchema);
+  const core = await createCoreServices(config);
+  const app = createApp({
+    ...core,
+    settings: {
+      secretKey: config.SECRET_KEY,
+      trustedProxyCount: config.TRUSTED_PROXY_COUNT,
+      accountStorageLimitBytes: config.ACCOUNT_STORAGE_LIMIT_BYTES,
+    },
+    mailSender: new SmtpMailSender({ url: config.SMTP_URL, from: config.MAIL_FROM }),
+    rateLimiter: new PostgresRateLimiter(core.database),
+  });
+  const server = await startHttpServer(app, config.PORT);
+  const shutdownSignal = waitForShutdownSignal();
+  core.logger.info({ port: server.port }, 'API started');
+
+  await shutdownSignal;
+  await server.close();
+  await core.database.$client.end();
+});

@@ -1,0 +1,35 @@
+import type { Logger } from 'pino';
+import type { Clock } from './clock.js';
+import type { Database } from './db/database.js';
+import type { RateLimiter } from './http/rate-limiter.js';
+import type { Segmenter } from './imaging/cutout/segmenter.js';
+import type { MailSender } from './mail/mail-sender.js';
+import type { MediaStore } from './modules/media/stores/media-store.js';
+
+// An entry point constructs these and passes them down. A function asks for the members that it
+// uses, as `Pick<ApiServices, 'database' | 'clock'>`.
+
+export interface CoreServices {
+  database: Database;
+  mediaStore: MediaStore;
+  clock: Clock;
+  logger: Logger;
+}
+
+export interface ApiSettings {
+  /** Keys the hashes of sign-in codes and the console's CSRF tokens. */
+  secretKey: string;
+  /** Reverse proxies in front of the API, whose X-Forwarded-For entries are trusted. */
+  trustedProxyCount: number;
+  accountStorageLimitBytes: number;
+}
+
+export interface ApiServices extends CoreServices {
+  settings: ApiSettings;
+  mailSender: MailSender;
+  rateLimiter: RateLimiter;
+}
+
+export interface WorkerServices extends CoreServices {
+  segmenter: Segmenter;
+}
