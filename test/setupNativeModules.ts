@@ -1,4 +1,6 @@
 import 'react-native-gesture-handler/jestSetup';
+import { configure } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 // Each library's own Jest mock replaces its native module.
 jest.mock('react-native-worklets', () =>
@@ -11,3 +13,23 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+
+jest.mock('react-native/Libraries/Modal/Modal', () => ({
+  __esModule: true,
+  default: jest.requireActual('./fakes/FakeModal').FakeModal,
+}));
+
+// Jest has no layout, so FlashList needs fixed measurements to render its rows.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 844 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 100, height: 100 }),
+}));
+
+// The first render of a screen loads its modules, which exceeds the default of 1 s on a busy machine.
+configure({ asyncUtilTimeout: 10_000 });
+
+// Jest's default window is 750 pt wide, which no phone is.
+const PHONE_WINDOW = { width: 390, height: 844, scale: 3, fontScale: 1 };
+beforeEach(() => Dimensions.set({ window: PHONE_WINDOW, screen: PHONE_WINDOW }));

@@ -1,9 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
-import { SafeAreaView } from 'react-native-safe-area-context';
 
-import { createThemedStyles } from '../../styles/createThemedStyles';
-import { ErrorState } from './ErrorState';
+import { AppError } from './AppError';
 
 interface Props {
   children: ReactNode;
@@ -15,18 +13,10 @@ export function CrashBoundary({ children }: Props): ReactElement {
 }
 
 function CrashMessage({ resetErrorBoundary }: FallbackProps): ReactElement {
-  const styles = useStyles();
-
   return (
-    <SafeAreaView style={styles.screen}>
-      <ErrorState
-        message="Pleat ran into a problem. Everything you saved is safe."
-        onRetry={() => resetErrorBoundary()}
-      />
-    </SafeAreaView>
+    <AppError
+      message="Pleat ran into a problem. Everything you saved is safe."
+      onRetry={() => resetErrorBoundary()}
+    />
   );
 }
-
-const useStyles = createThemedStyles((colors) => ({
-  screen: { flex: 1, backgroundColor: colors.background },
-}));

@@ -1,8 +1,7 @@
-import { formatISO } from 'date-fns/formatISO';
-import { parseISO } from 'date-fns/parseISO';
 import { useState, type ReactElement } from 'react';
 
 import { useServices } from '../../contexts/ServicesContext';
+import { formatCalendarDate, toCalendarDate } from '../../domain/dates';
 import type { FieldTexts } from './Field';
 import { SelectField } from './SelectField';
 
@@ -16,6 +15,8 @@ interface Props extends FieldTexts {
   maximumDate?: string;
 }
 
+const DATE_FORMAT = { day: 'numeric', month: 'short', year: 'numeric' } as const;
+
 export function DateField({
   value,
   onChange,
@@ -26,13 +27,7 @@ export function DateField({
 }: Props): ReactElement {
   const { clock, locale, datePicker: DatePicker } = useServices();
   const [isPicking, setIsPicking] = useState(false);
-  const dateLabel =
-    value &&
-    parseISO(value).toLocaleDateString(locale.languageTag, {
-      day: 'numeric',
-      month: 'short',
-      year: 'numeric',
-    });
+  const dateLabel = value && formatCalendarDate(value, DATE_FORMAT, locale.languageTag);
 
   function handleSelect(date: string): void {
     setIsPicking(false);
@@ -52,7 +47,7 @@ export function DateField({
       {isPicking && (
         <DatePicker
           title={texts.label}
-          initialDate={value ?? suggestedDate ?? formatISO(clock.now(), { representation: 'date' })}
+          initialDate={value ?? suggestedDate ?? toCalendarDate(clock.now())}
           minimumDate={minimumDate}
           maximumDate={maximumDate}
           onSelect={handleSelect}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
+import { Illustration } from '../illustrations/Illustration';
 import { EmptyState } from './EmptyState';
-import { IconCircle } from './IconCircle';
 
 interface Props {
   title?: string;
@@ -17,7 +17,7 @@ export function ErrorState({
 }: Props): ReactElement {
   return (
     <EmptyState
-      illustration={<IconCircle name="alert-circle-outline" size={80} />}
+      illustration={<Illustration variant="error" />}
       title={title}
       message={message}
       action={{ label: 'Retry', icon: 'refresh', onPress: onRetry }}

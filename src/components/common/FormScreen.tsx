@@ -6,18 +6,20 @@ import { GUTTER, sizes, spacing } from '../../styles/layout';
 import { Screen } from './Screen';
 
 interface Props {
-  header: ReactNode;
+  header?: ReactNode;
   /** The fields, which the screen spaces evenly. */
   children: ReactNode;
   /** The primary action, which stays above the keyboard. */
   footer?: ReactNode;
+  /** Centers short content vertically. */
+  isCentered?: boolean;
 }
 
-// Covers the footer's padding and the error message below the focused field.
-const FOCUSED_FIELD_CLEARANCE = 72;
+// Room for the error message or the button below the focused field.
+const FOCUSED_FIELD_CLEARANCE = 96;
 
 /** A scrolling column that keeps the focused field and the primary action above the keyboard. */
-export function FormScreen({ header, children, footer }: Props): ReactElement {
+export function FormScreen({ header, children, footer, isCentered = false }: Props): ReactElement {
   const [footerHeight, setFooterHeight] = useState(0);
 
   return (
@@ -37,6 +39,7 @@ export function FormScreen({ header, children, footer }: Props): ReactElement {
       <KeyboardAwareScrollView
         bottomOffset={footerHeight + FOCUSED_FIELD_CLEARANCE}
         keyboardShouldPersistTaps="handled"
+        contentContainerStyle={isCentered && styles.centered}
       >
         <View style={styles.fields}>{children}</View>
       </KeyboardAwareScrollView>
@@ -54,5 +57,6 @@ const styles = StyleSheet.create({
     paddingTop: spacing.sm,
     paddingBottom: spacing.xl,
   },
+  centered: { flexGrow: 1, justifyContent: 'center' },
   footer: { gap: spacing.sm },
 });

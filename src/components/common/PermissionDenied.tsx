@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { useServices } from '../../contexts/ServicesContext';
+import { Illustration } from '../illustrations/Illustration';
 import { EmptyState } from './EmptyState';
-import type { IconName } from './Icon';
-import { IconCircle } from './IconCircle';
 
 interface Props {
   permission: keyof typeof EXPLANATIONS;
@@ -13,29 +12,29 @@ interface Props {
 
 const EXPLANATIONS = {
   camera: {
-    icon: 'camera-off-outline',
+    variant: 'camera',
     title: 'Camera access is off',
     message: 'Allow Pleat to use the camera in Settings to photograph your clothes.',
   },
   photos: {
-    icon: 'image-off-outline',
+    variant: 'inspiration',
     title: 'Photo access is off',
     message: 'Allow Pleat to use your photos in Settings to add them from your library.',
   },
   location: {
-    icon: 'map-marker-off-outline',
+    variant: 'location',
     title: 'Location access is off',
     message: 'Allow Pleat to use your location in Settings to see the weather where you are.',
   },
-} satisfies Record<string, { icon: IconName; title: string; message: string }>;
+} as const;
 
 export function PermissionDenied({ permission, alternative }: Props): ReactElement {
   const { systemSettings } = useServices();
-  const { icon, title, message } = EXPLANATIONS[permission];
+  const { variant, title, message } = EXPLANATIONS[permission];
 
   return (
     <EmptyState
-      illustration={<IconCircle name={icon} size={80} />}
+      illustration={<Illustration variant={variant} />}
       title={title}
       message={message}
       action={{ label: 'Open settings', onPress: () => systemSettings.open() }}

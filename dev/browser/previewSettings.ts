@@ -1,0 +1,7 @@
+/** Keys in `localStorage` that the acceptance tests, or a developer in the console, can set. */
+export const PREVIEW_SETTINGS = {
+  /** Replaces the dev server's address, so that one web build can use any server. */
+  apiUrl: 'pleat.preview.apiUrl',
+  /** Any value makes the camera report a denied permission. */
+  isCameraDenied: 'pleat.preview.isCameraDenied',
+} as const;

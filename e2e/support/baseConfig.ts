@@ -1,0 +1,54 @@
+import type { PlaywrightTestConfig } from '@playwright/test';
+
+import {
+  API_PORT,
+  API_URL,
+  DATA_DIRECTORY,
+  findChromium,
+  getDatabaseUrl,
+  ROOT_DIRECTORY,
+  WEB_PORT,
+  WEB_URL,
+} from './environment';
+
+const SERVER_START_TIMEOUT_MS = 10 * 60_000;
+
+/** What the acceptance tests and the screenshots share. Servers that already run are reused. */
+export const baseConfig = {
+  workers: 1,
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  outputDir: `${ROOT_DIRECTORY}/test-results`,
+  use: {
+    baseURL: WEB_URL,
+    actionTimeout: 30_000,
+    viewport: { width: 390, height: 844 },
+    hasTouch: true,
+    isMobile: true,
+    locale: 'en-GB',
+    timezoneId: 'Europe/Amsterdam',
+    screenshot: 'only-on-failure',
+    launchOptions: { executablePath: findChromium() },
+  },
+  webServer: [
+    {
+      name: 'API',
+      command: 'npm run dev --prefix server',
+      cwd: ROOT_DIRECTORY,
+      env: { PORT: String(API_PORT), DATABASE_URL: getDatabaseUrl(), DATA_DIRECTORY },
+      url: `${API_URL}/health`,
+      reuseExistingServer: !process.env.CI,
+      timeout: SERVER_START_TIMEOUT_MS,
+    },
+    {
+      name: 'App',
+      command: `npm run build:preview && npx sirv dev/dist --dev --quiet --port ${WEB_PORT}`,
+      cwd: ROOT_DIRECTORY,
+      url: WEB_URL,
+      reuseExistingServer: !process.env.CI,
+      timeout: SERVER_START_TIMEOUT_MS,
+    },
+  ],
+} satisfies PlaywrightTestConfig;

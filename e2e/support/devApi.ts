@@ -1,0 +1,48 @@
+import { randomUUID } from 'node:crypto';
+
+import type { Session } from '../../src/domain/entities';
+import { API_URL } from './environment';
+
+export type TestPlan = 'free' | 'monthly' | 'yearly' | 'expired';
+
+/** The subscriber whose closet the dev server seeds. Tests that change data use a new account. */
+export const DEMO_EMAIL = 'plus@pleat.test';
+
+/** Sends a POST when `body` is given and a GET otherwise. Rejects on an error status. */
+export async function requestApi(route: string, body?: object, token?: string): Promise<any> {
+  const response = await fetch(API_URL + route, {
+    method: body ? 'POST' : 'GET',
+    headers: {
+      'Content-Type': 'application/json',
+      ...(token && { Authorization: `Bearer ${token}` }),
+    },
+    body: JSON.stringify(body),
+  });
+  const text = await response.text();
+  if (!response.ok) throw new Error(`${route} returned ${response.status}: ${text}`);
+  return text ? JSON.parse(text) : undefined;
+}
+
+export function createEmail(): string {
+  return `user-${randomUUID().slice(0, 8)}@pleat.test`;
+}
+
+export async function getLatestCode(email: string): Promise<string> {
+  const { code } = await requestApi(`/dev/mail/latest?email=${encodeURIComponent(email)}`);
+  return code;
+}
+
+export async function createSession(email: string): Promise<Session> {
+  await requestApi('/auth/code', { email });
+  return requestApi('/auth/verify', { email, code: await getLatestCode(email) });
+}
+
+export function setPlan(email: string, plan: TestPlan): Promise<void> {
+  return requestApi('/dev/entitlement', { email, plan });
+}
+
+export async function createAccount(plan: TestPlan): Promise<Session> {
+  const email = createEmail();
+  await setPlan(email, plan);
+  return createSession(email);
+}

@@ -1,0 +1,46 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+
+import { PaywallScreen } from '../screens/account/PaywallScreen';
+import { SettingsScreen } from '../screens/account/SettingsScreen';
+import { PlanProposalScreen } from '../screens/calendar/PlanProposalScreen';
+import { BulkImportScreen } from '../screens/closet/BulkImportScreen';
+import { CutoutRepairScreen } from '../screens/closet/CutoutRepairScreen';
+import { ItemFormScreen } from '../screens/closet/ItemFormScreen';
+import { ItemScreen } from '../screens/closet/ItemScreen';
+import { LabelsScreen } from '../screens/closet/LabelsScreen';
+import { CollectionFormScreen } from '../screens/collections/CollectionFormScreen';
+import { CollectionScreen } from '../screens/collections/CollectionScreen';
+import { ModelPreviewScreen } from '../screens/outfits/ModelPreviewScreen';
+import { OutfitEditorScreen } from '../screens/outfits/OutfitEditorScreen';
+import { OutfitScreen } from '../screens/outfits/OutfitScreen';
+import { SuggestionsScreen } from '../screens/outfits/SuggestionsScreen';
+import type { RootRouteParams } from './routes';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createNativeStackNavigator<RootRouteParams>();
+
+export function RootNavigator(): ReactElement {
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Screen name="Item" component={ItemScreen} />
+      <Stack.Screen name="Labels" component={LabelsScreen} />
+      <Stack.Screen name="Outfit" component={OutfitScreen} />
+      <Stack.Screen name="Suggestions" component={SuggestionsScreen} />
+      <Stack.Screen name="Collection" component={CollectionScreen} />
+      <Stack.Screen name="Settings" component={SettingsScreen} />
+
+      <Stack.Group screenOptions={{ presentation: 'fullScreenModal' }}>
+        <Stack.Screen name="ItemForm" component={ItemFormScreen} />
+        <Stack.Screen name="BulkImport" component={BulkImportScreen} />
+        <Stack.Screen name="CutoutRepair" component={CutoutRepairScreen} />
+        <Stack.Screen name="OutfitEditor" component={OutfitEditorScreen} />
+        <Stack.Screen name="ModelPreview" component={ModelPreviewScreen} />
+        <Stack.Screen name="PlanProposal" component={PlanProposalScreen} />
+        <Stack.Screen name="CollectionForm" component={CollectionFormScreen} />
+        <Stack.Screen name="Paywall" component={PaywallScreen} />
+      </Stack.Group>
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,72 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+import type { ClosetFilter } from '../domain/closetFilter';
+import type { Occasion, Outfit } from '../domain/entities';
+
+export type PaywallReason =
+  | 'itemLimit'
+  | 'outfitLimit'
+  | 'readOnly'
+  | 'removeBackground'
+  | 'enhance'
+  | 'suggestions'
+  | 'modelPreview'
+  | 'settings';
+
+/** The first screen of each tab's stack. */
+export type TabScreenParams = {
+  Closet: { filter?: ClosetFilter } | undefined;
+  Outfits: undefined;
+  Collections: undefined;
+  Calendar: undefined;
+  Insights: undefined;
+};
+
+export type TabRouteParams = {
+  [Name in keyof TabScreenParams as `${Name}Tab`]:
+    NavigatorScreenParams<Pick<TabScreenParams, Name>> | undefined;
+};
+
+/** The screens that cover the tab bar. */
+export type RootRouteParams = {
+  Tabs: NavigatorScreenParams<TabRouteParams> | undefined;
+
+  Item: { itemId: string };
+  ItemForm: undefined;
+  BulkImport: undefined;
+  Labels: undefined;
+  CutoutRepair: { itemId: string };
+
+  Outfit: { outfitId: string };
+  OutfitEditor:
+    | { outfitId?: string; itemIds?: string[]; occasion?: Occasion; source?: Outfit['source'] }
+    | undefined;
+  Suggestions: undefined;
+  PlanProposal: { collectionId?: string } | undefined;
+  ModelPreview: undefined;
+
+  Collection: { collectionId: string };
+  CollectionForm: { collectionId?: string } | undefined;
+
+  Settings: undefined;
+  Paywall: { reason: PaywallReason };
+};
+
+export type AuthRouteParams = {
+  SignIn: undefined;
+  SignInCode: { email: string };
+};
+
+type RouteParams = RootRouteParams & TabScreenParams & AuthRouteParams;
+
+/** The `route` and `navigation` props of the screen registered as `Name`. */
+export type ScreenProps<Name extends keyof RouteParams> = NativeStackScreenProps<RouteParams, Name>;
+
+declare global {
+  namespace ReactNavigation {
+    // Types `useNavigation()` in every component.
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends RootRouteParams {}
+  }
+}

@@ -1,0 +1,23 @@
+import { Alert } from 'react-native';
+
+import type { Dialogs } from '../Dialogs';
+
+export const alertDialogs: Dialogs = {
+  confirm({ title, message, confirmLabel, cancelLabel = 'Cancel', isDestructive = false }) {
+    return new Promise((resolve) => {
+      Alert.alert(
+        title,
+        message,
+        [
+          { text: cancelLabel, style: 'cancel', onPress: () => resolve(false) },
+          {
+            text: confirmLabel,
+            style: isDestructive ? 'destructive' : 'default',
+            onPress: () => resolve(true),
+          },
+        ],
+        { cancelable: true, onDismiss: () => resolve(false) },
+      );
+    });
+  },
+};
