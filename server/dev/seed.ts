@@ -1,5 +1,7 @@
 import { findOrCreateUser, setUserRole } from '../src/modules/account/user.service.js';
-import type { ApiServices, WorkerServices } from '../src/services.js';
+import type { CoreServices } from '../src/services.js';
+import type { GarmentImageLoader } from './demo/garment-images.js';
+import { seedDemoCloset } from './demo/seed-demo-closet.js';
 import { setDevPlan } from './dev-plans.js';
 
 export const TEST_LOGINS = {
@@ -9,9 +11,13 @@ export const TEST_LOGINS = {
 };
 
 /** Runs at every start of the dev server, so it must be idempotent. */
-export async function seedDevData(services: ApiServices & WorkerServices): Promise<void> {
+export async function seedDevData(
+  services: CoreServices,
+  loadGarmentImages: GarmentImageLoader,
+): Promise<void> {
   await findOrCreateUser(services.database, TEST_LOGINS.free);
   await setUserRole(services.database, TEST_LOGINS.moderator, 'moderator');
   const subscriber = await findOrCreateUser(services.database, TEST_LOGINS.subscriber);
   await setDevPlan(services, subscriber.id, 'yearly');
+  await seedDemoCloset(services, subscriber.id, loadGarmentImages);
 }

@@ -202,3 +202,6 @@ export const DEMO_OUTFITS = {
 } satisfies Record<string, DemoOutfit>;
 
 export type DemoOutfitKey = keyof typeof DEMO_OUTFITS;
+
+// Object.keys widens the keys to string.
+export const DEMO_OUTFIT_KEYS = Object.keys(DEMO_OUTFITS) as DemoOutfitKey[];

@@ -59,7 +59,7 @@ export const DEMO_ACCESSORIES = {
     garmentType: 'jewelry',
     colors: ['#ecc94b'],
     seasons: ['spring', 'summer', 'autumn', 'winter'],
-    brand: 'Mejuri',
+    brand: 'Pandora',
     materials: [],
     price: '148',
     currency: 'EUR',

@@ -7,7 +7,7 @@ export const DEMO_BAGS = {
     garmentType: 'handbag',
     colors: ['#7a5236'],
     seasons: ['spring', 'summer', 'autumn', 'winter'],
-    brand: 'Polène',
+    brand: 'Coach',
     materials: ['Leather'],
     price: '380',
     currency: 'EUR',

@@ -33,7 +33,7 @@ export const DEMO_TOPS = {
     garmentType: 'longSleeve',
     colors: ['#f3ead3', '#24355a'],
     seasons: ['spring', 'summer', 'autumn'],
-    brand: 'Saint James',
+    brand: 'A.P.C.',
     materials: ['Cotton'],
     price: '79',
     currency: 'EUR',
