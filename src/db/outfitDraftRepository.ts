@@ -1,8 +1,8 @@
 import {
   createArrangedDraft,
   createDraftFromOutfit,
+  type DraftRequest,
   type OutfitDraft,
-  type OutfitSeed,
 } from '../domain/outfitDraft';
 import type { Sql } from './LocalDatabase';
 import { readLocalValue, writeLocalValue, type LocalValue } from './localValueRepository';
@@ -10,12 +10,6 @@ import { findOutfitView, listCanvasItems } from './outfitRepository';
 
 /** The drafts that were neither saved nor discarded, most recently edited first. */
 export const OUTFIT_DRAFTS: LocalValue<OutfitDraft[]> = { key: 'outfitDrafts', defaultValue: [] };
-
-/** Names a saved outfit or a draft, or else the content of a new outfit. */
-export interface DraftRequest extends OutfitSeed {
-  outfitId?: string;
-  itemIds?: string[];
-}
 
 export interface OpenedDraft {
   draft: OutfitDraft;

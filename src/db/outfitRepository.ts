@@ -4,6 +4,7 @@ import {
   desc,
   eq,
   getTableColumns,
+  gte,
   inArray,
   max,
   sql as fragment,
@@ -15,7 +16,7 @@ import { computeThumbnailSignature } from '../domain/canvas/thumbnailSignature';
 import type { Occasion, Outfit } from '../domain/entities';
 import { getDisplayedPhoto } from '../domain/itemPhoto';
 import type { Sql } from './LocalDatabase';
-import { collections, items, outfits, wearDays } from './schema';
+import { collections, items, outfits, planEntries, wearDays } from './schema';
 
 /** An outfit joined with its items. A piece whose item is deleted counts as missing instead. */
 export interface OutfitView extends Outfit {
@@ -123,5 +124,19 @@ export async function listWornDates(sql: Sql, outfitId: string): Promise<string[
     .from(wearDays)
     .where(eq(wearDays.outfitId, outfitId))
     .orderBy(desc(wearDays.date));
+  return rows.map((row) => row.date);
+}
+
+/** The dates from `firstDate` on that the outfit is planned for, earliest first. */
+export async function listPlannedDates(
+  sql: Sql,
+  outfitId: string,
+  firstDate: string,
+): Promise<string[]> {
+  const rows = await sql
+    .select({ date: planEntries.date })
+    .from(planEntries)
+    .where(and(eq(planEntries.outfitId, outfitId), gte(planEntries.date, firstDate)))
+    .orderBy(planEntries.date);
   return rows.map((row) => row.date);
 }

@@ -3,7 +3,7 @@ import type { CanvasItem } from './canvas/geometry';
 import { sortByLayer } from './canvas/pieces';
 import type { Background, Outfit } from './entities';
 import type { MutationInput } from './mutations/mutation';
-import { createDefaultOutfitName } from './outfitName';
+import { createCopyName, createDefaultOutfitName } from './outfitName';
 
 /** The `tile` color of the light theme. A background is stored, so it ignores the color scheme. */
 export const DEFAULT_BACKGROUND: Background = { type: 'color', value: '#f2f0e8' };
@@ -20,6 +20,7 @@ const DETAIL_FIELD_NAMES = [
 ] as const;
 
 export type OutfitDetails = Pick<Outfit, (typeof DETAIL_FIELD_NAMES)[number]>;
+export type ModelPreviewFields = Pick<Outfit, 'modelPreviewKey' | 'modelPreviewItemIds'>;
 export type Canvas = Pick<Outfit, 'background' | 'pieces'>;
 
 export interface OutfitContent {
@@ -50,7 +51,7 @@ const EMPTY_CONTENT: OutfitContent = {
   canvas: { background: DEFAULT_BACKGROUND, pieces: [] },
 };
 
-export function getOutfitContent(outfit: Outfit): OutfitContent {
+function getOutfitContent(outfit: Outfit): OutfitContent {
   const { name, occasion, tempMinC, tempMaxC, inspirationImages, shoppingLinks } = outfit;
   const { modelPreviewKey, modelPreviewItemIds, background, pieces } = outfit;
   return {
@@ -71,6 +72,12 @@ export function getOutfitContent(outfit: Outfit): OutfitContent {
 export type OutfitSeed = Partial<
   Pick<Outfit, 'name' | 'occasion' | 'tempMinC' | 'tempMaxC' | 'source'>
 >;
+
+/** Names a saved outfit or a draft, or else the content of a new outfit. */
+export interface DraftRequest extends OutfitSeed {
+  outfitId?: string;
+  itemIds?: string[];
+}
 
 export function createArrangedDraft(
   outfitId: string,
@@ -95,6 +102,17 @@ export function createArrangedDraft(
 
 export function createDraftFromOutfit(outfit: Outfit): OutfitDraft {
   return { outfitId: outfit.id, source: outfit.source, base: outfit, ...getOutfitContent(outfit) };
+}
+
+export function createCopyDraft(outfit: Outfit, outfitId: string): OutfitDraft {
+  const { details, canvas } = getOutfitContent(outfit);
+  return {
+    outfitId,
+    source: outfit.source,
+    base: null,
+    canvas,
+    details: { ...details, name: createCopyName(outfit.name) },
+  };
 }
 
 function serializeCanvas({ background, pieces }: Canvas): string {

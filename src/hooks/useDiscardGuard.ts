@@ -9,7 +9,7 @@ interface DiscardGuard {
 }
 
 /** Asks before a back button, a swipe or Android's back action discards unsaved changes. */
-export function useDiscardGuard(hasUnsavedChanges: boolean): DiscardGuard {
+export function useDiscardGuard(hasUnsavedChanges: boolean, onDiscard?: () => void): DiscardGuard {
   const { dialogs } = useServices();
   const navigation = useNavigation();
   const isLeavingAllowed = useRef(false);
@@ -24,7 +24,9 @@ export function useDiscardGuard(hasUnsavedChanges: boolean): DiscardGuard {
         cancelLabel: 'Keep editing',
         isDestructive: true,
       }));
-    if (shouldLeave) navigation.dispatch(data.action);
+    if (!shouldLeave) return;
+    if (!isLeavingAllowed.current) onDiscard?.();
+    navigation.dispatch(data.action);
   });
 
   return {

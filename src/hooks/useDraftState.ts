@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 
 import type { CanvasItem } from '../domain/canvas/geometry';
 import { sortByLayer } from '../domain/canvas/pieces';
@@ -34,6 +34,16 @@ export function useDraftState(
     return { ...initialDraft, details, canvas: { ...history.present, pieces } };
   }, [initialDraft, details, history.present, itemsById]);
 
+  const items = useMemo(
+    () => draft.canvas.pieces.flatMap((piece) => itemsById.get(piece.itemId) ?? []),
+    [draft, itemsById],
+  );
+
+  const editDetails = useCallback(
+    (changes: Partial<OutfitDetails>) => setDetails((current) => ({ ...current, ...changes })),
+    [],
+  );
+
   function editPieces(edit: (pieces: CanvasPiece[]) => CanvasPiece[]): void {
     setHistory((current) => {
       const existingPieces = current.present.pieces.filter((piece) => itemsById.has(piece.itemId));
@@ -46,7 +56,7 @@ export function useDraftState(
 
   return {
     draft,
-    items: draft.canvas.pieces.flatMap((piece) => itemsById.get(piece.itemId) ?? []),
+    items,
     canUndo: history.past.length > 0,
     canRedo: history.future.length > 0,
     undo: () => setHistory(undoStep),
@@ -54,6 +64,6 @@ export function useDraftState(
     editPieces,
     setBackground: (background) =>
       setHistory((current) => pushState(current, { ...current.present, background })),
-    editDetails: (changes) => setDetails((current) => ({ ...current, ...changes })),
+    editDetails,
   };
 }

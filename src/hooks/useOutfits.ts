@@ -1,12 +1,13 @@
 import {
   findOutfitView,
   listOutfitViews,
+  listPlannedDates,
   listWornDates,
   OUTFIT_VIEW_TABLES,
   type OutfitFilter,
   type OutfitView,
 } from '../db/outfitRepository';
-import { wearDays } from '../db/schema';
+import { items, outfits, planEntries, wearDays } from '../db/schema';
 import { useLocalQuery } from './useLocalQuery';
 
 /** Newest first. */
@@ -33,5 +34,26 @@ export function useWornDates(outfitId: string): string[] | undefined {
     key: ['wornDates', outfitId],
     tables: [wearDays],
     read: (sql) => listWornDates(sql, outfitId),
+  });
+}
+
+/** The outfits whose thumbnail is missing or out of date. */
+export function useStaleOutfits(isEnabled: boolean): OutfitView[] | undefined {
+  return useLocalQuery({
+    key: ['staleOutfits'],
+    tables: [outfits, items],
+    read: async (sql) =>
+      (await listOutfitViews(sql)).filter(
+        (outfit) => outfit.thumbnailSignature !== outfit.currentSignature,
+      ),
+    isEnabled,
+  });
+}
+
+export function usePlannedDates(outfitId: string, firstDate: string): string[] | undefined {
+  return useLocalQuery({
+    key: ['plannedDates', outfitId, firstDate],
+    tables: [planEntries],
+    read: (sql) => listPlannedDates(sql, outfitId, firstDate),
   });
 }

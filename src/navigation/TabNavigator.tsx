@@ -7,6 +7,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType, ReactElement } from 'react';
 
 import { Icon, type IconName } from '../components/common/Icon';
+import { ThumbnailRenderer } from '../components/outfits/ThumbnailRenderer';
 import { useIsTablet } from '../hooks/useIsTablet';
 import { CalendarScreen } from '../screens/calendar/CalendarScreen';
 import { ClosetScreen } from '../screens/closet/ClosetScreen';
@@ -29,36 +30,40 @@ export function TabNavigator(): ReactElement {
   const tabBarPosition = useIsTablet() ? 'left' : 'bottom';
 
   return (
-    <Tab.Navigator
-      tabBar={(props) => <TabBar {...props} />}
-      screenOptions={{ headerShown: false, tabBarPosition }}
-    >
-      <Tab.Screen
-        name="ClosetTab"
-        component={ClosetStack}
-        options={createTabOptions('Closet', 'wardrobe-outline', 'wardrobe')}
-      />
-      <Tab.Screen
-        name="OutfitsTab"
-        component={OutfitsStack}
-        options={createTabOptions('Outfits', 'tshirt-crew-outline', 'tshirt-crew')}
-      />
-      <Tab.Screen
-        name="CollectionsTab"
-        component={CollectionsStack}
-        options={createTabOptions('Collections', 'bag-suitcase-outline', 'bag-suitcase')}
-      />
-      <Tab.Screen
-        name="CalendarTab"
-        component={CalendarStack}
-        options={createTabOptions('Calendar', 'calendar-blank-outline', 'calendar-blank')}
-      />
-      <Tab.Screen
-        name="InsightsTab"
-        component={InsightsStack}
-        options={createTabOptions('Insights', 'chart-box-outline', 'chart-box')}
-      />
-    </Tab.Navigator>
+    <>
+      {/* The tabs cover it. */}
+      <ThumbnailRenderer />
+      <Tab.Navigator
+        tabBar={(props) => <TabBar {...props} />}
+        screenOptions={{ headerShown: false, tabBarPosition }}
+      >
+        <Tab.Screen
+          name="ClosetTab"
+          component={ClosetStack}
+          options={createTabOptions('Closet', 'wardrobe-outline', 'wardrobe')}
+        />
+        <Tab.Screen
+          name="OutfitsTab"
+          component={OutfitsStack}
+          options={createTabOptions('Outfits', 'tshirt-crew-outline', 'tshirt-crew')}
+        />
+        <Tab.Screen
+          name="CollectionsTab"
+          component={CollectionsStack}
+          options={createTabOptions('Collections', 'bag-suitcase-outline', 'bag-suitcase')}
+        />
+        <Tab.Screen
+          name="CalendarTab"
+          component={CalendarStack}
+          options={createTabOptions('Calendar', 'calendar-blank-outline', 'calendar-blank')}
+        />
+        <Tab.Screen
+          name="InsightsTab"
+          component={InsightsStack}
+          options={createTabOptions('Insights', 'chart-box-outline', 'chart-box')}
+        />
+      </Tab.Navigator>
+    </>
   );
 }
 

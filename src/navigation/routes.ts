@@ -2,7 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { ClosetFilter } from '../domain/closetFilter';
-import type { Occasion, Outfit } from '../domain/entities';
+import type { DraftRequest, ModelPreviewFields } from '../domain/outfitDraft';
 
 export type PaywallReason =
   | 'itemLimit'
@@ -39,12 +39,10 @@ export type RootRouteParams = {
   CutoutRepair: { itemId: string };
 
   Outfit: { outfitId: string };
-  OutfitEditor:
-    | { outfitId?: string; itemIds?: string[]; occasion?: Occasion; source?: Outfit['source'] }
-    | undefined;
+  OutfitEditor: (DraftRequest & { modelPreview?: ModelPreviewFields }) | undefined;
   Suggestions: undefined;
   PlanProposal: { collectionId?: string } | undefined;
-  ModelPreview: undefined;
+  ModelPreview: { itemIds: string[]; outfitId?: string };
 
   Collection: { collectionId: string };
   CollectionForm: { collectionId?: string } | undefined;

@@ -36,10 +36,10 @@ export function removePiece(pieces: CanvasPiece[], itemId: string): CanvasPiece[
 export function transformPiece(
   pieces: CanvasPiece[],
   itemId: string,
-  transform: PieceTransform,
+  getTransform: (current: PieceTransform) => PieceTransform,
 ): CanvasPiece[] {
   return pieces.map((piece) =>
-    piece.itemId === itemId ? { ...piece, ...constrainTransform(transform) } : piece,
+    piece.itemId === itemId ? { ...piece, ...constrainTransform(getTransform(piece)) } : piece,
   );
 }
 

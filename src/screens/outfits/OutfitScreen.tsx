@@ -2,11 +2,19 @@ import type { ReactElement } from 'react';
 
 import { Screen } from '../../components/common/Screen';
 import { StackHeader } from '../../components/common/StackHeader';
+import { OutfitNotFound } from '../../components/outfits/OutfitNotFound';
+import { OutfitPage } from '../../components/outfits/OutfitPage';
+import { useOutfit } from '../../hooks/useOutfits';
+import type { ScreenProps } from '../../navigation/routes';
 
-export function OutfitScreen(): ReactElement {
+export function OutfitScreen({ route }: ScreenProps<'Outfit'>): ReactElement {
+  const outfit = useOutfit(route.params.outfitId);
+  if (outfit) return <OutfitPage key={outfit.id} outfit={outfit} />;
+
   return (
     <Screen>
-      <StackHeader title="Outfit" />
+      <StackHeader />
+      {outfit === null && <OutfitNotFound />}
     </Screen>
   );
 }

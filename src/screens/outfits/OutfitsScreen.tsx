@@ -1,12 +1,121 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { Chip } from '../../components/common/Chip';
+import { EmptyState } from '../../components/common/EmptyState';
+import { FloatingButton } from '../../components/common/FloatingButton';
 import { Screen } from '../../components/common/Screen';
 import { TabHeader } from '../../components/common/TabHeader';
+import { Text } from '../../components/common/Text';
+import { Illustration } from '../../components/illustrations/Illustration';
+import { DraftBanner } from '../../components/outfits/DraftBanner';
+import { OutfitFilters } from '../../components/outfits/OutfitFilters';
+import { OutfitGrid } from '../../components/outfits/OutfitGrid';
+import type { Occasion } from '../../domain/entities';
+import { useAction } from '../../hooks/useAction';
+import { useCollections } from '../../hooks/useCollections';
+import { useOutfits } from '../../hooks/useOutfits';
+import { usePlan } from '../../hooks/usePlan';
+import { usePlanGate } from '../../hooks/usePlanGate';
+import { useConnectionStatus, useHasSyncedOnce } from '../../hooks/useSyncStatus';
+import type { ScreenProps } from '../../navigation/routes';
+import { FLOATING_BUTTON_CLEARANCE, GUTTER, spacing } from '../../styles/layout';
 
-export function OutfitsScreen(): ReactElement {
+export function OutfitsScreen({ navigation }: ScreenProps<'Outfits'>): ReactElement {
+  const gate = usePlanGate();
+  const plan = usePlan();
+  const hasSyncedOnce = useHasSyncedOnce();
+  const { isOffline } = useConnectionStatus();
+  const [occasion, setOccasion] = useState<Occasion>();
+  const [collectionId, setCollectionId] = useState<string>();
+  const collections = useCollections() ?? [];
+  const collection = collections.find(({ id }) => id === collectionId);
+  const allOutfits = useOutfits();
+  const collectionOutfits = allOutfits?.filter(
+    ({ id }) => !collection || collection.outfitIds.includes(id),
+  );
+  const outfits = collectionOutfits?.filter((outfit) => !occasion || outfit.occasion === occasion);
+
+  const isEmpty = allOutfits?.length === 0;
+  const isLoading = !outfits || (isEmpty && !hasSyncedOnce && !isOffline);
+
+  function clearFilters(): void {
+    setOccasion(undefined);
+    setCollectionId(undefined);
+  }
+
+  const createOutfit = useAction(async () => {
+    if (!(await gate.requireOutfitSlot())) return;
+    // A filter would hide the new outfit when the editor closes.
+    clearFilters();
+    navigation.navigate('OutfitEditor');
+  });
+
+  function renderContent(): ReactElement {
+    if (isLoading || outfits.length > 0) {
+      return (
+        <OutfitGrid
+          outfits={isLoading ? undefined : outfits}
+          paddingBottom={FLOATING_BUTTON_CLEARANCE}
+          onPress={(outfitId) => navigation.navigate('Outfit', { outfitId })}
+        />
+      );
+    }
+    return isEmpty ? (
+      <EmptyState
+        illustration={<Illustration variant="outfits" />}
+        title="No outfits yet"
+        message="Mix pieces from your closet on the canvas and save the looks you love."
+        action={{ label: 'New outfit', icon: 'plus', onPress: () => createOutfit.run() }}
+      />
+    ) : (
+      <EmptyState
+        illustration={<Illustration variant="noResults" />}
+        title="No outfits match"
+        action={{ label: 'Clear filters', onPress: clearFilters }}
+      />
+    );
+  }
+
   return (
-    <Screen>
-      <TabHeader title="Outfits" />
+    <Screen
+      floatingAction={
+        !isLoading &&
+        !isEmpty && <FloatingButton label="New outfit" onPress={() => createOutfit.run()} />
+      }
+    >
+      <TabHeader title="Outfits">
+        <View style={styles.headerAction}>
+          <Chip
+            variant="action"
+            icon="creation"
+            label="Suggest outfits"
+            onPress={() => navigation.navigate('Suggestions')}
+          />
+        </View>
+      </TabHeader>
+      {!isEmpty && plan?.outfitLimit != null && (
+        <Text variant="detail" color="foregroundMuted" style={styles.allowance}>
+          {Math.min(plan.outfitCount, plan.outfitLimit)} of {plan.outfitLimit} free outfits used
+        </Text>
+      )}
+      <DraftBanner />
+      {collectionOutfits && !isEmpty && (
+        <OutfitFilters
+          outfits={collectionOutfits}
+          collections={collections}
+          collection={collection}
+          occasion={occasion}
+          onChangeCollection={setCollectionId}
+          onChangeOccasion={setOccasion}
+        />
+      )}
+      {renderContent()}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  headerAction: { flexShrink: 1, marginRight: spacing.sm },
+  allowance: { paddingHorizontal: GUTTER, paddingBottom: spacing.sm },
+});
