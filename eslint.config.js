@@ -9,7 +9,7 @@ const LAYERS = [
   ['src/db', 'src/api'],
   ['src/domain'],
 ];
-const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**', 'e2e/**'];
+const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**', 'e2e/**', 'benchmarks/**'];
 
 const layerZones = LAYERS.slice(1).map((directories, index) => ({
   target: directories,

@@ -1,0 +1,48 @@
+import { addDays } from 'date-fns/addDays';
+
+import { createTestServices } from '../../test/createTestServices';
+import { buildItemCreate } from '../../test/factories';
+import { openTestAccount } from '../../test/testAccount';
+import { writeLocalValue } from '../db/localValueRepository';
+import { deleteExpiredData } from './deleteExpiredData';
+
+let services, account, photoKey;
+
+async function runWeeklyCleanups(runCount) {
+  for (let run = 0; run < runCount; run++) {
+    await deleteExpiredData(account.syncContext);
+    services.clock.currentTime = addDays(services.clock.currentTime, 7);
+  }
+}
+
+beforeEach(async () => {
+  services = createTestServices();
+  account = await openTestAccount(services);
+  ({ photoKey } = await account.media.importPhoto('file:///shirt.jpg'));
+});
+
+describe('deleteExpiredData', () => {
+  it('keeps an unreferenced photo on the first run', async () => {
+    await runWeeklyCleanups(1);
+    expect(await account.media.listKeys()).toEqual([photoKey]);
+  });
+
+  it('deletes a photo that is unreferenced on two runs', async () => {
+    await runWeeklyCleanups(2);
+    expect(await account.media.listKeys()).toEqual([]);
+  });
+
+  it("keeps an item's photo", async () => {
+    await account.mutate(buildItemCreate({ originalPhotoKey: photoKey }));
+    await runWeeklyCleanups(6);
+    expect(await account.media.listKeys()).toEqual([photoKey]);
+  });
+
+  it("keeps a draft's photo", async () => {
+    await account.database.write((transaction) =>
+      writeLocalValue(transaction, { key: 'draft', defaultValue: null }, { photoKey }),
+    );
+    await runWeeklyCleanups(6);
+    expect(await account.media.listKeys()).toEqual([photoKey]);
+  });
+});
