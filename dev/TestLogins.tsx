@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 
-import { getErrorMessage } from '../src/api/errorMessages';
 import { Chip } from '../src/components/common/Chip';
 import { ChipRow } from '../src/components/common/ChipRow';
 import { Field } from '../src/components/common/Field';
 import { useServices } from '../src/contexts/ServicesContext';
+import { useSession } from '../src/contexts/SessionContext';
 import { useShowToast } from '../src/contexts/ToastContext';
-import { useSignIn } from '../src/hooks/useSignIn';
 
 // The dev server seeds these accounts.
 const TEST_LOGINS = [
@@ -14,20 +13,23 @@ const TEST_LOGINS = [
   { label: 'Demo closet', email: 'plus@pleat.test' },
 ];
 
-/** Signs in through the real API, with the code that the dev server's mail sender recorded. */
+/** Signs in without a code, through a route that only the dev server has. */
 export function TestLogins(): ReactElement {
   const { apiUrl, fetch } = useServices();
-  const { requestCode, verifyCode } = useSignIn();
+  const { startSession } = useSession();
   const showToast = useShowToast();
 
   async function signIn(email: string): Promise<void> {
     try {
-      await requestCode(email);
-      const response = await fetch(`${apiUrl}/dev/mail/latest?email=${encodeURIComponent(email)}`);
-      const { code } = await response.json();
-      await verifyCode(email, code);
+      const response = await fetch(`${apiUrl}/dev/session`, {
+        method: 'POST',
+        headers: { 'Content-Type': 'application/json' },
+        body: JSON.stringify({ email }),
+      });
+      if (!response.ok) throw new Error(`status ${response.status}`);
+      await startSession(await response.json());
     } catch (error) {
-      showToast({ message: getErrorMessage(error) });
+      showToast({ message: `POST ${apiUrl}/dev/session failed: ${error}` });
     }
   }
 

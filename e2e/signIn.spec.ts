@@ -40,3 +40,11 @@ test('offers Retry when the code request times out', async ({ app, page }) => {
 
   await expect(page.getByText('Check your inbox')).toBeVisible();
 });
+
+test('signs in with a test login', async ({ app, page }) => {
+  await app.launch();
+
+  await page.getByRole('button', { name: 'Free account' }).click();
+
+  await expect(page.getByRole('tab', { name: 'Closet', selected: true })).toBeVisible();
+});

@@ -30,13 +30,14 @@ export const baseConfig = {
     locale: 'en-GB',
     timezoneId: 'Europe/Amsterdam',
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromium() },
+    // Phones do not hint fonts, and hinting distorts the spacing between letters.
+    launchOptions: { executablePath: findChromium(), args: ['--font-render-hinting=none'] },
   },
   webServer: [
     {
       name: 'API',
-      command: 'npm run dev --prefix server',
-      cwd: ROOT_DIRECTORY,
+      command: process.env.E2E_KEEP_DATABASE ? 'npm run dev' : 'npm run dev:reset && npm run dev',
+      cwd: `${ROOT_DIRECTORY}/server`,
       env: { PORT: String(API_PORT), DATABASE_URL: getDatabaseUrl(), DATA_DIRECTORY },
       url: `${API_URL}/health`,
       reuseExistingServer: !process.env.CI,

@@ -32,9 +32,8 @@ export async function getLatestCode(email: string): Promise<string> {
   return code;
 }
 
-export async function createSession(email: string): Promise<Session> {
-  await requestApi('/auth/code', { email });
-  return requestApi('/auth/verify', { email, code: await getLatestCode(email) });
+export function createSession(email: string): Promise<Session> {
+  return requestApi('/dev/session', { email });
 }
 
 export function setPlan(email: string, plan: TestPlan): Promise<void> {

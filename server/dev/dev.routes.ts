@@ -3,7 +3,8 @@ import { ApiError } from '../src/http/api-error.js';
 import { defineJsonResponse, emptyResponse } from '../src/http/responses.js';
 import { definePublicRoute, type Route } from '../src/http/route.js';
 import { findOrCreateUser } from '../src/modules/account/user.service.js';
-import { emailSchema } from '../src/modules/auth/auth.schemas.js';
+import { emailSchema, newSessionSchema } from '../src/modules/auth/auth.schemas.js';
+import { createSession } from '../src/modules/auth/session.service.js';
 import { devPlanSchema, setDevPlan } from './dev-plans.js';
 import type { FakeMailSender } from './fake-mail-sender.js';
 import type { StandIns } from './stand-ins.js';
@@ -41,6 +42,19 @@ const setEntitlementRoute = definePublicRoute(
   },
 );
 
+const createSessionRoute = definePublicRoute(
+  {
+    operationId: 'createDevSession',
+    method: 'post',
+    path: '/dev/session',
+    summary: 'Sign in without a code, and create the account if it is missing',
+    request: { body: z.object({ email: emailSchema }) },
+    response: defineJsonResponse(newSessionSchema),
+  },
+  async ({ body }, services) =>
+    createSession(services, await findOrCreateUser(services.database, body.email)),
+);
+
 export function createDevRoutes({ mailSender }: StandIns): Route[] {
-  return [createLatestMailRoute(mailSender), setEntitlementRoute];
+  return [createLatestMailRoute(mailSender), setEntitlementRoute, createSessionRoute];
 }

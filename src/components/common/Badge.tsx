@@ -56,5 +56,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xxs,
     borderRadius: radii.md,
   },
-  label: { flexShrink: 1, fontSize: 11, lineHeight: 15, letterSpacing: -0.1 },
+  label: { flexShrink: 1, fontSize: 10, lineHeight: 14 },
 });
