@@ -30,6 +30,11 @@ const MESSAGES_BY_CODE: Record<string, string> = {
   read_only: 'It is read-only without Pleat Plus.',
   already_requested: 'Already requested',
   no_garment_found: "We couldn't find a garment in this photo.",
+  closet_incomplete:
+    "Add more items to get suggestions. Items that are still uploading don't count yet.",
+  seed_conflict:
+    "Those pieces can't be worn together. An outfit has room for one coat or jacket, over one blazer or cardigan.",
+  closet_changed: 'Your closet changed while we were working. Please try again.',
   source_changed: 'The photo changed while we were working on it.',
 };
 

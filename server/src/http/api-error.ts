@@ -13,6 +13,8 @@ export const STATUS_BY_ERROR_CODE = {
   storage_limit_reached: 413,
   unsupported_media_type: 415,
   corrupt_image: 422,
+  closet_incomplete: 422,
+  seed_conflict: 422,
   quota_exhausted: 429,
   rate_limited: 429,
   internal_error: 500,

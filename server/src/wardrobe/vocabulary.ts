@@ -101,5 +101,7 @@ export const FIELD_LIMITS = {
   urlLength: 2048,
   strokeCount: 200,
   strokePointCount: 500,
+  seedItemCount: 8,
+  plannedDayCount: 31,
   mutationBatchSize: 100,
 } as const;

@@ -1,5 +1,9 @@
 import { z } from 'zod';
 import { fractionSchema, idSchema } from '../../wardrobe/field.schemas.js';
+import {
+  suggestionsResultSchema,
+  suggestRequestSchema,
+} from '../suggestions/suggestion.schemas.js';
 
 const requestIdSchema = idSchema
   .optional()
@@ -8,6 +12,7 @@ const requestIdSchema = idSchema
 export const aiJobRequestSchema = z
   .discriminatedUnion('kind', [
     z.object({ id: requestIdSchema, kind: z.literal('removeBg'), itemId: idSchema }),
+    suggestRequestSchema.safeExtend({ id: requestIdSchema }),
   ])
   .meta({ id: 'AiJobRequest' });
 export type AiJobRequest = z.infer<typeof aiJobRequestSchema>;
@@ -15,12 +20,13 @@ export type AiJobRequest = z.infer<typeof aiJobRequestSchema>;
 export const aiJobResultSchema = z
   .discriminatedUnion('type', [
     z.object({ type: z.literal('item'), itemId: idSchema }).describe('Sync delivers the item.'),
+    suggestionsResultSchema,
   ])
   .meta({ id: 'AiJobResult' });
 export type AiJobResult = z.infer<typeof aiJobResultSchema>;
 
 export const jobErrorCodeSchema = z
-  .enum(['processing_failed', 'source_changed', 'no_garment_found'])
+  .enum(['processing_failed', 'source_changed', 'no_garment_found', 'closet_changed'])
   .meta({ id: 'JobErrorCode' });
 export type JobErrorCode = z.infer<typeof jobErrorCodeSchema>;
 

@@ -2,6 +2,7 @@ import { analyzeJob } from '../items/jobs/analyze.job.js';
 import { removeBackgroundJob } from '../items/jobs/remove-background.job.js';
 import { renderJob } from '../items/jobs/render.job.js';
 import { repairJob } from '../items/jobs/repair.job.js';
+import { suggestJob } from '../suggestions/suggest.job.js';
 import type { JobHandler } from './job-handler.js';
 import type { JobKind } from './job.table.js';
 
@@ -10,4 +11,5 @@ export const JOB_HANDLERS: Record<JobKind, JobHandler> = {
   removeBg: removeBackgroundJob,
   render: renderJob,
   repair: repairJob,
+  suggest: suggestJob,
 };
