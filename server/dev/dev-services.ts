@@ -22,6 +22,7 @@ const DEFAULT_ENVIRONMENT = {
 const devConfigSchema = databaseConfigSchema.extend({
   DATA_DIRECTORY: z.string(),
   PORT: portSchema,
+  SEED_PHOTO_DIRECTORY: z.string().optional(),
 });
 
 type DevConfig = z.infer<typeof devConfigSchema>;

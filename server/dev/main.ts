@@ -11,6 +11,7 @@ import { createDemoClosetRoute } from './demo/demo-closet.routes.js';
 import { createGarmentImageLoader } from './demo/garment-images.js';
 import { createDevServices, DEFAULT_DATA_DIRECTORY, readDevConfig } from './dev-services.js';
 import { createDevRoutes } from './dev.routes.js';
+import { seedPhotos } from './photo-import/seed-photos.js';
 import { seedDevData, TEST_LOGINS } from './seed.js';
 
 const JOB_CONCURRENCY = 2;
@@ -24,6 +25,7 @@ await runProcess(async () => {
   const loadGarmentImages = createGarmentImageLoader(GARMENT_CACHE_DIRECTORY);
   console.log('Seeding the test logins. The first start also renders the demo garments.');
   await seedDevData(services, loadGarmentImages);
+  if (config.SEED_PHOTO_DIRECTORY) await seedPhotos(services, config.SEED_PHOTO_DIRECTORY);
 
   const app = express()
     // The browser preview has another origin. The phone needs no CORS.

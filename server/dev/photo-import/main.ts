@@ -5,6 +5,7 @@ import { findOrCreateUser } from '../../src/modules/account/user.service.js';
 import { runJobsUntilIdle } from '../../src/modules/ai-jobs/job-runner.js';
 import { emailSchema } from '../../src/modules/auth/auth.schemas.js';
 import { runProcess } from '../../src/process/lifecycle.js';
+import { StartupError } from '../../src/process/startup-error.js';
 import { devPlanSchema, setDevPlan } from '../dev-plans.js';
 import { createDevServices, readDevConfig } from '../dev-services.js';
 import { importPhoto } from './import-photo.js';
@@ -32,7 +33,7 @@ function parseOptions(): z.infer<typeof optionsSchema> {
     },
   });
   const { data, error } = optionsSchema.safeParse({ ...values, directory: positionals.at(0) });
-  if (error) throw new Error(`${z.prettifyError(error)}\n${USAGE}`);
+  if (error) throw new StartupError(`${z.prettifyError(error)}\n${USAGE}`);
   return data;
 }
 
