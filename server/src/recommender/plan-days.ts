@@ -38,7 +38,7 @@ const FIRST_EXTRA_PENALTY = 0.4;
 const WEARS_PER_TOP = { cold: 3, warm: 2 };
 const OVERWORN_TOP_PENALTY = 1.8;
 /** On a trip, a combination may return after this many days. */
-const MIN_REPEAT_INTERVAL_DAYS = 4;
+const MIN_REPEAT_INTERVAL_DAYS = 3;
 const REPEATED_TRIP_OUTFIT_PENALTY = 1.5;
 
 function penalizePacking(
