@@ -2,7 +2,9 @@ import { DEFAULT_ACCOUNT_STORAGE_LIMIT_BYTES } from '../src/config.js';
 import type { RateLimiter } from '../src/http/rate-limiter.js';
 import type { Mail } from '../src/mail/mail-sender.js';
 import type { ApiServices, CoreServices } from '../src/services.js';
+import { FakeIdentityProvider } from './fake-identity-provider.js';
 import { FakeMailSender } from './fake-mail-sender.js';
+import { FakeStoreGateway } from './fake-store-gateway.js';
 
 // Browser tests sign in to the same accounts from one address many times a minute.
 const unlimitedRateLimiter: RateLimiter = { consume: () => Promise.resolve() };
@@ -21,5 +23,7 @@ export function createStandIns(onMail?: (mail: Mail) => void): StandIns {
     },
     mailSender: new FakeMailSender(onMail),
     rateLimiter: unlimitedRateLimiter,
+    storeGateways: { apple: new FakeStoreGateway('apple') },
+    identityProviders: { apple: new FakeIdentityProvider(), google: new FakeIdentityProvider() },
   };
 }

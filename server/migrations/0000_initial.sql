@@ -4,6 +4,11 @@ CREATE TABLE "rate_limits" (
 	"expire" bigint
 );
 --> statement-breakpoint
+CREATE TABLE "media_purges" (
+	"directory" text PRIMARY KEY NOT NULL,
+	"due_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "profiles" (
 	"user_id" uuid PRIMARY KEY NOT NULL,
 	"temp_unit" text,
@@ -59,6 +64,20 @@ CREATE TABLE "entitlements" (
 	"user_id" uuid PRIMARY KEY NOT NULL,
 	"plan" text NOT NULL,
 	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "store_subscriptions" (
+	"store" text NOT NULL,
+	"subscription_id" text NOT NULL,
+	"user_id" uuid,
+	"plan" text NOT NULL,
+	"period_started_at" timestamp (3) with time zone NOT NULL,
+	"expires_at" timestamp (3) with time zone,
+	"reported_at" timestamp (3) with time zone NOT NULL,
+	"grace_ends_at" timestamp (3) with time zone,
+	"grace_reported_at" timestamp (3) with time zone,
+	"replaced_subscription_id" text,
+	CONSTRAINT "store_subscriptions_store_subscription_id_pk" PRIMARY KEY("store","subscription_id")
 );
 --> statement-breakpoint
 CREATE TABLE "plan_entries" (
@@ -217,6 +236,19 @@ CREATE TABLE "outfits" (
 	CONSTRAINT "outfits_user_id_id_pk" PRIMARY KEY("user_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "identities" (
+	"provider" text NOT NULL,
+	"subject" text NOT NULL,
+	"user_id" uuid NOT NULL,
+	"refresh_token" text,
+	CONSTRAINT "identities_provider_subject_pk" PRIMARY KEY("provider","subject")
+);
+--> statement-breakpoint
+CREATE TABLE "sign_in_nonces" (
+	"nonce" text PRIMARY KEY NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "processed_mutations" (
 	"user_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -239,6 +271,7 @@ ALTER TABLE "profiles" ADD CONSTRAINT "profiles_user_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "jobs" ADD CONSTRAINT "jobs_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "entitlements" ADD CONSTRAINT "entitlements_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "store_subscriptions" ADD CONSTRAINT "store_subscriptions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "plan_entries" ADD CONSTRAINT "plan_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "plan_entries" ADD CONSTRAINT "plan_entries_user_id_outfit_id_outfits_user_id_id_fk" FOREIGN KEY ("user_id","outfit_id") REFERENCES "public"."outfits"("user_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "wear_days" ADD CONSTRAINT "wear_days_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -259,12 +292,14 @@ ALTER TABLE "media" ADD CONSTRAINT "media_user_id_users_id_fk" FOREIGN KEY ("use
 ALTER TABLE "canvas_pieces" ADD CONSTRAINT "canvas_pieces_user_id_outfit_id_outfits_user_id_id_fk" FOREIGN KEY ("user_id","outfit_id") REFERENCES "public"."outfits"("user_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "canvas_pieces" ADD CONSTRAINT "canvas_pieces_user_id_item_id_items_user_id_id_fk" FOREIGN KEY ("user_id","item_id") REFERENCES "public"."items"("user_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "outfits" ADD CONSTRAINT "outfits_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "identities" ADD CONSTRAINT "identities_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "processed_mutations" ADD CONSTRAINT "processed_mutations_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sync_changes" ADD CONSTRAINT "sync_changes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "jobs_unfinished_index" ON "jobs" USING btree ("user_id","item_id","insertion_order") WHERE "jobs"."state" in ('queued', 'running');--> statement-breakpoint
 CREATE INDEX "jobs_user_id_started_at_index" ON "jobs" USING btree ("user_id","started_at");--> statement-breakpoint
 CREATE INDEX "jobs_user_id_charged_month_index" ON "jobs" USING btree ("user_id","charged_month");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "store_subscriptions_user_id_index" ON "store_subscriptions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "plan_entries_user_id_outfit_id_index" ON "plan_entries" USING btree ("user_id","outfit_id");--> statement-breakpoint
 CREATE INDEX "wear_records_user_id_item_id_index" ON "wear_records" USING btree ("user_id","item_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "catalog_entries_kind_normalized_name_index" ON "catalog_entries" USING btree ("kind","normalized_name");--> statement-breakpoint
@@ -275,4 +310,6 @@ CREATE INDEX "packed_items_user_id_item_id_index" ON "packed_items" USING btree 
 CREATE INDEX "items_user_id_created_at_id_index" ON "items" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "canvas_pieces_user_id_item_id_index" ON "canvas_pieces" USING btree ("user_id","item_id");--> statement-breakpoint
 CREATE INDEX "outfits_user_id_canvas_revision_index" ON "outfits" USING btree ("user_id","canvas_revision");--> statement-breakpoint
+CREATE INDEX "identities_user_id_index" ON "identities" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "sign_in_nonces_expires_at_index" ON "sign_in_nonces" USING btree ("expires_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "sync_changes_user_id_version_index" ON "sync_changes" USING btree ("user_id","version");

@@ -4,13 +4,16 @@ import { createCoreServices } from './core-services.js';
 import { startHttpServer } from './http/listen.js';
 import { PostgresRateLimiter } from './http/rate-limiter.js';
 import { SmtpMailSender } from './mail/smtp-mail-sender.js';
+import { createPlatformServices } from './platform-services.js';
 import { runProcess, waitForShutdownSignal } from './process/lifecycle.js';
 
 await runProcess(async () => {
   const config = readConfig(apiConfigSchema);
+  const platformServices = createPlatformServices(process.env);
   const core = await createCoreServices(config);
   const app = createApp({
     ...core,
+    ...platformServices,
     settings: {
       secretKey: config.SECRET_KEY,
       trustedProxyCount: config.TRUSTED_PROXY_COUNT,

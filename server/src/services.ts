@@ -4,7 +4,9 @@ import type { Database } from './db/database.js';
 import type { RateLimiter } from './http/rate-limiter.js';
 import type { Segmenter } from './imaging/cutout/segmenter.js';
 import type { MailSender } from './mail/mail-sender.js';
+import type { StoreGateways } from './modules/billing/store-gateway.js';
 import type { MediaStore } from './modules/media/stores/media-store.js';
+import type { IdentityProviders } from './modules/social-auth/identity-provider.js';
 
 // An entry point constructs these and passes them down. A function asks for the members that it
 // uses, as `Pick<ApiServices, 'database' | 'clock'>`.
@@ -28,6 +30,8 @@ export interface ApiServices extends CoreServices {
   settings: ApiSettings;
   mailSender: MailSender;
   rateLimiter: RateLimiter;
+  storeGateways: StoreGateways;
+  identityProviders: IdentityProviders;
 }
 
 export interface WorkerServices extends CoreServices {

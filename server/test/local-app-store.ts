@@ -12,12 +12,12 @@ import {
   INTERMEDIATE_EXTENSION_OID,
   LEAF_EXTENSION_OID,
 } from '../src/modules/billing/apple/signed-data.js';
+import { DAY_MS } from './fake-clock.js';
 
 const BUNDLE_ID = 'com.example.pleat';
 const APP_APPLE_ID = 1234567890;
 const KEY_ALGORITHM = { name: 'ECDSA', namedCurve: 'P-256', hash: 'SHA-256' };
 const DER_NULL = new Uint8Array([5, 0]);
-export const DAY_MS = 24 * 60 * 60 * 1000;
 
 interface Signer {
   certificate: X509Certificate;

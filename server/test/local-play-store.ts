@@ -27,11 +27,11 @@ export class LocalPlayStore {
       apiUrl: issuer.url,
       packageName: PACKAGE_NAME,
       serviceAccountKey: {
-        client_email: 'api@example.com',
-        private_key: serviceAccountKeys.privateKey
+        email: 'api@example.com',
+        privateKeyPem: serviceAccountKeys.privateKey
           .export({ type: 'pkcs8', format: 'pem' })
           .toString(),
-        token_uri: `${issuer.url}/token`,
+        tokenUrl: `${issuer.url}/token`,
       },
       push: { ...PUSH, keysUrl: issuer.keysUrl },
     });

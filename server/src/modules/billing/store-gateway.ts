@@ -1,3 +1,5 @@
+import { ApiError } from '../../http/api-error.js';
+
 export const STORES = ['apple', 'google'] as const;
 export type Store = (typeof STORES)[number];
 
@@ -39,5 +41,12 @@ export interface StoreGateway {
   acknowledgePurchase(purchase: VerifiedPurchase): Promise<void>;
 }
 
+/** A store that is not configured has no gateway. */
+export type StoreGateways = Partial<Record<Store, StoreGateway>>;
+
 /** The input is not authentic. A store that is unreachable throws any other error. */
-export class InvalidPurchaseError extends Error {}
+export class InvalidPurchaseError extends ApiError {
+  constructor(detail: string, options?: ErrorOptions) {
+    super('invalid_purchase', detail, options);
+  }
+}

@@ -6,6 +6,7 @@ export interface ExportedItem extends Item {
   brand: string | null;
   materials: string[];
   wearCount: number;
+  photoPath: string | null;
 }
 
 const COLUMNS: { key: keyof ExportedItem; header: string }[] = [
@@ -22,7 +23,7 @@ const COLUMNS: { key: keyof ExportedItem; header: string }[] = [
   { key: 'purchaseDate', header: 'Purchase date' },
   { key: 'wearCount', header: 'Times worn' },
   { key: 'createdAt', header: 'Added' },
-  { key: 'originalPhotoKey', header: 'Photo' },
+  { key: 'photoPath', header: 'Photo' },
   { key: 'id', header: 'Id' },
 ];
 

@@ -1,5 +1,6 @@
 import { errors, jwtVerify, type JWTVerifyGetKey } from 'jose';
 import { z } from 'zod';
+import { ApiError } from '../../http/api-error.js';
 
 export const GOOGLE_ISSUERS = ['accounts.google.com', 'https://accounts.google.com'];
 export const GOOGLE_KEYS_URL = 'https://www.googleapis.com/oauth2/v3/certs';
@@ -24,7 +25,11 @@ export interface IdTokenRules {
 }
 
 /** The token is not authentic. A key server that is unreachable throws any other error. */
-export class InvalidIdTokenError extends Error {}
+export class InvalidIdTokenError extends ApiError {
+  constructor(detail: string, options?: ErrorOptions) {
+    super('invalid_identity', detail, options);
+  }
+}
 
 const INVALID_TOKEN_ERRORS = [
   errors.JWSInvalid,

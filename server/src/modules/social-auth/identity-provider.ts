@@ -18,7 +18,8 @@ export interface RevocableIdentityProvider extends IdentityProvider {
   revokeToken(refreshToken: string): Promise<void>;
 }
 
+/** A provider that is not configured is absent. */
 export interface IdentityProviders {
-  apple: RevocableIdentityProvider;
-  google: IdentityProvider;
+  apple?: RevocableIdentityProvider;
+  google?: IdentityProvider;
 }

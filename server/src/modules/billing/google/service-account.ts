@@ -6,13 +6,11 @@ import { postForm } from '../../../http/post-form.js';
 const SCOPE = 'https://www.googleapis.com/auth/androidpublisher';
 const REFRESH_MARGIN_SECONDS = 60;
 
-/** The fields that we use of a service account's JSON key file. */
-export const serviceAccountKeySchema = z.object({
-  client_email: z.string(),
-  private_key: z.string(),
-  token_uri: z.url(),
-});
-export type ServiceAccountKey = z.infer<typeof serviceAccountKeySchema>;
+export interface ServiceAccountKey {
+  email: string;
+  privateKeyPem: string;
+  tokenUrl: string;
+}
 
 const tokenResponseSchema = z.object({ access_token: z.string(), expires_in: z.number() });
 
@@ -22,14 +20,14 @@ export class ServiceAccount {
   private cachedToken: { value: string; refreshAtMs: number } | null = null;
 
   constructor(private readonly key: ServiceAccountKey) {
-    this.privateKey = createPrivateKey(key.private_key);
+    this.privateKey = createPrivateKey(key.privateKeyPem);
   }
 
   async getAccessToken(): Promise<string> {
     if (this.cachedToken && Date.now() < this.cachedToken.refreshAtMs) {
       return this.cachedToken.value;
     }
-    const response = await postForm(this.key.token_uri, {
+    const response = await postForm(this.key.tokenUrl, {
       grant_type: 'urn:ietf:params:oauth:grant-type:jwt-bearer',
       assertion: await this.createAssertion(),
     });
@@ -42,8 +40,8 @@ export class ServiceAccount {
   private createAssertion(): Promise<string> {
     return new SignJWT({ scope: SCOPE })
       .setProtectedHeader({ alg: 'RS256', typ: 'JWT' })
-      .setIssuer(this.key.client_email)
-      .setAudience(this.key.token_uri)
+      .setIssuer(this.key.email)
+      .setAudience(this.key.tokenUrl)
       .setIssuedAt()
       .setExpirationTime('5 minutes')
       .sign(this.privateKey);

@@ -1,0 +1,137 @@
+import { randomUUID } from 'node:crypto';
+import { sql } from 'drizzle-orm';
+import { describe, expect } from 'vitest';
+import {
+  buildPieces,
+  createCatalogRequest,
+  createCollection,
+  createItem,
+  createOutfit,
+} from '../../../test/factories.js';
+import { it } from '../../../test/fixtures.js';
+import type { TestServer } from '../../../test/test-server.js';
+import { buildMutation, type TestUser } from '../../../test/test-user.js';
+import type { Database } from '../../db/database.js';
+import type { MediaStore } from '../media/stores/media-store.js';
+import { MEDIA_PURGE_DELAY_MS, purgeDeletedMedia } from './account-deletion.service.js';
+
+/** Reads the tables from the database's schema, so that a table added later is covered. */
+async function listTablesThatMention(database: Database, user: TestUser): Promise<string[]> {
+  const tables = await database.execute<{ name: string }>(
+    sql`select table_name as name from information_schema.tables where table_schema = 'public'`,
+  );
+  const tableNames: string[] = [];
+  for (const { name } of tables.rows) {
+    const { rowCount } = await database.execute(
+      sql`select from ${sql.identifier(name)} as row where row::text ~ ${`${user.id}|${user.email}`}`,
+    );
+    if (rowCount) tableNames.push(name);
+  }
+  return tableNames;
+}
+
+function listFiles(server: TestServer, user: TestUser): string[] {
+  return [...server.services.mediaStore.objects.keys()].filter((path) => path.includes(user.id));
+}
+
+async function fillAccount(server: TestServer, user: TestUser): Promise<void> {
+  const itemId = await createItem(user, { brandId: await createCatalogRequest(user, 'Nordhaven') });
+  const outfitId = await createOutfit(user, { pieces: buildPieces([itemId]) });
+  await user.applyAll([
+    buildMutation('profile.update', 'profile', { tempUnit: 'F' }),
+    buildMutation('collection.addOutfit', await createCollection(user), { outfitId }),
+    buildMutation('planEntry.assign', '2027-01-11', { outfitId }),
+    buildMutation('wearDay.mark', '2027-01-11', { outfitId, itemIds: [itemId] }),
+  ]);
+  await user.startJob({ id: randomUUID(), kind: 'removeBg', itemId });
+  await server.anonymous.post('/auth/code').send({ email: user.email }).expect(204);
+  await server.anonymous
+    .post('/auth/google')
+    .send({ idToken: `email=${user.email}` })
+    .expect(200);
+  const proof = `subscriptionId=${randomUUID()}&accountId=${user.id}&plan=monthly&periodStartedAt=2027-01-01&expiresAt=2099-01-01`;
+  await user.post('/billing/purchases', { store: 'apple', proof }).expect(200);
+}
+
+async function runFinalPurge({ services }: TestServer): Promise<void> {
+  services.clock.advance(MEDIA_PURGE_DELAY_MS);
+  await purgeDeletedMedia(services);
+}
+
+describe('DELETE /account', () => {
+  it('leaves only the scheduled purge in the database', async ({ server, subscriber }) => {
+    await fillAccount(server, subscriber);
+
+    await subscriber.request('delete', '/account').expect(200);
+
+    expect(await listTablesThatMention(server.services.database, subscriber)).toEqual([
+      'media_purges',
+    ]);
+  });
+
+  it('deletes the files at once', async ({ server, subscriber }) => {
+    await fillAccount(server, subscriber);
+
+    await subscriber.request('delete', '/account').expect(200);
+
+    expect(listFiles(server, subscriber)).toEqual([]);
+  });
+
+  it('leaves no row or file when a running job writes after the deletion', async ({
+    server,
+    subscriber,
+  }) => {
+    await fillAccount(server, subscriber);
+    const { database, mediaStore } = server.services;
+    const deletingMediaStore: MediaStore = {
+      get: (path) => mediaStore.get(path),
+      deleteDirectory: (directory) => mediaStore.deleteDirectory(directory),
+      async put(path, bytes) {
+        await subscriber.request('delete', '/account');
+        await mediaStore.put(path, bytes);
+      },
+    };
+    await server.runJobs({ mediaStore: deletingMediaStore });
+    expect(listFiles(server, subscriber)).not.toEqual([]);
+
+    await runFinalPurge(server);
+
+    expect(listFiles(server, subscriber)).toEqual([]);
+    expect(await listTablesThatMention(database, subscriber)).toEqual([]);
+  });
+
+  it("keeps another account's rows and files", async ({ server, user, subscriber }) => {
+    await fillAccount(server, subscriber);
+    const changes = await subscriber.pull();
+    const files = listFiles(server, subscriber);
+
+    await user.request('delete', '/account').expect(200);
+    await runFinalPurge(server);
+
+    expect(await subscriber.pull()).toEqual(changes);
+    expect(listFiles(server, subscriber)).toEqual(files);
+  });
+
+  it("answers account_deleted to the account's sessions", async ({ user }) => {
+    await user.request('delete', '/account').expect(200);
+
+    const response = await user.post('/sync', { cursor: null, mutations: [] });
+
+    expect(response.body).toMatchObject({ status: 401, code: 'account_deleted' });
+  });
+});
+
+describe('the database schema', () => {
+  it('has no user_id column that a deletion would leave behind', async ({ testDatabase }) => {
+    const { rows } = await testDatabase.database.execute(sql`
+      select table_name from information_schema.columns
+      where table_schema = 'public' and column_name = 'user_id' and not exists (
+        select from pg_constraint
+        join pg_attribute on attrelid = conrelid and attnum = any(conkey) and attname = 'user_id'
+        where conrelid = table_name::text::regclass and contype = 'f' and confdeltype in ('c', 'n')
+      )
+    `);
+
+    expect(rows).toEqual([]);
+  });
+});

@@ -1,0 +1,117 @@
+import type { Test } from 'supertest';
+import { describe, expect } from 'vitest';
+import { it as baseIt } from '../../../test/fixtures.js';
+import { LocalPlayStore } from '../../../test/local-play-store.js';
+import type { TestServer } from '../../../test/test-server.js';
+import type { TestUser } from '../../../test/test-user.js';
+
+let playStore: LocalPlayStore;
+
+const it = baseIt.extend<{ server: TestServer }>({
+  server: async ({ startServer }, use) => {
+    playStore = await LocalPlayStore.start();
+    await use(await startServer({ storeGateways: { google: playStore.gateway } }));
+  },
+});
+
+function buySubscription(buyer: TestUser): string {
+  return playStore.createSubscription({
+    externalAccountIdentifiers: { obfuscatedExternalAccountId: buyer.id },
+  });
+}
+
+function submit(user: TestUser, purchaseToken: string): Test {
+  return user.post('/billing/purchases', { store: 'google', proof: purchaseToken });
+}
+
+function createPush(server: TestServer, purchaseToken: string): Test {
+  return server.anonymous
+    .post('/billing/notifications/google')
+    .send(playStore.createPushBody({ subscriptionNotification: { purchaseToken } }));
+}
+
+async function notify(server: TestServer, purchaseToken: string): Promise<number> {
+  const authorization = await playStore.createPushAuthorization();
+  return (await createPush(server, purchaseToken).set('Authorization', authorization)).status;
+}
+
+describe('POST /billing/purchases with a Google Play token', () => {
+  it('returns the entitlement that Google reports', async ({ user }) => {
+    const response = await submit(user, buySubscription(user));
+
+    expect(response.body).toMatchObject({ plan: 'monthly', active: true });
+  });
+
+  it('acknowledges a purchase once', async ({ user }) => {
+    const purchaseToken = buySubscription(user);
+
+    await submit(user, purchaseToken);
+    await submit(user, purchaseToken);
+
+    expect(playStore.acknowledgedTokens).toEqual([purchaseToken]);
+  });
+
+  it("rejects another account's purchase", async ({ server, user }) => {
+    const response = await submit(user, buySubscription(await server.createUser()));
+
+    expect(response.body).toMatchObject({ code: 'purchase_in_use' });
+  });
+
+  it('rejects a token that Google does not know', async ({ user }) => {
+    const response = await submit(user, 'yearly');
+
+    expect(response.body).toMatchObject({ code: 'invalid_purchase' });
+  });
+
+  it('returns 503 for a store that is not configured', async ({ user }) => {
+    await user.post('/billing/purchases', { store: 'apple', proof: 'a' }).expect(503);
+  });
+});
+
+describe('POST /billing/notifications/google', () => {
+  it('ends access when the subscription is revoked', async ({ server, user }) => {
+    const purchaseToken = buySubscription(user);
+    await submit(user, purchaseToken);
+    playStore.updateSubscription(purchaseToken, {
+      subscriptionState: 'SUBSCRIPTION_STATE_EXPIRED',
+    });
+
+    await notify(server, purchaseToken);
+
+    expect((await user.sync()).entitlement.active).toBe(false);
+  });
+
+  it('replaces the linked subscription at a change of plan', async ({ server, user }) => {
+    const linkedPurchaseToken = buySubscription(user);
+    await submit(user, linkedPurchaseToken);
+    const expiryTime = '2090-01-01T00:00:00.000Z';
+    const lineItems = [
+      { productId: 'pleat.plus', expiryTime, offerDetails: { basePlanId: 'yearly' } },
+    ];
+
+    await notify(server, playStore.createSubscription({ linkedPurchaseToken, lineItems }));
+
+    expect((await user.sync()).entitlement).toMatchObject({
+      plan: 'yearly',
+      expiresAt: expiryTime,
+    });
+  });
+
+  it('does not acknowledge a purchase that has no account', async ({ server }) => {
+    await notify(server, playStore.createSubscription());
+
+    expect(playStore.acknowledgedTokens).toEqual([]);
+  });
+
+  it('rejects an unauthenticated notification', async ({ server, user }) => {
+    await createPush(server, buySubscription(user)).expect(400);
+
+    expect((await user.sync()).entitlement.active).toBe(false);
+  });
+
+  it('requests redelivery when the lookup fails', async ({ server, user }) => {
+    playStore.errorStatus = 503;
+
+    expect(await notify(server, buySubscription(user))).toBeGreaterThanOrEqual(500);
+  });
+});
