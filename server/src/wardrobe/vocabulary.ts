@@ -84,6 +84,27 @@ export const COLOR_SWATCHES: Record<ColorName, string> = {
   purple: '#75529b',
 };
 
+export const MODEL_FIGURES = [
+  'feminineSmall',
+  'feminineMedium',
+  'feminineLarge',
+  'masculineSmall',
+  'masculineMedium',
+  'masculineLarge',
+] as const;
+export type ModelFigure = (typeof MODEL_FIGURES)[number];
+
+export const MODEL_TONES = ['ivory', 'sand', 'caramel', 'chestnut', 'ebony'] as const;
+export type ModelTone = (typeof MODEL_TONES)[number];
+
+export const MODEL_TONE_COLORS: Record<ModelTone, string> = {
+  ivory: '#efe2d3',
+  sand: '#e0bc9a',
+  caramel: '#bd8a60',
+  chestnut: '#8a5a3c',
+  ebony: '#5c4032',
+};
+
 export const FIELD_LIMITS = {
   nameLength: 60,
   noteLength: 500,

@@ -1,6 +1,10 @@
 import { z } from 'zod';
 import { fractionSchema, idSchema } from '../../wardrobe/field.schemas.js';
 import {
+  modelPreviewRequestSchema,
+  modelPreviewResultSchema,
+} from '../model-preview/model-preview.schemas.js';
+import {
   suggestionsResultSchema,
   suggestRequestSchema,
 } from '../suggestions/suggestion.schemas.js';
@@ -13,6 +17,7 @@ export const aiJobRequestSchema = z
   .discriminatedUnion('kind', [
     z.object({ id: requestIdSchema, kind: z.literal('removeBg'), itemId: idSchema }),
     suggestRequestSchema.safeExtend({ id: requestIdSchema }),
+    modelPreviewRequestSchema.extend({ id: requestIdSchema }),
   ])
   .meta({ id: 'AiJobRequest' });
 export type AiJobRequest = z.infer<typeof aiJobRequestSchema>;
@@ -21,6 +26,7 @@ export const aiJobResultSchema = z
   .discriminatedUnion('type', [
     z.object({ type: z.literal('item'), itemId: idSchema }).describe('Sync delivers the item.'),
     suggestionsResultSchema,
+    modelPreviewResultSchema,
   ])
   .meta({ id: 'AiJobResult' });
 export type AiJobResult = z.infer<typeof aiJobResultSchema>;
