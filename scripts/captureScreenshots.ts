@@ -24,7 +24,7 @@ const { status } = spawnSync(
     env: {
       ...process.env,
       SCREENSHOT_DIRECTORY: outputDirectory,
-      SEED_PHOTO_DIRECTORY: photoDirectory,
+      SCREENSHOT_PHOTO_DIRECTORY: photoDirectory,
     },
   },
 );

@@ -33,7 +33,7 @@ export function SignInScreen({ navigation, footer }: Props): ReactElement {
           <Text variant="section">Pleat</Text>
         </View>
         <Text role="heading" variant="display" maxFontSizeMultiplier={fontScaleLimits.compact}>
-          {'Know what to wear,\nfrom what you own.'}
+          Know what to wear, from what you own.
         </Text>
       </View>
       {endReason && <Banner tone="accent" message={getMessageForCode(endReason)} />}
@@ -44,6 +44,7 @@ export function SignInScreen({ navigation, footer }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  headline: { gap: spacing.sm },
+  // The width breaks the headline after its comma at the default text size.
+  headline: { gap: spacing.sm, maxWidth: 350 },
   brand: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 });

@@ -1,0 +1,42 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { renderComponent } from '../../../test/renderComponent';
+import { useSheet } from '../../hooks/useSheet';
+import { Button } from './Button';
+import { OptionSheet } from './OptionSheet';
+
+function Menu({ onEdit }: { onEdit: () => void }) {
+  const sheet = useSheet();
+  return (
+    <>
+      <Button label="More" onPress={sheet.open} />
+      <OptionSheet controller={sheet} title="Item" options={[{ label: 'Edit', onPress: onEdit }]} />
+    </>
+  );
+}
+
+function pressButton(name: string) {
+  fireEvent.press(screen.getByRole('button', { name }));
+}
+
+it('runs the chosen option only after the sheet has closed', async () => {
+  const readSheetTitle = jest.fn(() => screen.queryByText('Item'));
+  await renderComponent(<Menu onEdit={readSheetTitle} />);
+
+  pressButton('More');
+  pressButton('Edit');
+
+  expect(readSheetTitle.mock.results).toEqual([{ type: 'return', value: null }]);
+});
+
+it('does not repeat the previous option when the sheet is closed without a choice', async () => {
+  const onEdit = jest.fn();
+  await renderComponent(<Menu onEdit={onEdit} />);
+  pressButton('More');
+  pressButton('Edit');
+
+  pressButton('More');
+  pressButton('Close');
+
+  expect(onEdit).toHaveBeenCalledTimes(1);
+});
