@@ -15,21 +15,34 @@ export async function readPlan(sql: Sql, now: Date): Promise<Plan> {
   return computePlan(await readLocalValue(sql, ENTITLEMENT), usage, now);
 }
 
-/** Without a subscription, only the oldest rows within the free limit can be edited. */
-export async function isRowReadOnly(
+/**
+ * Without a subscription, only the oldest rows within the free limit can be edited.
+ * Returns the test for one row id.
+ */
+export async function readEditability(
   sql: Sql,
   entity: 'item' | 'outfit',
-  rowId: string,
   now: Date,
-): Promise<boolean> {
+): Promise<(rowId: string) => boolean> {
   const plan = await readPlan(sql, now);
   const [table, limit] = entity === 'item' ? [items, plan.itemLimit] : [outfits, plan.outfitLimit];
-  if (limit === null) return false;
+  if (limit === null) return () => true;
 
   const editableRows = await sql
     .select({ id: table.id })
     .from(table)
     .orderBy(asc(table.createdAt), asc(table.id))
     .limit(limit);
-  return !editableRows.some((row) => row.id === rowId);
+  const editableIds = new Set(editableRows.map((row) => row.id));
+  return (rowId) => editableIds.has(rowId);
+}
+
+export async function isRowReadOnly(
+  sql: Sql,
+  entity: 'item' | 'outfit',
+  rowId: string,
+  now: Date,
+): Promise<boolean> {
+  const isEditable = await readEditability(sql, entity, now);
+  return !isEditable(rowId);
 }

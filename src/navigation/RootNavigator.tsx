@@ -5,6 +5,7 @@ import { PaywallScreen } from '../screens/account/PaywallScreen';
 import { SettingsScreen } from '../screens/account/SettingsScreen';
 import { PlanProposalScreen } from '../screens/calendar/PlanProposalScreen';
 import { BulkImportScreen } from '../screens/closet/BulkImportScreen';
+import { CatalogRequestsScreen } from '../screens/closet/CatalogRequestsScreen';
 import { CutoutRepairScreen } from '../screens/closet/CutoutRepairScreen';
 import { ItemFormScreen } from '../screens/closet/ItemFormScreen';
 import { ItemScreen } from '../screens/closet/ItemScreen';
@@ -26,6 +27,7 @@ export function RootNavigator(): ReactElement {
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="Item" component={ItemScreen} />
       <Stack.Screen name="Labels" component={LabelsScreen} />
+      <Stack.Screen name="CatalogRequests" component={CatalogRequestsScreen} />
       <Stack.Screen name="Outfit" component={OutfitScreen} />
       <Stack.Screen name="Suggestions" component={SuggestionsScreen} />
       <Stack.Screen name="Collection" component={CollectionScreen} />

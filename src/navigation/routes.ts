@@ -36,6 +36,7 @@ export type RootRouteParams = {
   ItemForm: undefined;
   BulkImport: undefined;
   Labels: undefined;
+  CatalogRequests: undefined;
   CutoutRepair: { itemId: string };
 
   Outfit: { outfitId: string };
