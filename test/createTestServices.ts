@@ -1,4 +1,5 @@
 import type { DeviceLocale } from '../src/services/DeviceLocale';
+import type { DownloadRequest } from '../src/services/FileDownloader';
 import type { Services } from '../src/services/Services';
 import { FakeClock } from './fakes/FakeClock';
 import { FakeDatePicker } from './fakes/FakeDatePicker';
@@ -11,6 +12,7 @@ import { InMemoryFileStore } from './fakes/InMemoryFileStore';
 import { InMemorySecureStore } from './fakes/InMemorySecureStore';
 import { NodeCryptography } from './fakes/NodeCryptography';
 import { SqlJsDriver } from './fakes/SqlJsDriver';
+import { createFakeBilling } from './fakes/createFakeBilling';
 
 const TEST_LOCALE: DeviceLocale = {
   languageTag: 'en-GB',
@@ -32,11 +34,18 @@ export function createTestServices<Overrides extends Partial<Services> = object>
   const fakes = {
     apiUrl: 'http://api.test',
     fetch: rejectRequest,
+    appleSignIn: null,
+    billing: createFakeBilling(),
     clock: new FakeClock(),
     cryptography: new NodeCryptography(),
     datePicker: FakeDatePicker,
     dialogs: new FakeDialogs(),
+    fileDownloader: {
+      download: jest.fn(async (_request: DownloadRequest) => 'file:///cache/download'),
+      deleteDownloads: jest.fn(async () => undefined),
+    },
     fileStore: new InMemoryFileStore(),
+    googleSignIn: null,
     haptics: { play: jest.fn() },
     links: { openUrl: jest.fn(async () => undefined) },
     locale: TEST_LOCALE,

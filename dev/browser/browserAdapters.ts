@@ -2,6 +2,7 @@ import { expoPhotoPicker } from '../../src/services/device/expoPhotoPicker';
 import type { Services } from '../../src/services/Services';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { browserDialogs, showDialog } from './browserDialogs';
+import { browserFileDownloader } from './browserFileDownloader';
 import { browserFileStore } from './browserFileStore';
 import { browserSharing } from './browserSharing';
 import { browserViewCapture } from './browserViewCapture';
@@ -11,6 +12,7 @@ import { PREVIEW_SETTINGS } from './previewSettings';
 export const browserAdapters: Partial<Services> = {
   datePicker: BrowserDatePicker,
   dialogs: browserDialogs,
+  fileDownloader: browserFileDownloader,
   fileStore: browserFileStore,
   haptics: { play: () => undefined },
   photoPicker: {

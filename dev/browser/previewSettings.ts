@@ -4,4 +4,6 @@ export const PREVIEW_SETTINGS = {
   apiUrl: 'pleat.preview.apiUrl',
   /** Any value makes the camera report a denied permission. */
   isCameraDenied: 'pleat.preview.isCameraDenied',
+  /** A `StoreFault` that the fake store shows. */
+  storeFault: 'pleat.preview.storeFault',
 } as const;

@@ -11,6 +11,12 @@ const MESSAGES_BY_CODE: Record<string, string> = {
   account_deleted: 'This account has been deleted.',
   subscription_required: 'This needs Pleat Plus.',
   quota_exhausted: "You've used this month's AI jobs. Limit resets on the 1st.",
+  invalid_identity: "We couldn't confirm that sign-in. Please try again.",
+  email_not_verified:
+    "We couldn't confirm your e-mail address that way. Sign in with a code instead.",
+  invalid_purchase: "We couldn't confirm that purchase with the store.",
+  purchase_in_use:
+    'This subscription belongs to another Pleat account. Sign in to that one to use it.',
   rate_limited: 'Too many tries. Please wait a few minutes.',
   mail_unavailable: "We couldn't send the e-mail. Please try again in a moment.",
   internal_error: SERVER_MESSAGE,

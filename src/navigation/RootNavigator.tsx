@@ -1,8 +1,13 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
+import { usePurchaseUpdates } from '../hooks/usePurchaseUpdates';
+import { CreditsScreen } from '../screens/account/CreditsScreen';
+import { DeleteAccountScreen } from '../screens/account/DeleteAccountScreen';
+import { ExportScreen } from '../screens/account/ExportScreen';
 import { PaywallScreen } from '../screens/account/PaywallScreen';
 import { SettingsScreen } from '../screens/account/SettingsScreen';
+import { SyncStatusScreen } from '../screens/account/SyncStatusScreen';
 import { PlanProposalScreen } from '../screens/calendar/PlanProposalScreen';
 import { BulkImportScreen } from '../screens/closet/BulkImportScreen';
 import { CatalogRequestsScreen } from '../screens/closet/CatalogRequestsScreen';
@@ -22,6 +27,8 @@ import { TabNavigator } from './TabNavigator';
 const Stack = createNativeStackNavigator<RootRouteParams>();
 
 export function RootNavigator(): ReactElement {
+  usePurchaseUpdates();
+
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
@@ -32,6 +39,10 @@ export function RootNavigator(): ReactElement {
       <Stack.Screen name="Suggestions" component={SuggestionsScreen} />
       <Stack.Screen name="Collection" component={CollectionScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
+      <Stack.Screen name="SyncStatus" component={SyncStatusScreen} />
+      <Stack.Screen name="Export" component={ExportScreen} />
+      <Stack.Screen name="Credits" component={CreditsScreen} />
+      <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
 
       <Stack.Group screenOptions={{ presentation: 'fullScreenModal' }}>
         <Stack.Screen name="ItemForm" component={ItemFormScreen} />

@@ -12,6 +12,7 @@ export type PaywallReason =
   | 'enhance'
   | 'suggestions'
   | 'modelPreview'
+  | 'changePlan'
   | 'settings';
 
 /** The first screen of each tab's stack. */
@@ -49,6 +50,10 @@ export type RootRouteParams = {
   CollectionForm: { collectionId?: string } | undefined;
 
   Settings: undefined;
+  SyncStatus: undefined;
+  Export: undefined;
+  Credits: undefined;
+  DeleteAccount: undefined;
   Paywall: { reason: PaywallReason };
 };
 

@@ -62,6 +62,7 @@ export class SessionManager {
       const { account } = this.state;
       this.setState({ status: 'signedOut', endReason });
       await account.close();
+      await this.services.fileDownloader.deleteDownloads();
       // The token goes last, so that an interrupted erasure is repeated after the next launch.
       if (endReason === 'account_deleted')
         await eraseAccount(this.services, account.session.user.id);

@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { getMessageForCode } from '../../api/errorMessages';
 import { EmailForm } from '../../components/auth/EmailForm';
+import { SocialSignInButtons } from '../../components/auth/SocialSignInButtons';
 import { Banner } from '../../components/common/Banner';
 import { FormScreen } from '../../components/common/FormScreen';
 import { Text } from '../../components/common/Text';
@@ -24,6 +25,10 @@ export function SignInScreen({ navigation, footer }: Props): ReactElement {
   const heroHeight = useWindowDimensions().height * HERO_HEIGHT_FRACTION;
   const endReason = state.status === 'signedOut' ? state.endReason : null;
 
+  function showCodeScreen(email: string): void {
+    navigation.navigate('SignInCode', { email });
+  }
+
   return (
     <FormScreen isCentered>
       <SignInHero height={heroHeight} />
@@ -37,7 +42,8 @@ export function SignInScreen({ navigation, footer }: Props): ReactElement {
         </Text>
       </View>
       {endReason && <Banner tone="accent" message={getMessageForCode(endReason)} />}
-      <EmailForm onCodeSent={(email) => navigation.navigate('SignInCode', { email })} />
+      <EmailForm onCodeSent={showCodeScreen} />
+      <SocialSignInButtons onCodeSent={showCodeScreen} />
       {footer}
     </FormScreen>
   );

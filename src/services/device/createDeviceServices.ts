@@ -3,6 +3,7 @@ import { Linking } from 'react-native';
 import type { Services } from '../Services';
 import { alertDialogs } from './alertDialogs';
 import { expoCryptography } from './expoCryptography';
+import { expoFileDownloader } from './expoFileDownloader';
 import { expoFileStore } from './expoFileStore';
 import { expoHaptics } from './expoHaptics';
 import { expoLocation } from './expoLocation';
@@ -16,7 +17,10 @@ import { readDeviceLocale } from './readDeviceLocale';
 import { SystemDatePicker } from './SystemDatePicker';
 import { viewShotCapture } from './viewShotCapture';
 
-export function createDeviceServices(apiUrl: string): Services {
+/** Without the services that need a store or a sign-in provider, which each entry point adds. */
+export function createDeviceServices(
+  apiUrl: string,
+): Omit<Services, 'appleSignIn' | 'billing' | 'googleSignIn'> {
   return {
     apiUrl,
     fetch: (input, init) => fetch(input, init),
@@ -24,6 +28,7 @@ export function createDeviceServices(apiUrl: string): Services {
     cryptography: expoCryptography,
     datePicker: SystemDatePicker,
     dialogs: alertDialogs,
+    fileDownloader: expoFileDownloader,
     fileStore: expoFileStore,
     haptics: expoHaptics,
     links: { openUrl: (url) => Linking.openURL(url) },
