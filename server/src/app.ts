@@ -4,6 +4,8 @@ import { ApiError } from './http/api-error.js';
 import { createErrorMiddleware, sendProblem } from './http/error-middleware.js';
 import { createRequestLog } from './http/request-log.js';
 import { createRouter } from './http/router.js';
+import { createConsoleRouter } from './modules/console/console.router.js';
+import { createStaticRouter } from './pages/static-files.js';
 import { routes } from './routes.js';
 import type { ApiServices } from './services.js';
 
@@ -13,6 +15,8 @@ export function createApp(services: ApiServices): Express {
   app.use(createRequestLog(services.logger));
   app.use(helmet());
   app.use(createRouter(routes, services));
+  app.use(createStaticRouter());
+  app.use(createConsoleRouter(services));
   app.use((request) => {
     throw new ApiError('not_found', `no route matches ${request.method} ${request.path}`);
   });

@@ -1,24 +1,40 @@
-import { purgeDeletedMedia } from './modules/account-deletion/account-deletion.service.js';
+import { runCleanup } from './cleanup.js';
 import { runNextJob } from './modules/ai-jobs/job-runner.js';
 import { startRepeatedTask, type RepeatedTask } from './process/repeat.js';
 import type { WorkerServices } from './services.js';
 
 const IDLE_POLL_INTERVAL_MS = 250;
-const MEDIA_PURGE_INTERVAL_MS = 60_000;
+const JOB_ERROR_DELAY_MS = 2000;
+const CLEANUP_DELAY_MS = 10 * 60_000;
+const CLEANUP_INTERVAL_MS = 6 * 3_600_000;
 
-/** Runs up to `concurrency` jobs at a time. */
+function startJobLoop(services: WorkerServices): RepeatedTask {
+  return startRepeatedTask(services.logger, {
+    name: 'job loop',
+    initialDelayMs: 0,
+    errorDelayMs: JOB_ERROR_DELAY_MS,
+    step: async () => ((await runNextJob(services)) ? 0 : IDLE_POLL_INTERVAL_MS),
+  });
+}
+
+function startCleanupLoop(services: WorkerServices): RepeatedTask {
+  return startRepeatedTask(services.logger, {
+    name: 'cleanup',
+    initialDelayMs: CLEANUP_DELAY_MS,
+    errorDelayMs: CLEANUP_DELAY_MS,
+    step: async (signal) => {
+      await runCleanup(services, signal);
+      return CLEANUP_INTERVAL_MS;
+    },
+  });
+}
+
+/** Runs up to `concurrency` jobs at a time, and the periodic cleanup. */
 export function startBackgroundTasks(services: WorkerServices, concurrency: number): RepeatedTask {
-  const tasks = Array.from({ length: concurrency }, () =>
-    startRepeatedTask('job loop', services.logger, async () =>
-      (await runNextJob(services)) ? 0 : IDLE_POLL_INTERVAL_MS,
-    ),
-  );
-  tasks.push(
-    startRepeatedTask('media purge', services.logger, async () => {
-      await purgeDeletedMedia(services);
-      return MEDIA_PURGE_INTERVAL_MS;
-    }),
-  );
+  const tasks = [
+    ...Array.from({ length: concurrency }, () => startJobLoop(services)),
+    startCleanupLoop(services),
+  ];
   return {
     stop: async () => {
       await Promise.all(tasks.map((task) => task.stop()));

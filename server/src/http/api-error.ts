@@ -11,6 +11,7 @@ export const STATUS_BY_ERROR_CODE = {
   subscription_required: 402,
   forbidden: 403,
   email_not_verified: 403,
+  form_expired: 403,
   not_found: 404,
   purchase_in_use: 409,
   payload_too_large: 413,

@@ -66,7 +66,7 @@ export function defineRoute<Schemas extends RequestSchemas, Result>(
   handle: Handler<Schemas, { userId: string }, Result>,
 ): Route {
   const serve = createServe(spec, handle, async (request, { database, rateLimiter }) => {
-    const { userId } = await authenticateToken(database, readBearerToken(request));
+    const userId = await authenticateToken(database, readBearerToken(request));
     await rateLimiter.consume(spec.rateLimit ?? 'accountRequest', userId);
     return { userId };
   });

@@ -1,30 +1,41 @@
 import { setTimeout } from 'node:timers/promises';
 import type { Logger } from 'pino';
 
-const ERROR_DELAY_MS = 2000;
-
 export interface RepeatedTask {
   /** Resolves when the step in progress has finished. */
   stop: () => Promise<void>;
 }
 
-/** Runs `step` until stopped. `step` returns the delay before its next run, in milliseconds. */
+interface TaskDefinition {
+  name: string;
+  initialDelayMs: number;
+  errorDelayMs: number;
+  /** Returns the delay before the next step, in milliseconds. `signal` aborts on `stop`. */
+  step: (signal: AbortSignal) => Promise<number>;
+}
+
+/** Returns false when `signal` ends the delay early. */
+async function waitUnlessAborted(delayMs: number, signal: AbortSignal): Promise<boolean> {
+  try {
+    return await setTimeout(delayMs, true, { signal });
+  } catch (error) {
+    if (signal.aborted) return false;
+    throw error;
+  }
+}
+
 export function startRepeatedTask(
-  name: string,
   logger: Logger,
-  step: () => Promise<number>,
+  { name, initialDelayMs, errorDelayMs, step }: TaskDefinition,
 ): RepeatedTask {
   const controller = new AbortController();
-  const { signal } = controller;
 
   async function repeat(): Promise<void> {
-    while (!signal.aborted) {
-      const delayMs = await step().catch((error: unknown) => {
+    let delayMs = initialDelayMs;
+    while (await waitUnlessAborted(delayMs, controller.signal)) {
+      delayMs = await step(controller.signal).catch((error: unknown) => {
         logger.error({ error }, `${name} failed`);
-        return ERROR_DELAY_MS;
-      });
-      await setTimeout(delayMs, undefined, { signal }).catch((error: unknown) => {
-        if (!signal.aborted) throw error;
+        return errorDelayMs;
       });
     }
   }

@@ -13,6 +13,19 @@ export async function findOrCreateUser(executor: Executor, email: string): Promi
   return user;
 }
 
+export async function findUserByEmail(
+  executor: Executor,
+  email: string,
+): Promise<User | undefined> {
+  const rows = await executor.select().from(users).where(eq(users.email, email));
+  return rows.at(0);
+}
+
+export async function findUserById(executor: Executor, id: string): Promise<User | undefined> {
+  const rows = await executor.select().from(users).where(eq(users.id, id));
+  return rows.at(0);
+}
+
 export async function setUserRole(
   executor: Executor,
   email: string,

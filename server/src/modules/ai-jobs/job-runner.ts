@@ -1,7 +1,10 @@
-import { ApiError } from '../../http/api-error.js';
 import type { WorkerServices } from '../../services.js';
 import { finishItemProcessing } from '../items/item-processing.js';
-import { withUserLock, type UserTransaction } from '../sync/user-transaction.js';
+import {
+  ignoreDeletedAccount,
+  withUserLock,
+  type UserTransaction,
+} from '../sync/user-transaction.js';
 import { JobError } from './job-handler.js';
 import {
   claimNextJob,
@@ -24,16 +27,11 @@ async function finishJob(
   job: Job,
   commit: (context: UserTransaction) => JobOutcome | Promise<JobOutcome>,
 ): Promise<void> {
-  try {
-    await withUserLock(services, job.userId, async (context) => {
-      if (!(await lockAttempt(context.transaction, job))) return;
-      const finishedJob = await saveJobOutcome(context.transaction, job, await commit(context));
-      await finishItemProcessing(context, finishedJob);
-    });
-  } catch (error) {
-    // A deleted account has taken the job with it.
-    if (!(error instanceof ApiError && error.code === 'account_deleted')) throw error;
-  }
+  await withUserLock(services, job.userId, async (context) => {
+    if (!(await lockAttempt(context.transaction, job))) return;
+    const finishedJob = await saveJobOutcome(context.transaction, job, await commit(context));
+    await finishItemProcessing(context, finishedJob);
+  }).catch(ignoreDeletedAccount);
 }
 
 async function runHandler(services: WorkerServices, job: Job): Promise<void> {

@@ -10,10 +10,7 @@ import { sessions } from './auth.table.js';
 
 const TOKEN_BYTE_COUNT = 32;
 
-interface Session {
-  userId: string;
-  createdAt: Date;
-}
+type Session = typeof sessions.$inferSelect;
 
 function hashToken(token: string): string {
   return createHash('sha256').update(token).digest('hex');
@@ -36,15 +33,20 @@ export async function createSession(
   return { token, user: { id, email } };
 }
 
-export async function authenticateToken(executor: Executor, token: string): Promise<Session> {
+export async function findSession(executor: Executor, token: string): Promise<Session | undefined> {
   const rows = await executor
     .select()
     .from(sessions)
     .where(eq(sessions.tokenHash, hashToken(token)));
-  const session = rows.at(0);
+  return rows.at(0);
+}
+
+/** Returns the id of the token's user. */
+export async function authenticateToken(executor: Executor, token: string): Promise<string> {
+  const session = await findSession(executor, token);
   if (!session) throw new ApiError('unauthorized', 'session token is missing, unknown or revoked');
   if (!session.userId) throw new ApiError('account_deleted', "the session's account was deleted");
-  return { userId: session.userId, createdAt: session.createdAt };
+  return session.userId;
 }
 
 export async function revokeSession(executor: Executor, token: string): Promise<void> {

@@ -36,6 +36,11 @@ export function withUserLock<Result>(
   });
 }
 
+/** A rejection handler for `withUserLock`, for work that an account's deletion makes needless. */
+export function ignoreDeletedAccount(error: unknown): void {
+  if (!(error instanceof ApiError && error.code === 'account_deleted')) throw error;
+}
+
 /** Gives each created, changed or deleted row the user's next version, so that devices pull it. */
 export async function recordChanges(
   { transaction, userId }: UserTransaction,

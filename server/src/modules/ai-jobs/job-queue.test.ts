@@ -1,0 +1,74 @@
+import { describe, expect } from 'vitest';
+import { createItem, createItems } from '../../../test/factories.js';
+import { it } from '../../../test/fixtures.js';
+import { expireLeases } from '../../../test/job-leases.js';
+import { claimNextJob, renewLease } from './job-queue.js';
+
+describe('claimNextJob', () => {
+  it("takes another user's job next during an import of 50 photos", async ({
+    server,
+    user,
+    subscriber,
+  }) => {
+    await createItems(subscriber, 50);
+    await claimNextJob(server.services.database);
+    await createItem(user);
+
+    expect(await claimNextJob(server.services.database)).toMatchObject({ userId: user.id });
+  });
+
+  it('alternates between users who both have jobs waiting', async ({
+    server,
+    user,
+    subscriber,
+  }) => {
+    await createItems(subscriber, 2);
+    await createItems(user, 2);
+
+    const userIds = [];
+    for (let index = 0; index < 4; index++)
+      userIds.push((await claimNextJob(server.services.database))?.userId);
+
+    expect(userIds).toEqual([subscriber.id, user.id, subscriber.id, user.id]);
+  });
+
+  it("holds an item's job back while its earlier job runs", async ({ server, subscriber }) => {
+    await subscriber.startJob({ kind: 'removeBg', itemId: await createItem(subscriber) });
+
+    expect(await claimNextJob(server.services.database)).toMatchObject({ kind: 'analyze' });
+    expect(await claimNextJob(server.services.database)).toBeUndefined();
+  });
+
+  it('gives each job to one of several concurrent workers', async ({ server, user }) => {
+    const itemIds = await createItems(user, 5);
+
+    const claimedJobs = await Promise.all(
+      Array.from({ length: 8 }, () => claimNextJob(server.services.database)),
+    );
+
+    expect(claimedJobs.flatMap((job) => job?.itemId ?? []).sort()).toEqual(itemIds.sort());
+  });
+
+  it('takes a job again after its lease ends', async ({ server, user }) => {
+    await createItem(user);
+    const job = await claimNextJob(server.services.database);
+
+    await expireLeases(server.services.database);
+
+    expect(await claimNextJob(server.services.database)).toMatchObject({
+      id: job?.id,
+      attemptCount: 2,
+    });
+  });
+
+  it('leaves a job whose lease was renewed', async ({ server, user }) => {
+    const { database } = server.services;
+    await createItem(user);
+    const job = await claimNextJob(database);
+    await expireLeases(database);
+
+    if (job) await renewLease(database, job);
+
+    expect(await claimNextJob(database)).toBeUndefined();
+  });
+});

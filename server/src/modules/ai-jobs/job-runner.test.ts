@@ -1,0 +1,162 @@
+import { eq } from 'drizzle-orm';
+import { describe, expect } from 'vitest';
+import { createItem, createPhoto } from '../../../test/factories.js';
+import { it as baseIt } from '../../../test/fixtures.js';
+import { expireLeases } from '../../../test/job-leases.js';
+import type { TestServer } from '../../../test/test-server.js';
+import { users } from '../account/user.table.js';
+import { claimNextJob } from './job-queue.js';
+
+const it = baseIt.extend<{ queued: { itemId: string; jobId: string } }>({
+  // A background removal, as the only job in the queue.
+  queued: async ({ server, subscriber }, use) => {
+    const itemId = await createItem(subscriber);
+    await server.runJobs();
+    const job = await subscriber.startJob({ kind: 'removeBg', itemId });
+    await use({ itemId, jobId: job.id });
+  },
+});
+
+/** Calls `interruption` in the middle of the first job that segments a photo. */
+function runJobsWithInterruption(
+  server: TestServer,
+  interruption: () => Promise<unknown>,
+): Promise<void> {
+  let pendingInterruption: typeof interruption | undefined = interruption;
+  return server.runJobs({
+    segmenter: {
+      async segment(photo) {
+        const interrupt = pendingInterruption;
+        pendingInterruption = undefined;
+        await interrupt?.();
+        return server.services.segmenter.segment(photo);
+      },
+    },
+  });
+}
+
+const crash = () => Promise.reject(new Error('crashed'));
+
+describe('a failed job', () => {
+  it('marks the item failed and keeps its original photo', async ({
+    server,
+    subscriber,
+    queued,
+  }) => {
+    await runJobsWithInterruption(server, crash);
+
+    expect(await subscriber.getRow('item', queued.itemId)).toMatchObject({
+      processingState: 'failed',
+      processingError: 'removeBg',
+      processedPhotoKey: null,
+    });
+  });
+
+  it('is refunded', async ({ server, subscriber, queued }) => {
+    await runJobsWithInterruption(server, crash);
+
+    expect(await subscriber.getJob(queued.jobId)).toMatchObject({
+      state: 'failed',
+      error: 'processing_failed',
+    });
+    expect((await subscriber.sync()).entitlement.usedJobCount).toBe(0);
+  });
+
+  it('succeeds on a retry once the media disk has room again', async ({
+    server,
+    subscriber,
+    queued: { itemId },
+  }) => {
+    server.services.mediaStore.writeError = Object.assign(new Error('full'), { code: 'ENOSPC' });
+    await server.runJobs();
+    server.services.mediaStore.writeError = null;
+
+    await subscriber.startJob({ kind: 'removeBg', itemId });
+    await server.runJobs();
+
+    expect(await subscriber.getRow('item', itemId)).toMatchObject({
+      processingState: 'done',
+      processingError: null,
+    });
+    expect((await subscriber.sync()).entitlement.usedJobCount).toBe(1);
+  });
+});
+
+describe('a change during a job', () => {
+  it('keeps an edit of the item', async ({ server, subscriber, queued: { itemId } }) => {
+    await runJobsWithInterruption(server, () =>
+      subscriber.mutate('item.update', itemId, { name: 'Edited' }),
+    );
+
+    expect(await subscriber.getRow('item', itemId)).toMatchObject({
+      name: 'Edited',
+      isBackgroundRemoved: true,
+    });
+  });
+
+  it('discards the result when the photo is replaced', async ({
+    server,
+    subscriber,
+    queued: { itemId },
+  }) => {
+    const photo = {
+      originalPhotoKey: await subscriber.upload(await createPhoto('blue')),
+      originalAspectRatio: 1,
+    };
+
+    await runJobsWithInterruption(server, () =>
+      subscriber.mutate('item.replacePhoto', itemId, photo),
+    );
+
+    expect(await subscriber.getRow('item', itemId)).toMatchObject({
+      processingState: 'done',
+      processedPhotoKey: null,
+    });
+  });
+
+  it('refunds the job when the item is deleted', async ({ server, subscriber, queued }) => {
+    await runJobsWithInterruption(server, () =>
+      subscriber.mutate('item.delete', queued.itemId, {}),
+    );
+
+    expect(await subscriber.getJob(queued.jobId)).toMatchObject({ error: 'source_changed' });
+    expect((await subscriber.sync()).entitlement.usedJobCount).toBe(0);
+  });
+
+  it('ends without an error when the account is deleted', async ({
+    server,
+    subscriber,
+    queued,
+  }) => {
+    const deleteAccount = () =>
+      server.services.database.delete(users).where(eq(users.id, subscriber.id));
+
+    await runJobsWithInterruption(server, deleteAccount);
+
+    await subscriber.get(`/ai/jobs/${queued.jobId}`).expect(401);
+  });
+});
+
+describe('an abandoned job', () => {
+  it('fails after it has lost its lease twice', async ({ server, subscriber, queued }) => {
+    for (let attempt = 0; attempt < 2; attempt++) {
+      await claimNextJob(server.services.database);
+      await expireLeases(server.services.database);
+    }
+
+    await server.runJobs();
+
+    expect(await subscriber.getRow('item', queued.itemId)).toMatchObject({
+      processingState: 'failed',
+    });
+  });
+
+  it('is not finished by the worker that lost it', async ({ server, subscriber, queued }) => {
+    await runJobsWithInterruption(server, async () => {
+      await expireLeases(server.services.database);
+      await claimNextJob(server.services.database);
+    });
+
+    expect(await subscriber.getJob(queued.jobId)).toMatchObject({ state: 'running' });
+  });
+});

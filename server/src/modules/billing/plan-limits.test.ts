@@ -1,0 +1,86 @@
+import { describe, expect } from 'vitest';
+import { createItem, createItems, createOutfit } from '../../../test/factories.js';
+import { it } from '../../../test/fixtures.js';
+import type { TestServer } from '../../../test/test-server.js';
+import type { TestUser } from '../../../test/test-user.js';
+
+/** Returns the id of the newest of 11 outfits. */
+async function expireWithElevenOutfits(server: TestServer, subscriber: TestUser): Promise<string> {
+  await Promise.all(Array.from({ length: 10 }, () => createOutfit(subscriber)));
+  const newestId = await createOutfit(subscriber, { createdAt: '2027-06-01T00:00:00.000Z' });
+  await server.setPlan(subscriber, 'expired');
+  return newestId;
+}
+
+describe('the free plan', () => {
+  it('rejects the 51st item', async ({ user }) => {
+    await createItems(user, 50);
+
+    await expect(createItem(user)).rejects.toThrow('item_limit_reached');
+  });
+
+  it('accepts exactly 10 of 12 concurrent outfits', async ({ user }) => {
+    const results = await Promise.allSettled(Array.from({ length: 12 }, () => createOutfit(user)));
+
+    expect(results.filter((result) => result.status === 'fulfilled')).toHaveLength(10);
+  });
+
+  it('has room again after a delete', async ({ user }) => {
+    const [id] = await Promise.all(Array.from({ length: 10 }, () => createOutfit(user)));
+
+    await user.mutate('outfit.delete', id, {});
+
+    await expect(createOutfit(user)).resolves.toBeDefined();
+  });
+});
+
+describe('an expired plan', () => {
+  it('keeps the oldest 50 items editable and the rest read-only', async ({
+    server,
+    subscriber,
+  }) => {
+    const ids = await createItems(subscriber, 51);
+
+    await server.setPlan(subscriber, 'expired');
+
+    expect(await subscriber.mutate('item.update', ids[49], { name: 'Edited' })).toMatchObject({
+      status: 'applied',
+    });
+    expect(await subscriber.mutate('item.update', ids[50], { name: 'Edited' })).toMatchObject({
+      code: 'read_only',
+    });
+  });
+
+  it('makes the 11th outfit read-only', async ({ server, subscriber }) => {
+    const id = await expireWithElevenOutfits(server, subscriber);
+
+    expect(await subscriber.mutate('outfit.update', id, { name: 'Edited' })).toMatchObject({
+      code: 'read_only',
+    });
+  });
+
+  it('lets a read-only outfit get a thumbnail, be planned, worn and deleted', async ({
+    server,
+    subscriber,
+  }) => {
+    const outfitId = await expireWithElevenOutfits(server, subscriber);
+
+    const results = [
+      await subscriber.mutate('outfit.setThumbnail', outfitId, {
+        thumbnailKey: null,
+        thumbnailSignature: null,
+      }),
+      await subscriber.mutate('planEntry.assign', '2027-01-11', { outfitId }),
+      await subscriber.mutate('wearDay.mark', '2027-01-11', { outfitId, itemIds: [] }),
+      await subscriber.mutate('outfit.delete', outfitId, {}),
+    ];
+
+    expect(results.filter((result) => result.status === 'rejected')).toEqual([]);
+  });
+
+  it('is reported as inactive', async ({ server, subscriber }) => {
+    await server.setPlan(subscriber, 'expired');
+
+    expect((await subscriber.sync()).entitlement).toMatchObject({ plan: 'monthly', active: false });
+  });
+});
