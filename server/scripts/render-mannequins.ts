@@ -1,4 +1,5 @@
-// Renders the mannequins in assets/mannequins from MakeHuman's base mesh, rig and morph targets.
+// Renders the mannequins in assets/mannequins, and the app's pictures of them, from MakeHuman's
+// base mesh, rig and morph targets.
 import { writeFile } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
 import sharp from 'sharp';
@@ -11,6 +12,7 @@ import {
 import { readBodyMesh } from './mannequins/body-mesh.js';
 import { resolveFigureMaps } from './mannequins/figure-maps.js';
 import { FIGURE_SHAPES } from './mannequins/figure-shapes.js';
+import { writeFigurePictures } from './mannequins/figure-pictures.js';
 import { createHeadSurface } from './mannequins/head.js';
 import { findLandmarks } from './mannequins/landmarks.js';
 import { poseStanding } from './mannequins/pose.js';
@@ -44,4 +46,7 @@ async function renderFigure(meshDirectory: string, figure: ModelFigure): Promise
 
 const [meshDirectory] = process.argv.slice(2);
 if (meshDirectory === undefined) throw new Error('Usage: render-mannequins <mesh_directory>');
-for (const figure of MODEL_FIGURES) await renderFigure(meshDirectory, figure);
+for (const figure of MODEL_FIGURES) {
+  await renderFigure(meshDirectory, figure);
+  await writeFigurePictures(figure);
+}

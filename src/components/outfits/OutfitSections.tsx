@@ -17,6 +17,7 @@ import { SectionHeader } from '../common/SectionHeader';
 import { Text } from '../common/Text';
 import { InspirationGallery } from '../inspiration/InspirationGallery';
 import { ShoppingLinkRow } from '../inspiration/ShoppingLinkRow';
+import { ModelPreviewCard } from '../model-preview/ModelPreviewCard';
 import { CollectionMembershipSheet } from './CollectionMembershipSheet';
 import { OutfitHistory } from './OutfitHistory';
 import { OutfitPieceList } from './OutfitPieceList';
@@ -34,6 +35,7 @@ export function OutfitSections({ outfit, onEdit }: Props): ReactElement {
   const collections = useCollections() ?? [];
   const collectionSheet = useSheet();
   const { missingPieceCount, inspirationImages, shoppingLinks, wearCount } = outfit;
+  const itemIds = outfit.pieces.map(({ itemId }) => itemId);
   const context = formatOutfitContext(outfit, tempUnit);
 
   return (
@@ -68,6 +70,11 @@ export function OutfitSections({ outfit, onEdit }: Props): ReactElement {
         <SectionHeader title={formatCount(outfit.items.length, 'piece')} />
         <OutfitPieceList outfit={outfit} />
       </View>
+      <ModelPreviewCard
+        outfit={outfit}
+        itemIds={itemIds}
+        onOpen={() => navigation.navigate('ModelPreview', { itemIds, outfitId: outfit.id })}
+      />
       <View>
         <SectionHeader title="Collections" />
         <ChipRow layout="wrap">

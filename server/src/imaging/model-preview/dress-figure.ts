@@ -1,6 +1,7 @@
 import type { ModelTone } from '../../wardrobe/vocabulary.js';
 import { drawBag, drawHat, drawSunglasses } from './drawing/draw-accessories.js';
-import { drawBaseLayer, drawBody } from './drawing/draw-body.js';
+import { drawBaseShorts, drawBaseTop } from './drawing/draw-base-layer.js';
+import { drawBody } from './drawing/draw-body.js';
 import { drawGarment } from './drawing/draw-garment.js';
 import { drawShoes } from './drawing/draw-shoes.js';
 import type { Layer } from './drawing/layer.js';
@@ -27,8 +28,8 @@ function drawUncoveredBaseLayers(
 ): void {
   const categories = garments.map(({ piece }) => piece.category);
   if (categories.includes('dress')) return;
-  if (!categories.includes('top')) drawBaseLayer(layer, mannequin, 'upper');
-  if (!categories.includes('bottom')) drawBaseLayer(layer, mannequin, 'lower');
+  if (!categories.includes('top')) drawBaseTop(layer, mannequin);
+  if (!categories.includes('bottom')) drawBaseShorts(layer, mannequin);
 }
 
 /** Draws the figure in as many of `pieces` as it can wear. */

@@ -1,7 +1,6 @@
 import { MODEL_TONE_COLORS, type ModelTone } from '../../../wardrobe/vocabulary.js';
 import { FRAME_CENTER_X, FRAME_HEIGHT, NEUTRAL_SHADING } from '../figures.js';
-import { clamp, mix } from '../geometry.js';
-import { isArmPart, type Mannequin } from '../mannequin.js';
+import type { Mannequin } from '../mannequin.js';
 import { blendPixel, createLayer, expandBounds, forEachPixel, type Layer } from './layer.js';
 
 /** Exponents of the light per channel: shadows keep more red, as on a painted figure. */
@@ -9,11 +8,8 @@ const SHADOW_WARMTH = [0.85, 1, 1.08];
 /** A faint reflection that lets dark tones show their form. */
 const SHEEN = 150;
 
-const BASE_LAYER_COLOR = '#b9b5ae';
-const BASE_LAYER_SAG = 8;
-
 /** Returns the color of a surface for each of the 256 shading values, as RGB triples. */
-function createShadingTable(hexColor: string): Uint8ClampedArray {
+export function createShadingTable(hexColor: string): Uint8ClampedArray {
   const channels = [1, 3, 5].map((start) => parseInt(hexColor.slice(start, start + 2), 16));
   return Uint8ClampedArray.from({ length: 256 * 3 }, (_, index) => {
     const [light, channel] = [Math.floor(index / 3) / NEUTRAL_SHADING, index % 3];
@@ -39,23 +35,4 @@ export function drawBody(mannequin: Mannequin, tone: ModelTone): Layer {
     blendPixel(layer, index, colors, mannequin.shading[index] * 3, mannequin.coverage[index] / 255);
   });
   return layer;
-}
-
-/** Draws a skintight neutral garment over the upper or the lower half of the trunk. */
-export function drawBaseLayer(figure: Layer, mannequin: Mannequin, half: 'upper' | 'lower'): void {
-  const { landmarks, parts, shading, coverage, trunk } = mannequin;
-  const waistRow = mix(landmarks.waist, landmarks.hip, 0.3);
-  const [firstRow, lastRow] =
-    half === 'upper' ? [landmarks.armpit - 8, waistRow + 2] : [waistRow, landmarks.crotch + 60];
-  const colors = createShadingTable(BASE_LAYER_COLOR);
-  const bounds = expandBounds(
-    { ...figure.bounds, top: firstRow, bottom: lastRow },
-    BASE_LAYER_SAG + 1,
-  );
-  forEachPixel(bounds, (index, x, y) => {
-    if (isArmPart(parts[index])) return;
-    const row = y - BASE_LAYER_SAG * (1 - ((x - FRAME_CENTER_X) / trunk.outer[y]) ** 2);
-    const alpha = clamp(Math.min(row - firstRow, lastRow - row), 0, 1);
-    blendPixel(figure, index, colors, shading[index] * 3, (alpha * coverage[index]) / 255);
-  });
 }

@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+
+import { getMessageForCode } from '../../api/errorMessages';
+import { formatCount } from '../../domain/text';
+import type { PreviewStatus } from '../../hooks/useModelPreview';
+import { Banner } from '../common/Banner';
+
+export type PreviewBlocker = 'locked' | 'quota' | 'offline';
+
+interface Props {
+  status: PreviewStatus;
+  blocker: PreviewBlocker | null;
+  isOffline: boolean;
+}
+
+/** The general messages for these codes speak of a single photo. */
+const FAILURE_MESSAGES: Partial<Record<string, string>> = {
+  no_garment_found:
+    "We couldn't find the garment in one of these photos. Try a clearer photo of it.",
+  not_found: "One of these pieces isn't in your account yet. Try again once it has uploaded.",
+  source_changed: 'One of these pieces was deleted while we were working.',
+  processing_failed: "We couldn't make this preview. It didn't count towards your limit.",
+};
+
+/** The one thing that the user needs to know in the screen's current state, if any. */
+export function PreviewNotice({ status, blocker, isOffline }: Props): ReactElement | null {
+  if (status.name === 'done') {
+    const besideCount = status.result.besideItemIds.length;
+    if (besideCount === 0) return null;
+    const pieces = `${formatCount(besideCount, 'piece')} ${besideCount === 1 ? 'is' : 'are'}`;
+    return (
+      <Banner
+        message={`${pieces} shown beside the model. Clothes fit best photographed flat, and shoes as a pair from above.`}
+      />
+    );
+  }
+  if (status.name === 'working') {
+    if (!isOffline) return null;
+    return (
+      <Banner
+        icon="cloud-off-outline"
+        message="You're offline. The preview continues when you reconnect."
+      />
+    );
+  }
+  if (blocker === 'locked') {
+    return (
+      <Banner
+        tone="accent"
+        icon="lock-outline"
+        message="See your own clothes on a model with Pleat Plus."
+      />
+    );
+  }
+  if (blocker === 'quota')
+    return <Banner icon="timer-sand" message={getMessageForCode('quota_exhausted')} />;
+  if (blocker === 'offline')
+    return <Banner icon="cloud-off-outline" message="You're offline. Connect to make a preview." />;
+  if (status.name === 'idle') return null;
+  const message = FAILURE_MESSAGES[status.errorCode ?? ''] ?? getMessageForCode(status.errorCode);
+  return <Banner tone="danger" message={message} />;
+}
