@@ -24,7 +24,7 @@ const { status } = spawnSync(
     env: {
       ...process.env,
       SCREENSHOT_DIRECTORY: outputDirectory,
-      SCREENSHOT_PHOTO_DIRECTORY: photoDirectory,
+      SEED_PHOTO_DIRECTORY: photoDirectory,
     },
   },
 );

@@ -12,7 +12,6 @@ const TABLET = {
 
 export default defineConfig<VariantOptions>(baseConfig, {
   testMatch: '*.scenes.ts',
-  globalSetup: './importPhotos.ts',
   use: { deviceScaleFactor: 2, reducedMotion: 'reduce' },
   projects: [
     { name: 'phone', use: PHONE },

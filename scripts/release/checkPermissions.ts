@@ -1,10 +1,10 @@
-import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
+import { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import { runExpo } from './runExpo';
 
-const PREBUILD_INPUTS = ['package.json', 'app.json', 'app.config.js', 'app.config.ts', 'assets', 'modules'];
+const PREBUILD_INPUTS = ['package.json', 'app.json', 'app.config.js', 'assets', 'modules'];
 
 const MANIFESTS = [
   {
@@ -27,7 +27,9 @@ function listUnexpectedPermissions(projectDirectory: string): string[] {
     const manifest = readFileSync(path.join(projectDirectory, filePath), 'utf8');
     const permissions = [...manifest.matchAll(permissionPattern)].map(([, name]) => name);
     console.log(`${platform}: permissions ${permissions.join(', ')}`);
-    return permissions.filter((name) => !allowedPermissions.includes(name)).map((name) => `${filePath} requests ${name}`);
+    return permissions
+      .filter((name) => !allowedPermissions.includes(name))
+      .map((name) => `${filePath} requests ${name}`);
   });
 }
 
@@ -36,7 +38,8 @@ export function checkPermissions(): string[] {
   // Prebuild rewrites package.json, so it runs in a copy.
   const projectDirectory = mkdtempSync(path.join(tmpdir(), 'pleat-prebuild-'));
   try {
-    for (const input of PREBUILD_INPUTS.filter(existsSync)) cpSync(input, path.join(projectDirectory, input), { recursive: true });
+    for (const input of PREBUILD_INPUTS)
+      cpSync(input, path.join(projectDirectory, input), { recursive: true });
     symlinkSync(path.resolve('node_modules'), path.join(projectDirectory, 'node_modules'));
     runExpo(['prebuild', '--no-install'], projectDirectory);
     return listUnexpectedPermissions(projectDirectory);
