@@ -20,6 +20,8 @@ export function createStandIns(onMail?: (mail: Mail) => void): StandIns {
       secretKey: 'development-key-that-protects-nothing',
       trustedProxyCount: 0,
       accountStorageLimitBytes: DEFAULT_ACCOUNT_STORAGE_LIMIT_BYTES,
+      operatorName: 'The Pleat team',
+      supportEmail: 'support@pleat.test',
     },
     mailSender: new FakeMailSender(onMail),
     rateLimiter: unlimitedRateLimiter,

@@ -4,7 +4,9 @@ import { ApiError } from './http/api-error.js';
 import { createErrorMiddleware, sendProblem } from './http/error-middleware.js';
 import { createRequestLog } from './http/request-log.js';
 import { createRouter } from './http/router.js';
+import { createAccountDeletionPages } from './modules/account-deletion/account-deletion.pages.js';
 import { createConsoleRouter } from './modules/console/console.router.js';
+import { createLegalPages } from './modules/legal/legal.pages.js';
 import { createStaticRouter } from './pages/static-files.js';
 import { routes } from './routes.js';
 import type { ApiServices } from './services.js';
@@ -17,6 +19,8 @@ export function createApp(services: ApiServices): Express {
   app.use(createRouter(routes, services));
   app.use(createStaticRouter());
   app.use(createConsoleRouter(services));
+  app.use(createLegalPages(services));
+  app.use(createAccountDeletionPages(services));
   app.use((request) => {
     throw new ApiError('not_found', `no route matches ${request.method} ${request.path}`);
   });

@@ -36,6 +36,8 @@ export const apiConfigSchema = coreConfigSchema.and(
     TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0),
     SMTP_URL: z.url({ protocol: /^smtps?$/ }),
     MAIL_FROM: textSchema,
+    OPERATOR_NAME: textSchema,
+    SUPPORT_EMAIL: z.email(),
     ACCOUNT_STORAGE_LIMIT_BYTES: countSchema.default(DEFAULT_ACCOUNT_STORAGE_LIMIT_BYTES),
   }),
 );

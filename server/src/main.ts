@@ -18,6 +18,8 @@ await runProcess(async () => {
       secretKey: config.SECRET_KEY,
       trustedProxyCount: config.TRUSTED_PROXY_COUNT,
       accountStorageLimitBytes: config.ACCOUNT_STORAGE_LIMIT_BYTES,
+      operatorName: config.OPERATOR_NAME,
+      supportEmail: config.SUPPORT_EMAIL,
     },
     mailSender: new SmtpMailSender({ url: config.SMTP_URL, from: config.MAIL_FROM }),
     rateLimiter: new PostgresRateLimiter(core.database),

@@ -24,6 +24,9 @@ export interface ApiSettings {
   /** Reverse proxies in front of the API, whose X-Forwarded-For entries are trusted. */
   trustedProxyCount: number;
   accountStorageLimitBytes: number;
+  /** The legal entity and the contact address that the terms and the privacy policy name. */
+  operatorName: string;
+  supportEmail: string;
 }
 
 export interface ApiServices extends CoreServices {

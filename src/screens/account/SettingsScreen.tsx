@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { MainCurrencyRow } from '../../components/account/MainCurrencyRow';
 import { SettingsSection } from '../../components/account/SettingsSection';
 import { SignOutButton } from '../../components/account/SignOutButton';
 import { SubscriptionCard } from '../../components/account/SubscriptionCard';
@@ -34,9 +35,14 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
       )}
       <SettingsSection title="Preferences">
         <TemperatureUnitRow />
+        <MainCurrencyRow />
       </SettingsSection>
       <SettingsSection title="Closet">
         <ValueRow label="Labels" onPress={() => navigation.navigate('Labels')} />
+        <ValueRow
+          label="Brand and material requests"
+          onPress={() => navigation.navigate('CatalogRequests')}
+        />
       </SettingsSection>
       <SettingsSection title="Account">
         <ValueRow label="E-mail" value={email} />
