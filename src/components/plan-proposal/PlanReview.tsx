@@ -1,0 +1,103 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement, type ReactNode } from 'react';
+
+import { useShowToast } from '../../contexts/ToastContext';
+import { getChosenOption, listAllowedOptions, type OptionIndexes } from '../../domain/planProposal';
+import type { DayProposal } from '../../domain/suggestions';
+import { formatCount } from '../../domain/text';
+import { useAction } from '../../hooks/useAction';
+import { useItemsByIds } from '../../hooks/useItems';
+import { useSaveSuggestions } from '../../hooks/useSaveSuggestions';
+import { Button } from '../common/Button';
+import { Screen } from '../common/Screen';
+import { DayList } from './DayList';
+import { DayRow } from './DayRow';
+import { PlannedDayRow } from './PlannedDayRow';
+import { ProposedDayRow } from './ProposedDayRow';
+import type { PeriodDay, PlanPeriod } from './usePlanPeriod';
+
+interface Props {
+  header: ReactNode;
+  period: PlanPeriod;
+  /** The proposals for the days of the period that are still open. */
+  proposals: readonly DayProposal[];
+  onStartOver: () => void;
+}
+
+export function PlanReview({ header, period, proposals, onStartOver }: Props): ReactElement {
+  const navigation = useNavigation();
+  const showToast = useShowToast();
+  const { savePlan } = useSaveSuggestions();
+  const [optionIndexes, setOptionIndexes] = useState<OptionIndexes>({});
+  const [skippedDates, setSkippedDates] = useState<Partial<Record<string, boolean>>>({});
+  const optionItemIds = proposals.flatMap(({ options }) =>
+    options.flatMap(({ itemIds }) => itemIds),
+  );
+  const items = useItemsByIds([...new Set(optionItemIds)]) ?? [];
+
+  const chosenOutfits = proposals.flatMap((day) => {
+    const option = getChosenOption(day, optionIndexes);
+    return option && !skippedDates[day.date] ? [{ day, itemIds: option.itemIds }] : [];
+  });
+  const itemCount = new Set(chosenOutfits.flatMap(({ itemIds }) => itemIds)).size;
+
+  const accept = useAction(async () => {
+    const plannedCount = await savePlan(chosenOutfits, period.trip?.id);
+    const listNote = period.trip ? ', and the packing list is ready' : '';
+    showToast({ message: `${formatCount(plannedCount, 'day')} planned${listNote}` });
+    navigation.goBack();
+  });
+
+  function renderDay({ date, forecast, plannedOutfit }: PeriodDay): ReactElement {
+    if (plannedOutfit) {
+      return <PlannedDayRow key={date} date={date} weather={forecast} outfit={plannedOutfit} />;
+    }
+    const proposal = proposals.find((day) => day.date === date);
+    const chosenOption = proposal && getChosenOption(proposal, optionIndexes);
+    if (!proposal || !chosenOption) {
+      const note = proposal ? 'Left open, so that no top is worn two days running' : 'Left open';
+      return <DayRow key={date} date={date} weather={forecast} note={note} />;
+    }
+    return (
+      <ProposedDayRow
+        key={date}
+        proposal={proposal}
+        chosenOption={chosenOption}
+        allowedOptions={listAllowedOptions(proposal, proposals, optionIndexes, items)}
+        items={items}
+        isSkipped={skippedDates[date] ?? false}
+        onChoose={(option) =>
+          setOptionIndexes({ ...optionIndexes, [date]: proposal.options.indexOf(option) })
+        }
+        onToggleSkipped={() => setSkippedDates({ ...skippedDates, [date]: !skippedDates[date] })}
+      />
+    );
+  }
+
+  const dayCount = formatCount(chosenOutfits.length, 'day');
+  const footer = (
+    <Button
+      label={`Add ${dayCount} to calendar`}
+      isLoading={accept.isRunning}
+      isDisabled={chosenOutfits.length === 0}
+      onPress={() => accept.run()}
+    />
+  );
+
+  return (
+    <Screen footer={footer}>
+      {header}
+      <DayList
+        title={period.trip?.name ?? 'The week ahead'}
+        description={
+          period.trip
+            ? `${formatCount(itemCount, 'item')} to pack for ${dayCount}. They go on your packing list.`
+            : 'Change or skip any day. Nothing is saved until you add it.'
+        }
+      >
+        {period.days.map(renderDay)}
+        <Button variant="text" icon="refresh" label="Start over" onPress={onStartOver} />
+      </DayList>
+    </Screen>
+  );
+}

@@ -1,0 +1,60 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+
+import type { SuggestScope } from '../../db/suggestionRepository';
+import { describeMissingItems } from '../../domain/suggestions';
+import { useOwnedCategories } from '../../hooks/useOwnedCategories';
+import { usePlan } from '../../hooks/usePlan';
+import { useSuggestJob, type SuggestJobController } from '../../hooks/useSuggestJob';
+import { EmptyState } from '../common/EmptyState';
+import { Screen } from '../common/Screen';
+import { Illustration } from '../illustrations/Illustration';
+
+interface Props {
+  scope: SuggestScope;
+  header: ReactNode;
+  /** What a subscription would give the user on this screen. */
+  lockedMessage: string;
+  /** Renders the whole screen once the user can ask for suggestions. */
+  children: (controller: SuggestJobController) => ReactElement;
+}
+
+/** An incomplete closet is reported before the lock, so that nobody subscribes in vain. */
+export function SuggestionGate({ scope, header, lockedMessage, children }: Props): ReactElement {
+  const navigation = useNavigation();
+  const plan = usePlan();
+  const categories = useOwnedCategories();
+  const controller = useSuggestJob(scope);
+  if (!plan || !categories || !controller) return <Screen>{header}</Screen>;
+
+  const missingItems = describeMissingItems(categories);
+  if (!missingItems && plan.isSubscriber) return children(controller);
+
+  return (
+    <Screen>
+      {header}
+      {missingItems ? (
+        <EmptyState
+          illustration={<Illustration variant="closet" />}
+          title="Add more items to get suggestions"
+          message={`Your closet still needs ${missingItems}.`}
+          action={{
+            label: 'Go to your closet',
+            onPress: () => navigation.navigate('Tabs', { screen: 'ClosetTab' }, { pop: true }),
+          }}
+        />
+      ) : (
+        <EmptyState
+          illustration={<Illustration variant="suggestions" />}
+          title="Let Pleat style you"
+          message={lockedMessage}
+          action={{
+            label: 'Unlock with Pleat Plus',
+            icon: 'lock-outline',
+            onPress: () => navigation.navigate('Paywall', { reason: 'suggestions' }),
+          }}
+        />
+      )}
+    </Screen>
+  );
+}

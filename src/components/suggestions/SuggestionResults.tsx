@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import type { Suggestion } from '../../domain/suggestions';
+import { useItemsByIds } from '../../hooks/useItems';
+import { GUTTER, sizes, spacing } from '../../styles/layout';
+import { Text } from '../common/Text';
+import { KeepablePieces } from './KeepablePieces';
+import { SuggestionCarousel } from './SuggestionCarousel';
+import { selectItems } from './SuggestionDrawing';
+import type { CarouselLayout } from './useCarouselLayout';
+import type { SuggestionForm } from './useSuggestionForm';
+
+interface Props {
+  suggestions: readonly Suggestion[];
+  form: SuggestionForm;
+  layout: CarouselLayout;
+  selectedIndex: number;
+  onSelect: (index: number) => void;
+  canAskAgain: boolean;
+  onAskAgain: () => void;
+}
+
+export function SuggestionResults({ form, ...carouselProps }: Props): ReactElement {
+  const { suggestions, selectedIndex } = carouselProps;
+  const items = useItemsByIds([...new Set(suggestions.flatMap(({ itemIds }) => itemIds))]) ?? [];
+  const selected = suggestions[selectedIndex];
+
+  return (
+    <ScrollView contentContainerStyle={styles.content}>
+      <SuggestionCarousel {...carouselProps} items={items} />
+      <Text style={styles.text}>{selected.reason}</Text>
+      <KeepablePieces
+        items={selectItems(selected, items)}
+        keptItemIds={form.seedIds}
+        onToggle={form.toggleSeed}
+      />
+      <Text variant="caption" color="foregroundMuted" style={styles.text}>
+        Tap a piece to keep it when you ask again.
+      </Text>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.sm, paddingTop: spacing.sm },
+  text: { maxWidth: sizes.formMaxWidth, paddingHorizontal: GUTTER },
+});

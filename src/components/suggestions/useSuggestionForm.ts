@@ -1,0 +1,82 @@
+import { useState } from 'react';
+
+import type { ItemView } from '../../db/itemRepository';
+import type { Occasion } from '../../domain/entities';
+import {
+  createSteadyWeather,
+  describeSeedProblem,
+  type DayWeather,
+  type SuggestRequest,
+} from '../../domain/suggestions';
+import { FIELD_LIMITS } from '../../generated/vocabulary';
+import { useItemsByIds } from '../../hooks/useItems';
+import { useOwnedCategories } from '../../hooks/useOwnedCategories';
+import type { SuggestJobController } from '../../hooks/useSuggestJob';
+import { useSuggestionForecast } from '../../hooks/useSuggestionForecast';
+import { useToday } from '../../hooks/useToday';
+
+export interface SuggestionForm {
+  occasion: Occasion;
+  setOccasion: (occasion: Occasion) => void;
+  forecast: DayWeather | null;
+  /** A temperature that the user chose in place of the forecast. */
+  chosenC: number | null;
+  setChosenC: (temperatureC: number | null) => void;
+  /** Null until there is a forecast or a chosen temperature. */
+  weather: DayWeather | null;
+  seeds: ItemView[];
+  seedIds: string[];
+  setSeedIds: (itemIds: string[]) => void;
+  toggleSeed: (itemId: string) => void;
+  seedProblem: string | null;
+  /** The inputs differ from those of the outfits on screen. */
+  hasChanged: boolean;
+  submit: (weather: DayWeather) => void;
+}
+
+function getChosenC(request: SuggestRequest | undefined): number | null {
+  const day = request?.days[0];
+  return day && day.minC === day.maxC ? day.maxC : null;
+}
+
+/** The inputs of the Suggestions screen. They start from the request of today's latest job. */
+export function useSuggestionForm({ job, start }: SuggestJobController): SuggestionForm {
+  const today = useToday();
+  const { latitude, getWeather } = useSuggestionForecast();
+  const ownedCategories = useOwnedCategories() ?? [];
+  const request = job?.request;
+  const [occasion, setOccasion] = useState(request?.days[0].occasion ?? 'casual');
+  const [chosenC, setChosenC] = useState(getChosenC(request));
+  const [requestedIds, setSeedIds] = useState(request?.seedItemIds ?? []);
+  // Reading the items drops the ids of deleted ones.
+  const seeds = (useItemsByIds(requestedIds) ?? []).filter(({ id }) => requestedIds.includes(id));
+  const seedIds = seeds.map(({ id }) => id);
+  const forecast = getWeather(today);
+
+  return {
+    occasion,
+    setOccasion,
+    forecast,
+    chosenC,
+    setChosenC,
+    weather: chosenC === null ? forecast : createSteadyWeather(chosenC),
+    seeds,
+    seedIds,
+    setSeedIds,
+    toggleSeed: (itemId) =>
+      setSeedIds(
+        requestedIds.includes(itemId)
+          ? requestedIds.filter((id) => id !== itemId)
+          : [...requestedIds, itemId].slice(0, FIELD_LIMITS.seedItemCount),
+      ),
+    seedProblem: describeSeedProblem(seeds, ownedCategories),
+    hasChanged:
+      occasion !== request?.days[0].occasion ||
+      chosenC !== getChosenC(request) ||
+      requestedIds.join() !== request.seedItemIds?.join(),
+    submit: (weather) => {
+      setSeedIds(seedIds);
+      start({ days: [{ date: today, occasion, ...weather }], latitude, seedItemIds: seedIds });
+    },
+  };
+}

@@ -1,0 +1,73 @@
+import { useState } from 'react';
+import { getMessageForCode } from '../api/errorMessages';
+import { useAccount } from '../contexts/AccountContext';
+import { aiJobs } from '../db/schema';
+import {
+  findLatestSuggestJob,
+  type SuggestJob,
+  type SuggestScope,
+} from '../db/suggestionRepository';
+import { toCalendarDate } from '../domain/dates';
+import type { DayProposal, SuggestRequest } from '../domain/suggestions';
+import { useAction } from './useAction';
+import { useLocalQuery } from './useLocalQuery';
+import { usePlan } from './usePlan';
+import { useProfile } from './useProfile';
+import { useConnectionStatus } from './useSyncStatus';
+import { useToday } from './useToday';
+
+type SuggestInputs = Pick<SuggestRequest, 'days' | 'latitude' | 'seedItemIds'>;
+
+export interface SuggestJobController {
+  /** Today's latest job of the scope, so that leaving the screen does not lose a paid result. */
+  job: SuggestJob | null;
+  isPending: boolean;
+  /** Null until the job is done. */
+  proposals: DayProposal[] | null;
+  errorMessage: string | null;
+  /** False while offline, without a remaining job, or while a job is pending. */
+  canStart: boolean;
+  start: (inputs: SuggestInputs) => void;
+}
+
+function getProposals({ request, result }: SuggestJob): DayProposal[] | null {
+  if (result?.type !== 'suggestions') return null;
+  return request.days.map((day, index) => ({ ...day, options: result.days[index].options }));
+}
+
+const hasFailed = ({ state }: SuggestJob): boolean => state === 'failed' || state === 'refused';
+
+/** Undefined until the stored job is read. */
+export function useSuggestJob(scope: SuggestScope): SuggestJobController | undefined {
+  const account = useAccount();
+  const today = useToday();
+  const plan = usePlan();
+  const { tempUnit } = useProfile();
+  const { isOffline } = useConnectionStatus();
+  const [hasStarted, setHasStarted] = useState(false);
+  const latestJob = useLocalQuery({
+    key: ['latestSuggestJob', scope.goal, scope.collectionId],
+    tables: [aiJobs],
+    read: (sql) => findLatestSuggestJob(sql, scope),
+  });
+  const request = useAction(async (inputs: SuggestInputs) => {
+    await account.requestAiJob({ kind: 'suggest', ...scope, ...inputs, temperatureUnit: tempUnit });
+    setHasStarted(true);
+  });
+  if (latestJob === undefined || !plan) return undefined;
+
+  const isCurrent =
+    latestJob !== null &&
+    (hasStarted ||
+      (!hasFailed(latestJob) && toCalendarDate(new Date(latestJob.createdAt)) === today));
+  const job = isCurrent ? latestJob : null;
+  const isPending = request.isRunning || (job !== null && job.state !== 'done' && !hasFailed(job));
+  return {
+    job,
+    isPending,
+    proposals: job && getProposals(job),
+    errorMessage: job && hasFailed(job) ? getMessageForCode(job.error) : null,
+    canStart: !isPending && !isOffline && plan.remainingJobCount > 0,
+    start: request.run,
+  };
+}

@@ -1,0 +1,183 @@
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+
+import { createTestServices } from '../../../test/createTestServices';
+import {
+  buildEntitlement,
+  buildItem,
+  buildOutfit,
+  buildSubscription,
+} from '../../../test/factories';
+import { renderScreen } from '../../../test/renderScreen';
+import { finishSuggestJob, updateSuggestJob, waitForSuggestJob } from '../../../test/suggestJobs';
+import { listOutboxMutations, type AccountData } from '../../../test/testAccount';
+
+const shirt = buildItem({ name: 'Shirt' });
+const jeans = buildItem({ name: 'Jeans', category: 'bottom' });
+const dress = buildItem({ name: 'Dress', category: 'dress' });
+const boots = buildItem({ name: 'Boots', category: 'shoes' });
+const OUTFITS = [
+  [shirt, jeans, boots],
+  [dress, boots],
+];
+
+function renderSuggestions(data: AccountData = {}, services = createTestServices()) {
+  return renderScreen('Suggestions', {
+    services,
+    data: {
+      entitlement: buildSubscription({ usageMonth: '2027-03' }),
+      items: [shirt, jeans, dress, boots],
+      ...data,
+    },
+  });
+}
+
+async function pressButton(name: string | RegExp) {
+  await userEvent.press(await screen.findByRole('button', { name }));
+}
+
+/** Asks for outfits without a forecast, and accepts the temperature that the prompt offers. */
+async function requestOutfits() {
+  await pressButton('Suggest outfits');
+  await pressButton('Done');
+}
+
+async function renderResults(...args: Parameters<typeof renderSuggestions>) {
+  const result = await renderSuggestions(...args);
+  await requestOutfits();
+  await finishSuggestJob(result.account, () => OUTFITS);
+  await screen.findByText('Reason for Shirt');
+  return result;
+}
+
+describe('SuggestionsScreen before a request', () => {
+  it('names the missing categories, also on the free plan', async () => {
+    await renderSuggestions({ items: [shirt], entitlement: buildEntitlement() });
+
+    expect(await screen.findByText('Add more items to get suggestions')).toBeOnTheScreen();
+    expect(screen.getByText(/a bottom or a dress, and a pair of shoes/)).toBeOnTheScreen();
+  });
+
+  it('opens the Paywall from the locked state', async () => {
+    const { navigation } = await renderSuggestions({ entitlement: buildEntitlement() });
+
+    await pressButton('Unlock with Pleat Plus');
+
+    expect(navigation.getCurrentRoute()).toMatchObject({
+      name: 'Paywall',
+      params: { reason: 'suggestions' },
+    });
+  });
+
+  it('disables the request when the monthly quota is exhausted', async () => {
+    await renderSuggestions({
+      entitlement: buildSubscription({ usedJobCount: 100, usageMonth: '2027-03' }),
+    });
+
+    expect(await screen.findByText(/Limit resets on the 1st/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Suggest outfits' })).toBeDisabled();
+  });
+
+  it('disables the request while offline', async () => {
+    const { account } = await renderSuggestions();
+
+    act(() => account.syncEngine.handleConnectivityChange(false));
+
+    expect(await screen.findByText(/New suggestions need a connection/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Suggest outfits' })).toBeDisabled();
+  });
+
+  it('sends the temperature that the user chooses', async () => {
+    const { account } = await renderSuggestions();
+
+    await pressButton('Suggest outfits');
+    await userEvent.press(await screen.findByRole('radio', { name: 'Cold' }));
+    await pressButton('Warmer');
+    await pressButton('Done');
+
+    expect((await waitForSuggestJob(account)).request.days).toEqual([
+      { date: '2027-03-10', occasion: 'casual', minC: 6, maxC: 6, isRainy: false },
+    ]);
+  });
+
+  it('repeats the same request after a failure', async () => {
+    const { account } = await renderSuggestions();
+    await requestOutfits();
+    const failedJob = await waitForSuggestJob(account);
+    await updateSuggestJob(account, { state: 'failed', error: 'closet_changed' });
+    await screen.findByText(/Your closet changed/);
+
+    await pressButton('Retry');
+
+    expect((await waitForSuggestJob(account)).request).toEqual(failedJob.request);
+  });
+});
+
+describe('SuggestionsScreen with results', () => {
+  it('opens the selected outfit in the canvas as a suggested draft', async () => {
+    const { navigation } = await renderResults();
+
+    await pressButton('Next outfit');
+    await pressButton('Open in canvas');
+
+    expect(navigation.getCurrentRoute()).toMatchObject({
+      name: 'OutfitEditor',
+      params: { itemIds: [dress.id, boots.id], source: 'suggested' },
+    });
+  });
+
+  it('sends a kept piece as a seed', async () => {
+    const { account } = await renderResults();
+
+    await userEvent.press(await screen.findByRole('checkbox', { name: 'Keep Jeans' }));
+    await screen.findByText('Keeping 1');
+    await pressButton('Ask again');
+
+    expect((await waitForSuggestJob(account)).request.seedItemIds).toEqual([jeans.id]);
+  });
+
+  it('explains conflicting seeds and disables the request', async () => {
+    await renderResults();
+
+    await userEvent.press(await screen.findByRole('checkbox', { name: 'Keep Jeans' }));
+    await pressButton('Next outfit');
+    await userEvent.press(await screen.findByRole('checkbox', { name: 'Keep Dress' }));
+
+    expect(await screen.findByText(/“Jeans” and “Dress” can't go together/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Ask again' })).toBeDisabled();
+  });
+
+  it('saves the outfit and plans it for the chosen day', async () => {
+    const { account } = await renderResults();
+
+    await pressButton('Plan for a day');
+    fireEvent.changeText(screen.getByLabelText('Date'), '2027-03-12');
+
+    await screen.findByText(/Planned for Friday/);
+    const [creation, assignment] = await listOutboxMutations(account);
+    expect(creation).toMatchObject({ type: 'outfit.create', args: { source: 'suggested' } });
+    expect(assignment).toMatchObject({ rowId: '2027-03-12', args: { outfitId: creation.rowId } });
+  });
+
+  it("keeps a day's plan when the user declines to replace it", async () => {
+    const outfit = buildOutfit();
+    const services = createTestServices();
+    services.dialogs.shouldConfirm = false;
+    const planEntries = [{ date: '2027-03-12', outfitId: outfit.id }];
+    const { account } = await renderResults({ outfits: [outfit], planEntries }, services);
+
+    await pressButton('Plan for a day');
+    await act(async () => fireEvent.changeText(screen.getByLabelText('Date'), '2027-03-12'));
+
+    await waitFor(() => expect(services.dialogs.confirmations).toHaveLength(1));
+    expect(await listOutboxMutations(account)).toEqual([]);
+  });
+
+  it("restores today's results when the screen is opened again", async () => {
+    const { navigation } = await renderResults();
+
+    act(() => navigation.goBack());
+    act(() => navigation.navigate('Suggestions'));
+
+    expect(await screen.findByText('Reason for Shirt')).toBeOnTheScreen();
+  });
+});
