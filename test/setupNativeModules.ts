@@ -1,5 +1,6 @@
 import 'react-native-gesture-handler/jestSetup';
-import { configure } from '@testing-library/react-native';
+import { notifyManager } from '@tanstack/react-query';
+import { act, configure } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 
 // Each library's own Jest mock replaces its native module.
@@ -29,6 +30,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 
 // The first render of a screen loads its modules, which exceeds the default of 1 s on a busy machine.
 configure({ asyncUtilTimeout: 10_000 });
+
+// Queries deliver their results from a timer, outside the `act` scope of any test step.
+notifyManager.setNotifyFunction((notify) => void act(notify));
 
 // Jest's default window is 750 pt wide, which no phone is.
 const PHONE_WINDOW = { width: 390, height: 844, scale: 3, fontScale: 1 };
