@@ -63,3 +63,9 @@ export function getErrorMessage(error: unknown): string {
     ? 'This device is out of storage. Free some space and try again.'
     : GENERIC_MESSAGE;
 }
+
+/** For a failed photo import. An image decoder's errors have no recognizable form, so they are the default. */
+export function getPhotoErrorMessage(error: unknown): string {
+  const message = getErrorMessage(error);
+  return message === GENERIC_MESSAGE ? "The photo couldn't be read." : message;
+}

@@ -17,6 +17,7 @@ import type { Occasion, Outfit } from '../domain/entities';
 import { getDisplayedPhoto } from '../domain/itemPhoto';
 import type { Sql } from './LocalDatabase';
 import { collections, items, outfits, planEntries, wearDays } from './schema';
+import { selectValues } from './selectValues';
 
 /** An outfit joined with its items. A piece whose item is deleted counts as missing instead. */
 export interface OutfitView extends Outfit {
@@ -38,11 +39,6 @@ export interface OutfitFilter {
 
 /** The tables that an `OutfitView` is read from. */
 export const OUTFIT_VIEW_TABLES = [outfits, items, wearDays, collections];
-
-/** A JSON array is one parameter however long it is, and SQLite limits the parameter count. */
-function selectValues(values: readonly string[]): SQL {
-  return fragment`(select value from json_each(${JSON.stringify(values)}))`;
-}
 
 function buildCondition({
   occasion,

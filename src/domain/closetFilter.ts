@@ -15,3 +15,12 @@ export interface ClosetFilter {
   priceBand?: PriceBand;
   sort?: ClosetSort;
 }
+
+/** True when `filter` can exclude an item. The sort order cannot. */
+export function isNarrowingFilter(filter: ClosetFilter): boolean {
+  const { searchText, category, priceBand, colorNames, seasons, brandIds, labels } = filter;
+  return (
+    Boolean(searchText?.trim() || category || priceBand) ||
+    [colorNames, seasons, brandIds, labels].some((values) => values?.length)
+  );
+}

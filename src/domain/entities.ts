@@ -12,6 +12,7 @@ export type City = Schemas['City'];
 export type Collection = Schemas['Collection'];
 export type Entitlement = Schemas['Entitlement'];
 export type Item = Schemas['Item'];
+export type ItemFields = Schemas['ItemFields'];
 export type Outfit = Schemas['Outfit'];
 export type PlanEntry = Schemas['PlanEntry'];
 export type Profile = Schemas['Profile'];

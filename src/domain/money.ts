@@ -20,3 +20,10 @@ export function formatMoney(amount: number, currency: string, languageTag: strin
 export function computeCostPerWear(price: string | null, wearCount: number): number | null {
   return price === null || wearCount === 0 ? null : Number(price) / wearCount;
 }
+
+export function formatPriceBand(band: PriceBand, formatAmount: (amount: number) => string): string {
+  if (band === 'otherCurrency') return 'Other currency';
+  const { min, max } = PRICE_BAND_RANGES[band];
+  if (band === 'under25') return `Under ${formatAmount(max)}`;
+  return band === 'from250' ? `${formatAmount(min)} and up` : `${formatAmount(min)}–${max - 1}`;
+}

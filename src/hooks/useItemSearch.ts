@@ -1,23 +1,16 @@
-import { and, eq, sql as fragment } from 'drizzle-orm';
-
-import { ITEM_VIEW_TABLES, listItemViews, type ItemView } from '../db/itemRepository';
-import { items } from '../db/schema';
+import { CLOSET_TABLES, listClosetItems } from '../db/closetRepository';
+import type { ItemView } from '../db/itemRepository';
 import type { ClosetFilter } from '../domain/closetFilter';
-import { normalizeSearchText } from '../domain/text';
 import { useLocalQuery } from './useLocalQuery';
+import { useProfile } from './useProfile';
 
-export function useItemSearch({
-  category,
-  searchText = '',
-}: Pick<ClosetFilter, 'category' | 'searchText'>): ItemView[] | undefined {
-  const where = and(
-    category && eq(items.category, category),
-    fragment`instr(${items.searchText}, ${normalizeSearchText(searchText)}) > 0`,
-  );
+/** Every item that matches `filter`, for pickers. The Closet's grid reads pages instead. */
+export function useItemSearch(filter: ClosetFilter): ItemView[] | undefined {
+  const query = { ...filter, mainCurrency: useProfile().mainCurrency };
   return useLocalQuery({
-    key: ['itemSearch', category, searchText],
-    tables: ITEM_VIEW_TABLES,
-    read: (sql) => listItemViews(sql, { where }),
+    key: ['itemSearch', query],
+    tables: CLOSET_TABLES,
+    read: (sql) => listClosetItems(sql, query),
     keepsPreviousData: true,
   });
 }

@@ -34,8 +34,8 @@ export type RootRouteParams = {
   Tabs: NavigatorScreenParams<TabRouteParams> | undefined;
 
   Item: { itemId: string };
-  ItemForm: undefined;
-  BulkImport: undefined;
+  ItemForm: { photoUri: string } | { itemId: string };
+  BulkImport: { photoUris: string[] };
   Labels: undefined;
   CatalogRequests: undefined;
   CutoutRepair: { itemId: string };

@@ -52,7 +52,10 @@ export function ItemTray({
       ? { message: 'No items match.', action: { label: 'Show all', onPress: () => setFilter({}) } }
       : {
           message: 'Your closet is empty.',
-          action: { label: 'Add item', onPress: () => navigation.navigate('ItemForm') },
+          action: {
+            label: 'Add item',
+            onPress: () => navigation.navigate('Tabs', { screen: 'ClosetTab' }, { pop: true }),
+          },
         };
 
   return (

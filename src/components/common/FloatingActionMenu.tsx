@@ -1,8 +1,9 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState, type ReactElement } from 'react';
-import { BackHandler, Platform, Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn, FadeInDown } from 'react-native-reanimated';
 
+import { useCloseOnAndroidBack } from '../../hooks/useCloseOnAndroidBack';
 import { useScreenInsets } from '../../hooks/useScreenInsets';
 import { createThemedStyles } from '../../styles/createThemedStyles';
 import {
@@ -94,19 +95,6 @@ export function FloatingActionMenu({ label, actions }: Props): ReactElement {
         onPress={() => setIsOpen(!isOpen)}
       />
     </View>
-  );
-}
-
-function useCloseOnAndroidBack(isOpen: boolean, close: () => void): void {
-  useFocusEffect(
-    useCallback(() => {
-      if (!isOpen || Platform.OS !== 'android') return;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        close();
-        return true;
-      });
-      return () => subscription.remove();
-    }, [isOpen, close]),
   );
 }
 

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { CATEGORY_LABELS, SEASON_LABELS } from '../../data/wardrobeLabels';
-import type { ClosetFilter, PriceBand } from '../../domain/closetFilter';
+import type { ClosetFilter } from '../../domain/closetFilter';
 import type { Insights } from '../../domain/insights';
-import { PRICE_BAND_RANGES } from '../../domain/money';
+import { formatPriceBand } from '../../domain/money';
 import { SectionHeader } from '../common/SectionHeader';
 import { BarChart } from './BarChart';
 import { ColorChart } from './ColorChart';
@@ -13,13 +13,6 @@ interface Props {
   insights: Insights;
   formatAmount: (amount: number) => string;
   onOpenCloset: (filter: ClosetFilter) => void;
-}
-
-function formatPriceBand(band: PriceBand, formatAmount: Props['formatAmount']): string {
-  if (band === 'otherCurrency') return 'Other currency';
-  const { min, max } = PRICE_BAND_RANGES[band];
-  if (band === 'under25') return `Under ${formatAmount(max)}`;
-  return band === 'from250' ? `${formatAmount(min)} and up` : `${formatAmount(min)}–${max - 1}`;
 }
 
 /** The item counts by color, category, season and price. */

@@ -1,4 +1,5 @@
 import { FIELD_LIMITS } from '../../generated/vocabulary';
+import { clamp } from '../clamp';
 import type { CanvasPiece, Category, GarmentType } from '../entities';
 
 // Stored positions are fractions of each canvas edge. Every length here is in canvas widths,
@@ -34,11 +35,6 @@ export interface CanvasItem {
   photoKey: string;
   aspectRatio: number;
   isBackgroundRemoved: boolean;
-}
-
-function clamp(value: number, min: number, max: number): number {
-  'worklet';
-  return Math.min(max, Math.max(min, value));
 }
 
 export function getPieceSize(aspectRatio: number, scale: number): Size {

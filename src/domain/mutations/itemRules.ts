@@ -1,5 +1,5 @@
-import { COLOR_NAMES, COLOR_SWATCHES } from '../../generated/vocabulary';
 import type { ColorName, Item } from '../entities';
+import { getColorName } from '../itemColors';
 import { getDisplayedPhoto } from '../itemPhoto';
 import type { EntityMutations, EntityRules } from './mutation';
 
@@ -15,14 +15,8 @@ const UNPROCESSED_PHOTO = {
   processingError: null,
 } satisfies Partial<Item>;
 
-/** The server names measured colors. The form adds only swatches, whose names are known. */
 function getColorNames(colors: string[], previousItem: Item | null): ColorName[] {
-  return colors.flatMap(
-    (hex) =>
-      COLOR_NAMES.find((name) => COLOR_SWATCHES[name] === hex) ??
-      previousItem?.colorNames[previousItem.colors.indexOf(hex)] ??
-      [],
-  );
+  return colors.flatMap((hex) => getColorName(hex, previousItem) ?? []);
 }
 
 function updateFields(item: Item, fields: Partial<Item>): Item {

@@ -2,11 +2,34 @@ import type { ReactElement } from 'react';
 
 import { Screen } from '../../components/common/Screen';
 import { StackHeader } from '../../components/common/StackHeader';
+import { ItemNotFound } from '../../components/item-detail/ItemNotFound';
+import { ItemForm } from '../../components/item-form/ItemForm';
+import { useItem } from '../../hooks/useItems';
+import { useProfile } from '../../hooks/useProfile';
+import type { ScreenProps } from '../../navigation/routes';
 
-export function ItemFormScreen(): ReactElement {
+export function ItemFormScreen({ route: { params } }: ScreenProps<'ItemForm'>): ReactElement {
+  return 'itemId' in params ? (
+    <EditItemForm itemId={params.itemId} />
+  ) : (
+    <NewItemForm photoUri={params.photoUri} />
+  );
+}
+
+function NewItemForm({ photoUri }: { photoUri: string }): ReactElement {
+  // The form takes its initial currency from the profile.
+  if (!useProfile().isLoaded) return <Screen>{null}</Screen>;
+  return <ItemForm item={null} initialPhoto={{ uri: photoUri }} />;
+}
+
+function EditItemForm({ itemId }: { itemId: string }): ReactElement {
+  const item = useItem(itemId);
+  if (item) return <ItemForm item={item} initialPhoto={{ mediaKey: item.originalPhotoKey }} />;
+
   return (
     <Screen>
-      <StackHeader title="Add item" leading="close" />
+      <StackHeader title="Edit item" leading="close" />
+      {item === null && <ItemNotFound />}
     </Screen>
   );
 }

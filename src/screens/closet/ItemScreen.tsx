@@ -2,11 +2,19 @@ import type { ReactElement } from 'react';
 
 import { Screen } from '../../components/common/Screen';
 import { StackHeader } from '../../components/common/StackHeader';
+import { ItemNotFound } from '../../components/item-detail/ItemNotFound';
+import { ItemPage } from '../../components/item-detail/ItemPage';
+import { useItem } from '../../hooks/useItems';
+import type { ScreenProps } from '../../navigation/routes';
 
-export function ItemScreen(): ReactElement {
+export function ItemScreen({ route }: ScreenProps<'Item'>): ReactElement {
+  const item = useItem(route.params.itemId);
+  if (item) return <ItemPage item={item} />;
+
   return (
     <Screen>
-      <StackHeader title="Item" />
+      <StackHeader />
+      {item === null && <ItemNotFound />}
     </Screen>
   );
 }

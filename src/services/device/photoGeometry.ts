@@ -1,3 +1,4 @@
+import { clamp } from '../../domain/clamp';
 import type { PhotoEdits } from '../PhotoProcessor';
 
 interface Size {
@@ -32,8 +33,4 @@ export function getCropRectangle(
     width: clamp(Math.round(crop.width * size.width), 1, size.width - originX),
     height: clamp(Math.round(crop.height * size.height), 1, size.height - originY),
   };
-}
-
-function clamp(value: number, min: number, max: number): number {
-  return Math.min(max, Math.max(min, value));
 }

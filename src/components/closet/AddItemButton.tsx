@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+
+import type { AddSource } from '../../hooks/useAddItems';
+import { FloatingActionMenu } from '../common/FloatingActionMenu';
+import { FloatingButton } from '../common/FloatingButton';
+import { ADD_SOURCES } from './addSources';
+
+interface Props {
+  hasItemSlot: boolean;
+  onPickSource: (source: AddSource) => void;
+  /** Called in place of opening the menu while the closet is full. */
+  onRequestSlot: () => void;
+}
+
+export function AddItemButton({ hasItemSlot, onPickSource, onRequestSlot }: Props): ReactElement {
+  if (!hasItemSlot) return <FloatingButton label="Add item" onPress={onRequestSlot} />;
+
+  const actions = ADD_SOURCES.map(({ source, label, icon }) => ({
+    label,
+    icon,
+    onPress: () => onPickSource(source),
+  }));
+  return <FloatingActionMenu label="Add item" actions={actions.reverse()} />;
+}

@@ -1,0 +1,77 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { usePlan } from '../../hooks/usePlan';
+import { useSelectionActions } from '../../hooks/useSelectionActions';
+import { useSheet } from '../../hooks/useSheet';
+import { createThemedStyles } from '../../styles/createThemedStyles';
+import { CanvasActionBar } from '../canvas/CanvasActionBar';
+import { Sheet } from '../common/Sheet';
+import { AddLabelForm } from './AddLabelForm';
+import { SetSeasonsForm } from './SetSeasonsForm';
+
+interface Props {
+  selectedIds: string[];
+  onDelete: (itemIds: string[]) => void;
+  onFinish: () => void;
+}
+
+export function SelectionBar({ selectedIds, ...callbacks }: Props): ReactElement {
+  const styles = useStyles();
+  const plan = usePlan();
+  const actions = useSelectionActions(selectedIds, callbacks);
+  const labelSheet = useSheet();
+  const seasonSheet = useSheet();
+  const isDisabled = selectedIds.length === 0;
+
+  return (
+    <View style={styles.bar}>
+      <CanvasActionBar
+        actions={[
+          {
+            icon: 'tshirt-crew-outline',
+            label: 'Outfit',
+            accessibilityLabel: 'Make an outfit',
+            isDisabled,
+            onPress: actions.makeOutfit,
+          },
+          {
+            icon: 'tag-plus-outline',
+            label: 'Label',
+            accessibilityLabel: 'Add label',
+            isDisabled,
+            onPress: labelSheet.open,
+          },
+          {
+            icon: 'sun-snowflake-variant',
+            label: 'Season',
+            accessibilityLabel: 'Set season',
+            isDisabled,
+            onPress: seasonSheet.open,
+          },
+          {
+            icon: 'content-cut',
+            label: 'Cut out',
+            accessibilityLabel: 'Remove background',
+            isDisabled,
+            isLocked: plan?.isSubscriber === false,
+            onPress: actions.removeBackgrounds,
+          },
+          { icon: 'trash-can-outline', label: 'Delete', isDisabled, onPress: actions.deleteItems },
+        ]}
+      />
+      <Sheet controller={labelSheet} title="Add label">
+        <AddLabelForm onSubmit={(label) => labelSheet.closeThen(() => actions.addLabel(label))} />
+      </Sheet>
+      <Sheet controller={seasonSheet} title="Set season">
+        <SetSeasonsForm
+          onSubmit={(seasons) => seasonSheet.closeThen(() => actions.setSeasons(seasons))}
+        />
+      </Sheet>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  bar: { backgroundColor: colors.accentSoft },
+}));

@@ -1,0 +1,47 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { formatCount } from '../../domain/text';
+import type { ImportReview } from '../../hooks/useImportReview';
+import { Banner } from '../common/Banner';
+
+/** States what the import uses of the free limit or of the month's AI jobs. */
+export function ImportAllowance({ review }: { review: ImportReview }): ReactElement | null {
+  const navigation = useNavigation();
+  const { photos, importCount, remainingItemCount, jobs } = review;
+
+  if (Number.isFinite(remainingItemCount)) {
+    const room = `Your free closet has room for ${formatCount(remainingItemCount, 'more item')}`;
+    if (importCount === photos.length) return <Banner message={`${room}.`} />;
+    return (
+      <Banner
+        tone="accent"
+        icon="lock-outline"
+        message={`${room}, so the last ${formatCount(photos.length - importCount, 'photo')} won't be imported.`}
+        action={{
+          label: 'Get Plus',
+          onPress: () => navigation.navigate('Paywall', { reason: 'itemLimit' }),
+        }}
+      />
+    );
+  }
+
+  const jobCount = importCount * jobs.kinds.length;
+  if (jobCount === 0) return null;
+  if (jobCount <= jobs.remainingJobCount)
+    return (
+      <Banner
+        icon="creation"
+        message={`This import uses ${jobCount} of your ${formatCount(jobs.remainingJobCount, 'remaining AI job')}.`}
+      />
+    );
+
+  const coveredCount = Math.ceil(jobs.remainingJobCount / jobs.kinds.length);
+  return (
+    <Banner
+      tone="accent"
+      icon="creation"
+      message={`Your AI jobs cover the first ${formatCount(coveredCount, 'photo')}. The others keep their original photo. Limit resets on the 1st.`}
+    />
+  );
+}

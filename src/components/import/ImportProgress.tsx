@@ -1,0 +1,77 @@
+import type { ReactElement } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { useAccount } from '../../contexts/AccountContext';
+import { formatCount } from '../../domain/text';
+import { useAction } from '../../hooks/useAction';
+import { useImportQueue } from '../../hooks/useImportQueue';
+import { createThemedStyles } from '../../styles/createThemedStyles';
+import { radii, spacing } from '../../styles/layout';
+import { clearImportResult, retryFailedImports, type ImportQueue } from '../../sync/importQueue';
+import { Banner } from '../common/Banner';
+import { ProgressBar } from '../common/ProgressBar';
+import { Text } from '../common/Text';
+
+interface Props {
+  style?: StyleProp<ViewStyle>;
+}
+
+const NAMED_FAILURE_COUNT = 3;
+
+function formatFailures({ savedCount, failures }: ImportQueue): string {
+  const names = failures.slice(0, NAMED_FAILURE_COUNT).map(({ entry }) => entry.fields.name);
+  if (failures.length > NAMED_FAILURE_COUNT) names.push('…');
+  return `${savedCount} added, ${failures.length} failed (${names.join(', ')}). ${failures[0].message}`;
+}
+
+/** Runs the import and shows its progress and result. The Closet stays mounted behind every screen. */
+export function ImportProgress({ style }: Props): ReactElement | null {
+  const styles = useStyles();
+  const account = useAccount();
+  const queue = useImportQueue();
+  const retry = useAction(() => retryFailedImports(account));
+  const dismiss = useAction(() => clearImportResult(account));
+  if (!queue) return null;
+
+  const finishedCount = queue.savedCount + queue.failures.length;
+  const totalCount = finishedCount + queue.pending.length;
+  if (queue.pending.length > 0) {
+    return (
+      <View style={[styles.progress, style]}>
+        <Text variant="detail">
+          Importing photo {finishedCount + 1} of {totalCount}
+        </Text>
+        <ProgressBar label="Import progress" value={finishedCount} max={totalCount} />
+      </View>
+    );
+  }
+  if (queue.failures.length > 0) {
+    return (
+      <Banner
+        tone="danger"
+        message={formatFailures(queue)}
+        action={{ label: 'Retry', onPress: () => retry.run() }}
+        onDismiss={() => dismiss.run()}
+        style={style}
+      />
+    );
+  }
+  if (totalCount === 0) return null;
+  return (
+    <Banner
+      icon="check-circle-outline"
+      message={`${formatCount(totalCount, 'item')} added`}
+      onDismiss={() => dismiss.run()}
+      style={style}
+    />
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  progress: {
+    gap: spacing.sm,
+    padding: spacing.md,
+    borderRadius: radii.md,
+    backgroundColor: colors.surface,
+  },
+}));

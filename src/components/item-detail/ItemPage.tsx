@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import type { ItemView } from '../../db/itemRepository';
+import { useIsTablet } from '../../hooks/useIsTablet';
+import { useItemActions } from '../../hooks/useItemActions';
+import { useSheet } from '../../hooks/useSheet';
+import { GUTTER, sizes, spacing } from '../../styles/layout';
+import { Button } from '../common/Button';
+import { IconButton } from '../common/IconButton';
+import { OptionSheet } from '../common/OptionSheet';
+import { Screen } from '../common/Screen';
+import { StackHeader } from '../common/StackHeader';
+import { ItemPhoto } from './ItemPhoto';
+import { ItemSections } from './ItemSections';
+
+const PHOTO_WINDOW_SHARES = { phone: 0.36, tablet: 0.6 };
+
+export function ItemPage({ item }: { item: ItemView }): ReactElement {
+  const isTablet = useIsTablet();
+  const photoHeight =
+    useWindowDimensions().height * PHOTO_WINDOW_SHARES[isTablet ? 'tablet' : 'phone'];
+  const actions = useItemActions(item);
+  const menuSheet = useSheet();
+
+  return (
+    <Screen footer={<Button label="Use in outfit" onPress={actions.startOutfit} />}>
+      <StackHeader>
+        <IconButton icon="pencil-outline" label="Edit item" onPress={actions.edit} />
+        <IconButton icon="dots-horizontal" label="More actions" onPress={menuSheet.open} />
+      </StackHeader>
+      <ScrollView contentContainerStyle={[styles.content, isTablet && styles.columns]}>
+        <View style={[styles.section, isTablet && styles.column]}>
+          <ItemPhoto item={item} style={{ height: photoHeight }} />
+        </View>
+        <View style={[styles.section, isTablet && styles.column]}>
+          <ItemSections item={item} />
+        </View>
+      </ScrollView>
+      <OptionSheet
+        controller={menuSheet}
+        title={item.name}
+        options={[
+          { label: 'Edit', icon: 'pencil-outline', onPress: actions.edit },
+          {
+            label: 'Delete',
+            icon: 'trash-can-outline',
+            isDestructive: true,
+            onPress: actions.remove,
+          },
+        ]}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.md, paddingHorizontal: GUTTER, paddingBottom: spacing.lg },
+  columns: {
+    flexDirection: 'row',
+    justifyContent: 'center',
+    gap: spacing.xxl,
+    paddingHorizontal: spacing.xl,
+  },
+  section: { gap: spacing.md },
+  column: { flex: 1, maxWidth: sizes.formMaxWidth },
+});

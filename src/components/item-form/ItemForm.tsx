@@ -1,0 +1,99 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useForm, type FieldErrors } from 'react-hook-form';
+
+import { useServices } from '../../contexts/ServicesContext';
+import { useShowToast } from '../../contexts/ToastContext';
+import type { ItemView } from '../../db/itemRepository';
+import type { ItemFields } from '../../domain/entities';
+import {
+  createItemFormSchema,
+  createItemFormValues,
+  type ItemFormValues,
+} from '../../domain/itemForm';
+import { useAction } from '../../hooks/useAction';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useLabels } from '../../hooks/useLabels';
+import { usePhotoDraft, type InitialPhoto } from '../../hooks/usePhotoDraft';
+import { usePhotoJobChoice } from '../../hooks/usePhotoJobChoice';
+import { useProfile } from '../../hooks/useProfile';
+import { useSaveItem } from '../../hooks/useSaveItem';
+import { Button } from '../common/Button';
+import { FormScreen } from '../common/FormScreen';
+import { StackHeader } from '../common/StackHeader';
+import { PhotoJobSwitches } from '../items/PhotoJobSwitches';
+import { DetailFields } from './DetailFields';
+import { PhotoField } from './PhotoField';
+import { RequiredFields } from './RequiredFields';
+
+interface Props {
+  /** Null for a new item. */
+  item: ItemView | null;
+  initialPhoto: InitialPhoto;
+}
+
+export function ItemForm({ item, initialPhoto }: Props): ReactElement {
+  const navigation = useNavigation();
+  const showToast = useShowToast();
+  const { decimalSeparator } = useServices().locale;
+  const { mainCurrency } = useProfile();
+  const knownLabels = (useLabels() ?? []).map(({ name }) => name);
+  // A sync may change `item` while the form is open. Only the user's own changes are saved.
+  const [initialItem] = useState(item);
+  const form = useForm({
+    resolver: zodResolver(createItemFormSchema(decimalSeparator, knownLabels)),
+    defaultValues: createItemFormValues(initialItem, mainCurrency, decimalSeparator),
+  });
+  const photoDraft = usePhotoDraft(initialPhoto);
+  const photoJobs = usePhotoJobChoice();
+  const saveItem = useSaveItem(initialItem);
+  const hasNewPhoto = photoDraft.source !== null;
+  const { allowLeaving } = useDiscardGuard(
+    form.formState.isDirty || (hasNewPhoto && !photoDraft.error),
+  );
+
+  async function submitFields(fields: ItemFields): Promise<void> {
+    const itemId = await saveItem({
+      fields,
+      photo: await photoDraft.waitForPhoto(),
+      jobKinds: photoJobs?.kinds ?? [],
+    });
+    if (itemId === null) return;
+    allowLeaving();
+    if (item) navigation.goBack();
+    else navigation.dispatch(StackActions.replace('Item', { itemId }));
+  }
+
+  // A text field with an error takes the focus and scrolls into view. The other controls cannot.
+  function reportHiddenError({
+    name,
+    price,
+    category,
+    materialIds,
+  }: FieldErrors<ItemFormValues>): void {
+    const message = category?.message ?? materialIds?.message;
+    if (message && !name && !price) showToast({ message });
+  }
+
+  const save = useAction(() => form.handleSubmit(submitFields, reportHiddenError)());
+
+  return (
+    <FormScreen
+      header={<StackHeader title={item ? 'Edit item' : 'Add item'} leading="close" />}
+      footer={
+        <Button
+          label="Save"
+          isLoading={save.isRunning}
+          isDisabled={!photoJobs || photoDraft.error !== null}
+          onPress={() => save.run()}
+        />
+      }
+    >
+      <PhotoField draft={photoDraft} savedPhotoKey={item?.photoKey} />
+      {hasNewPhoto && photoJobs && <PhotoJobSwitches jobs={photoJobs} />}
+      <RequiredFields form={form} />
+      <DetailFields form={form} item={initialItem} knownLabels={knownLabels} />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import { getPhotoErrorMessage } from '../../api/errorMessages';
+import type { PhotoDraft } from '../../hooks/usePhotoDraft';
+import { createThemedStyles } from '../../styles/createThemedStyles';
+import { radii, spacing } from '../../styles/layout';
+import { Banner } from '../common/Banner';
+import { Icon } from '../common/Icon';
+import { MediaImage } from '../common/MediaImage';
+import { Text } from '../common/Text';
+import { PhotoTools } from './PhotoTools';
+
+interface Props {
+  draft: PhotoDraft;
+  /** Shown until the photo of an existing item is changed. */
+  savedPhotoKey: string | undefined;
+}
+
+const PREVIEW_WINDOW_SHARE = 0.27;
+
+export function PhotoField({ draft, savedPhotoKey }: Props): ReactElement {
+  const styles = useStyles();
+  const height = useWindowDimensions().height * PREVIEW_WINDOW_SHARE;
+  const photoKey = draft.source ? draft.photo?.photoKey : savedPhotoKey;
+
+  return (
+    <View style={styles.field}>
+      <View style={[styles.preview, { height }]}>
+        {draft.error && <Icon name="image-broken-variant" size={48} color="onTile" />}
+        {photoKey && (
+          <MediaImage
+            mediaKey={photoKey}
+            size="canvas"
+            accessibilityLabel="Item photo"
+            style={styles.photo}
+          />
+        )}
+      </View>
+      <PhotoTools draft={draft} />
+      {draft.error && (
+        <Banner
+          tone="danger"
+          message={getPhotoErrorMessage(draft.error)}
+          action={{ label: 'Retry', onPress: draft.retry }}
+        />
+      )}
+      {!draft.error && !savedPhotoKey && (
+        <Text variant="caption" color="foregroundMuted" align="center">
+          Tip: lay it flat in daylight, on a plain, contrasting surface.
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  field: { gap: spacing.xs },
+  preview: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.lg,
+    backgroundColor: colors.tile,
+    overflow: 'hidden',
+  },
+  photo: { position: 'absolute', inset: spacing.sm },
+}));

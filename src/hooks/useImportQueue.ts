@@ -1,0 +1,24 @@
+import { useEffect, useEffectEvent } from 'react';
+
+import { useAccount } from '../contexts/AccountContext';
+import { useServices } from '../contexts/ServicesContext';
+import type { ImportEntry } from '../domain/bulkImport';
+import { IMPORT_QUEUE, importEntry, type ImportQueue } from '../sync/importQueue';
+import { useAction } from './useAction';
+import { useLocalValue } from './useLocalValue';
+
+/** Follows the import queue and works through it one photo at a time, which bounds the memory in use. */
+export function useImportQueue(): ImportQueue | undefined {
+  const account = useAccount();
+  const { clock } = useServices();
+  const [queue] = useLocalValue(IMPORT_QUEUE);
+  const nextEntry = queue?.pending.at(0);
+
+  const importNext = useAction((entry: ImportEntry) => importEntry(account, clock, entry));
+  const startImport = useEffectEvent(importNext.run);
+  useEffect(() => {
+    if (nextEntry) startImport(nextEntry);
+  }, [nextEntry]);
+
+  return queue;
+}
