@@ -5,6 +5,7 @@ type Schemas = components['schemas'];
 export type AiJob = Schemas['AiJob'];
 export type AiJobRequest = Schemas['AiJobRequest'];
 export type Background = Schemas['Background'];
+export type BrushStroke = Schemas['BrushStroke'];
 export type CanvasPiece = Schemas['CanvasPiece'];
 export type CatalogEntry = Schemas['CatalogEntry'];
 export type CatalogRequest = Schemas['CatalogRequest'];

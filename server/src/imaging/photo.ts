@@ -82,7 +82,7 @@ export function openPixels(data: Uint8Array, { width, height }: Size, channels: 
   return sharp(data, { raw: { width, height, channels } });
 }
 
-async function readMask(image: Sharp): Promise<Mask> {
+export async function readMask(image: Sharp): Promise<Mask> {
   const { data, info } = await image.raw().toBuffer({ resolveWithObject: true });
   return { width: info.width, height: info.height, alpha: data };
 }

@@ -7,7 +7,7 @@ import { FadingPressable } from '../common/FadingPressable';
 import { Icon, type IconName } from '../common/Icon';
 import { Text } from '../common/Text';
 
-interface CanvasAction {
+export interface CanvasAction {
   icon: IconName;
   label: string;
   accessibilityLabel?: string;

@@ -66,5 +66,7 @@ export const itemRules: EntityRules<'item'> = {
   getReferencedIds: (item) =>
     item.brandId ? [item.brandId, ...item.materialIds] : item.materialIds,
   getMediaKeys: (item) => [item.originalPhotoKey],
-  getDisplayedMediaKeys: (item) => [getDisplayedPhoto(item).photoKey],
+  // The mask lets the device that took the photo repair its cutout offline.
+  getDisplayedMediaKeys: (item) =>
+    [getDisplayedPhoto(item).photoKey, item.maskKey].filter((key) => key !== null),
 };

@@ -16,6 +16,7 @@ const requestIdSchema = idSchema
 export const aiJobRequestSchema = z
   .discriminatedUnion('kind', [
     z.object({ id: requestIdSchema, kind: z.literal('removeBg'), itemId: idSchema }),
+    z.object({ id: requestIdSchema, kind: z.literal('enhance'), itemId: idSchema }),
     suggestRequestSchema.safeExtend({ id: requestIdSchema }),
     modelPreviewRequestSchema.extend({ id: requestIdSchema }),
   ])

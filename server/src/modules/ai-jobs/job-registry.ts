@@ -1,4 +1,5 @@
 import { analyzeJob } from '../items/jobs/analyze.job.js';
+import { enhanceJob } from '../items/jobs/enhance.job.js';
 import { removeBackgroundJob } from '../items/jobs/remove-background.job.js';
 import { renderJob } from '../items/jobs/render.job.js';
 import { repairJob } from '../items/jobs/repair.job.js';
@@ -9,6 +10,7 @@ import type { JobKind } from './job.table.js';
 
 export const JOB_HANDLERS: Record<JobKind, JobHandler> = {
   analyze: analyzeJob,
+  enhance: enhanceJob,
   modelPreview: modelPreviewJob,
   removeBg: removeBackgroundJob,
   render: renderJob,

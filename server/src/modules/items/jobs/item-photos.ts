@@ -56,9 +56,11 @@ export async function renderProcessedPhoto(
   photo: Photo,
   mask: Mask | null,
 ): Promise<ItemUpdate> {
-  if (!item.isBackgroundRemoved || !mask)
+  const options = { mask: item.isBackgroundRemoved ? mask : null, isEnhanced: item.isEnhanced };
+  if (!options.mask && !options.isEnhanced) {
     return { processedPhotoKey: null, processedAspectRatio: null };
-  const rendered = await renderPhoto(photo, { mask });
+  }
+  const rendered = await renderPhoto(photo, options);
   return {
     processedPhotoKey: await saveGeneratedImage(services, item.userId, rendered),
     processedAspectRatio: rendered.width / rendered.height,

@@ -1,0 +1,85 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useAccount } from '../../contexts/AccountContext';
+import type { ItemView } from '../../db/itemRepository';
+import { useAction } from '../../hooks/useAction';
+import { useAiJobsOfItem } from '../../hooks/useAiJob';
+import { usePhotoEditing, type PhotoOptions } from '../../hooks/usePhotoEditing';
+import { usePlan } from '../../hooks/usePlan';
+import { usePlanGate } from '../../hooks/usePlanGate';
+import { useSheet } from '../../hooks/useSheet';
+import { CanvasActionBar, type CanvasAction } from '../canvas/CanvasActionBar';
+import { BeforeAfterSheet } from './BeforeAfterSheet';
+import { PhotoNotice } from './PhotoNotice';
+
+interface Props {
+  item: ItemView;
+}
+
+const PAYWALL_REASONS = { removeBg: 'removeBackground', enhance: 'enhance' } as const;
+type PhotoJobKind = keyof typeof PAYWALL_REASONS;
+
+export function ItemPhotoActions({ item }: Props): ReactElement {
+  const navigation = useNavigation();
+  const account = useAccount();
+  const gate = usePlanGate();
+  const plan = usePlan();
+  const jobs = useAiJobsOfItem(item.id) ?? [];
+  const editing = usePhotoEditing(item);
+  const comparison = useSheet();
+
+  const startJob = useAction(async (kind: PhotoJobKind) => {
+    if (await gate.requireAiJob(PAYWALL_REASONS[kind])) {
+      await account.requestAiJob({ kind, itemId: item.id });
+    }
+  });
+  const turnOn = useAction(async (options: PhotoOptions) => {
+    if (await gate.requireEditable('item', item.id)) await editing.setOptions(options);
+  });
+  const openRepair = useAction(async () => {
+    if (await gate.requireEditable('item', item.id)) {
+      navigation.navigate('CutoutRepair', { itemId: item.id });
+    }
+  });
+
+  function getJobProps(
+    kind: PhotoJobKind,
+  ): Pick<CanvasAction, 'isLocked' | 'isDisabled' | 'onPress'> {
+    return {
+      isLocked: plan?.isSubscriber === false,
+      isDisabled: jobs.some(
+        ({ request, state }) =>
+          request.kind === kind && ['unsent', 'queued', 'running'].includes(state),
+      ),
+      onPress: () => startJob.run(kind),
+    };
+  }
+
+  // A mask or an enhancement that exists is turned on again without another AI job.
+  const actions: CanvasAction[] = [];
+  if (item.isBackgroundRemoved) {
+    actions.push({ icon: 'eraser', label: 'Fix cutout', onPress: () => openRepair.run() });
+  } else {
+    const onPress = (): void => turnOn.run({ isBackgroundRemoved: true });
+    const behavior = item.maskKey ? { onPress } : getJobProps('removeBg');
+    actions.push({ icon: 'content-cut', label: 'Remove background', ...behavior });
+  }
+  if (!item.isEnhanced) {
+    const onPress = (): void => turnOn.run({ isEnhanced: true });
+    const behavior = item.hasEnhancement ? { onPress } : getJobProps('enhance');
+    actions.push({ icon: 'auto-fix', label: 'Enhance', ...behavior });
+  }
+  if (item.isBackgroundRemoved || item.isEnhanced) {
+    actions.push({ icon: 'compare', label: 'Before and after', onPress: comparison.open });
+  }
+
+  return (
+    <View>
+      <CanvasActionBar actions={actions} />
+      <PhotoNotice item={item} latestJob={jobs.at(-1)} onCheckCutout={() => openRepair.run()} />
+      <BeforeAfterSheet controller={comparison} item={item} />
+    </View>
+  );
+}

@@ -1,0 +1,109 @@
+import { FIELD_LIMITS } from '../generated/vocabulary';
+import type { Point, Size } from './canvas/geometry';
+import { clamp } from './';
+import type { BrushStroke } from './entities';
+
+// A photo point is a fraction of the photo's width and height. A stage point is in screen points
+// from the center of the stage.
+
+export const ZOOM_RANGE = { min: 1, max: 8 };
+
+const COORDINATE_PRECISION = 10_000;
+
+/** Where the photo lies on the stage. `x` and `y` are the stage point of its center. */
+export interface Viewport extends Point {
+  zoom: number;
+}
+
+export const FITTED_VIEWPORT: Viewport = { zoom: ZOOM_RANGE.min, x: 0, y: 0 };
+
+/** `photo` is the photo's size at zoom 1. */
+export interface StageLayout {
+  stage: Size;
+  photo: Size;
+}
+
+export function convertToPhotoPoint(point: Point, viewport: Viewport, photo: Size): Point {
+  'worklet';
+  return {
+    x: (point.x - viewport.x) / (photo.width * viewport.zoom) + 0.5,
+    y: (point.y - viewport.y) / (photo.height * viewport.zoom) + 0.5,
+  };
+}
+
+/** Moves the photo by `offset`, but never so far that an edge of it comes further into view. */
+export function panViewport(
+  viewport: Viewport,
+  offset: Point,
+  { stage, photo }: StageLayout,
+): Viewport {
+  'worklet';
+  const maxX = Math.max(0, (photo.width * viewport.zoom - stage.width) / 2);
+  const maxY = Math.max(0, (photo.height * viewport.zoom - stage.height) / 2);
+  return {
+    zoom: viewport.zoom,
+    x: clamp(viewport.x + offset.x, -maxX, maxX),
+    y: clamp(viewport.y + offset.y, -maxY, maxY),
+  };
+}
+
+/** Keeps the part of the photo that is at the stage point `focus` where it is. */
+export function zoomViewport(
+  viewport: Viewport,
+  factor: number,
+  focus: Point,
+  layout: StageLayout,
+): Viewport {
+  'worklet';
+  const zoom = clamp(viewport.zoom * factor, ZOOM_RANGE.min, ZOOM_RANGE.max);
+  const growth = zoom / viewport.zoom - 1;
+  const offset = { x: (viewport.x - focus.x) * growth, y: (viewport.y - focus.y) * growth };
+  return panViewport({ x: viewport.x, y: viewport.y, zoom }, offset, layout);
+}
+
+export function centerViewport(zoom: number, photoPoint: Point, layout: StageLayout): Viewport {
+  const offset = {
+    x: (0.5 - photoPoint.x) * layout.photo.width * zoom,
+    y: (0.5 - photoPoint.y) * layout.photo.height * zoom,
+  };
+  return panViewport({ zoom, x: 0, y: 0 }, offset, layout);
+}
+
+export function formatStrokePath(points: readonly Point[], photo: Size): string {
+  'worklet';
+  if (points.length === 0) return 'M0,0';
+  // Repeating the first point makes a single tap a dot.
+  const coordinates = [points[0], ...points].map(
+    ({ x, y }) => `${x * photo.width},${y * photo.height}`,
+  );
+  return `M${coordinates.join('L')}`;
+}
+
+export function clampToPhoto({ x, y }: Point): Point {
+  const round = (value: number): number =>
+    Math.round(clamp(value, 0, 1) * COORDINATE_PRECISION) / COORDINATE_PRECISION;
+  return { x: round(x), y: round(y) };
+}
+
+/** Fits a drawn stroke to the API's limits. Returns null when it never touched the photo. */
+export function normalizeStroke({ mode, radius, points }: BrushStroke): BrushStroke | null {
+  if (!points.some(({ x, y }) => x >= 0 && x <= 1 && y >= 0 && y <= 1)) return null;
+  const pointCount = Math.min(points.length, FIELD_LIMITS.strokePointCount);
+  const step = (points.length - 1) / Math.max(1, pointCount - 1);
+  return {
+    mode,
+    radius: Math.min(1, radius),
+    points: Array.from({ length: pointCount }, (_, index) =>
+      clampToPhoto(points[Math.round(index * step)]),
+    ),
+  };
+}
+
+/** Returns the strokes of each mutation. No strokes give one empty batch, which accepts the cutout. */
+export function splitStrokes(strokes: readonly BrushStroke[]): BrushStroke[][] {
+  const { strokeCount } = FIELD_LIMITS;
+  const batchCount = Math.max(1, Math.ceil(strokes.length / strokeCount));
+  return Array.from({ length: batchCount }, (_, index) =>
+    strokes.slice(index * strokeCount, (index + 1) * strokeCount),
+  );
+}
