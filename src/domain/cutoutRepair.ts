@@ -1,6 +1,6 @@
 import { FIELD_LIMITS } from '../generated/vocabulary';
 import type { Point, Size } from './canvas/geometry';
-import { clamp } from './';
+import { clamp } from './clamp';
 import type { BrushStroke } from './entities';
 
 // A photo point is a fraction of the photo's width and height. A stage point is in screen points
