@@ -5,6 +5,7 @@ import type { ApiServices, CoreServices } from '../src/services.js';
 import { FakeIdentityProvider } from './fake-identity-provider.js';
 import { FakeMailSender } from './fake-mail-sender.js';
 import { FakeStoreGateway } from './fake-store-gateway.js';
+import { FakeWeatherProvider } from './fake-weather-provider.js';
 
 // Browser tests sign in to the same accounts from one address many times a minute.
 const unlimitedRateLimiter: RateLimiter = { consume: () => Promise.resolve() };
@@ -25,6 +26,7 @@ export function createStandIns(onMail?: (mail: Mail) => void): StandIns {
     },
     mailSender: new FakeMailSender(onMail),
     rateLimiter: unlimitedRateLimiter,
+    weatherProvider: new FakeWeatherProvider(),
     storeGateways: { apple: new FakeStoreGateway('apple') },
     identityProviders: { apple: new FakeIdentityProvider(), google: new FakeIdentityProvider() },
   };

@@ -6,6 +6,7 @@ import { jobs } from './modules/ai-jobs/job.table.js';
 import { signInCodes } from './modules/auth/auth.table.js';
 import { removeUnreferencedMedia } from './modules/media/media-cleanup.js';
 import type { CoreServices } from './services.js';
+import { deleteUnusedWeatherCells } from './modules/weather/weather.service.js';
 
 // Well beyond the month in which a job counts toward the quota.
 export const JOB_RETENTION_MS = 90 * 86_400_000;
@@ -16,6 +17,7 @@ export async function runCleanup(services: CoreServices, signal?: AbortSignal): 
   const now = clock.now();
   await database.delete(signInCodes).where(lt(signInCodes.expiresAt, now));
   await database.delete(rateLimits).where(lt(rateLimits.expire, now.getTime()));
+  await deleteUnusedWeatherCells(services);
   const jobCutoff = new Date(now.getTime() - JOB_RETENTION_MS);
   await database.delete(jobs).where(and(not(isJobUnfinished(jobs)), lt(jobs.createdAt, jobCutoff)));
 

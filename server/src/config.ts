@@ -38,6 +38,8 @@ export const apiConfigSchema = coreConfigSchema.and(
     MAIL_FROM: textSchema,
     OPERATOR_NAME: textSchema,
     SUPPORT_EMAIL: z.email(),
+    WEATHER_API_URL: z.url({ protocol: /^https?$/ }),
+    WEATHER_API_KEY: textSchema.optional(),
     ACCOUNT_STORAGE_LIMIT_BYTES: countSchema.default(DEFAULT_ACCOUNT_STORAGE_LIMIT_BYTES),
   }),
 );

@@ -6,6 +6,7 @@ import { PostgresRateLimiter } from './http/rate-limiter.js';
 import { SmtpMailSender } from './mail/smtp-mail-sender.js';
 import { createPlatformServices } from './platform-services.js';
 import { runProcess, waitForShutdownSignal } from './process/lifecycle.js';
+import { OpenMeteoProvider } from './modules/weather/open-meteo.js';
 
 await runProcess(async () => {
   const config = readConfig(apiConfigSchema);
@@ -22,6 +23,10 @@ await runProcess(async () => {
       supportEmail: config.SUPPORT_EMAIL,
     },
     mailSender: new SmtpMailSender({ url: config.SMTP_URL, from: config.MAIL_FROM }),
+    weatherProvider: new OpenMeteoProvider({
+      url: config.WEATHER_API_URL,
+      apiKey: config.WEATHER_API_KEY,
+    }),
     rateLimiter: new PostgresRateLimiter(core.database),
   });
   const server = await startHttpServer(app, config.PORT);

@@ -9,6 +9,8 @@ import { healthRoutes } from './modules/health/health.routes.js';
 import { mediaRoutes } from './modules/media/media.routes.js';
 import { socialAuthRoutes } from './modules/social-auth/social-auth.routes.js';
 import { syncRoutes } from './modules/sync/sync.routes.js';
+import { cityRoutes } from './modules/cities/city.routes.js';
+import { weatherRoutes } from './modules/weather/weather.routes.js';
 
 export const routes: Route[] = [
   ...authRoutes,
@@ -20,5 +22,7 @@ export const routes: Route[] = [
   ...mediaRoutes,
   ...aiJobRoutes,
   ...catalogRoutes,
+  ...weatherRoutes,
+  ...cityRoutes,
   ...healthRoutes,
 ];

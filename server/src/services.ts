@@ -7,6 +7,7 @@ import type { MailSender } from './mail/mail-sender.js';
 import type { StoreGateways } from './modules/billing/store-gateway.js';
 import type { MediaStore } from './modules/media/stores/media-store.js';
 import type { IdentityProviders } from './modules/social-auth/identity-provider.js';
+import type { WeatherProvider } from './modules/weather/weather-provider.js';
 
 // An entry point constructs these and passes them down. A function asks for the members that it
 // uses, as `Pick<ApiServices, 'database' | 'clock'>`.
@@ -35,6 +36,7 @@ export interface ApiServices extends CoreServices {
   rateLimiter: RateLimiter;
   storeGateways: StoreGateways;
   identityProviders: IdentityProviders;
+  weatherProvider: WeatherProvider;
 }
 
 export interface WorkerServices extends CoreServices {

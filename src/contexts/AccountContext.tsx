@@ -1,4 +1,4 @@
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { focusManager, QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import {
   createContext,
   useContext,
@@ -52,6 +52,7 @@ export function AccountProvider({ account, children }: Props): ReactElement {
   );
   useEffect(() => {
     const subscription = AppState.addEventListener('change', (appState) => {
+      focusManager.setFocused(appState === 'active');
       if (appState === 'active') syncEngine.requestSync();
     });
     return () => subscription.remove();

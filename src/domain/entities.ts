@@ -19,6 +19,7 @@ export type PlanEntry = Schemas['PlanEntry'];
 export type Profile = Schemas['Profile'];
 export type Session = Schemas['Session'];
 export type WearDay = Schemas['WearDay'];
+export type WeatherDay = Schemas['WeatherDay'];
 
 export type Category = Item['category'];
 export type ColorName = Item['colorNames'][number];

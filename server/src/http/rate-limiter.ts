@@ -19,6 +19,8 @@ export const RATE_LIMITS = {
   purchase: { requestCount: 60, windowSeconds: MINUTE_SECONDS },
   storeNotification: { requestCount: 12_000, windowSeconds: MINUTE_SECONDS },
   export: { requestCount: 10, windowSeconds: 60 * MINUTE_SECONDS },
+  weather: { requestCount: 120, windowSeconds: 60 * MINUTE_SECONDS },
+  citySearch: { requestCount: 120, windowSeconds: MINUTE_SECONDS },
   signIn: { requestCount: 120, windowSeconds: 10 * MINUTE_SECONDS },
   codePerEmail: { requestCount: 5, windowSeconds: 15 * MINUTE_SECONDS },
   codePerEmailDaily: { requestCount: 30, windowSeconds: DAY_SECONDS },

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { HomeLocationRow } from '../../components/account/HomeLocationRow';
 import { MainCurrencyRow } from '../../components/account/MainCurrencyRow';
 import { SettingsSection } from '../../components/account/SettingsSection';
 import { SignOutButton } from '../../components/account/SignOutButton';
@@ -36,6 +37,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
       <SettingsSection title="Preferences">
         <TemperatureUnitRow />
         <MainCurrencyRow />
+        <HomeLocationRow />
       </SettingsSection>
       <SettingsSection title="Closet">
         <ValueRow label="Labels" onPress={() => navigation.navigate('Labels')} />
