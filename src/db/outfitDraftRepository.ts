@@ -1,3 +1,4 @@
+import type { CanvasItem } from '../domain/canvas/geometry';
 import {
   createArrangedDraft,
   createDraftFromOutfit,
@@ -13,6 +14,7 @@ export const OUTFIT_DRAFTS: LocalValue<OutfitDraft[]> = { key: 'outfitDrafts', d
 
 export interface OpenedDraft {
   draft: OutfitDraft;
+  items: CanvasItem[];
   isRestored: boolean;
 }
 
@@ -27,14 +29,23 @@ export async function openDraft(
   const storedDraft = storedDrafts.find((draft) =>
     outfitId ? draft.outfitId === outfitId : draft.base === null,
   );
-  if (storedDraft) return { draft: storedDraft, isRestored: true };
+  if (storedDraft) {
+    const pieceItemIds = storedDraft.canvas.pieces.map((piece) => piece.itemId);
+    return {
+      draft: storedDraft,
+      items: await listCanvasItems(sql, pieceItemIds),
+      isRestored: true,
+    };
+  }
 
   if (outfitId) {
     const outfit = await findOutfitView(sql, outfitId);
-    return outfit && { draft: createDraftFromOutfit(outfit), isRestored: false };
+    return (
+      outfit && { draft: createDraftFromOutfit(outfit), items: outfit.items, isRestored: false }
+    );
   }
   const items = await listCanvasItems(sql, itemIds ?? []);
-  return { draft: createArrangedDraft(newOutfitId, items, seed), isRestored: false };
+  return { draft: createArrangedDraft(newOutfitId, items, seed), items, isRestored: false };
 }
 
 async function listOtherDrafts(sql: Sql, outfitId: string): Promise<OutfitDraft[]> {

@@ -5,6 +5,7 @@ import { sortByLayer } from '../domain/canvas/pieces';
 import { createHistory, pushState, redoStep, undoStep } from '../domain/canvas/undoHistory';
 import type { Background, CanvasPiece } from '../domain/entities';
 import type { OutfitDetails, OutfitDraft } from '../domain/outfitDraft';
+import { useDraftItems } from './useDraftItems';
 
 export interface DraftState {
   draft: OutfitDraft;
@@ -14,16 +15,15 @@ export interface DraftState {
   canRedo: boolean;
   undo: () => void;
   redo: () => void;
-  editPieces: (edit: (pieces: CanvasPiece[]) => CanvasPiece[]) => void;
+  /** `addedItem` is the item of a piece that `edit` adds. */
+  editPieces: (edit: (pieces: CanvasPiece[]) => CanvasPiece[], addedItem?: CanvasItem) => void;
   setBackground: (background: Background) => void;
   editDetails: (changes: Partial<OutfitDetails>) => void;
 }
 
 /** The draft being edited. Undo covers the canvas. A piece whose item is deleted is left out. */
-export function useDraftState(
-  initialDraft: OutfitDraft,
-  itemsById: ReadonlyMap<string, CanvasItem>,
-): DraftState {
+export function useDraftState(initialDraft: OutfitDraft, initialItems: CanvasItem[]): DraftState {
+  const { itemsById, trackItem } = useDraftItems(initialItems);
   const [history, setHistory] = useState(() => createHistory(initialDraft.canvas));
   const [details, setDetails] = useState(initialDraft.details);
 
@@ -44,9 +44,18 @@ export function useDraftState(
     [],
   );
 
-  function editPieces(edit: (pieces: CanvasPiece[]) => CanvasPiece[]): void {
+  function editPieces(
+    edit: (pieces: CanvasPiece[]) => CanvasPiece[],
+    addedItem?: CanvasItem,
+  ): void {
+    const deletedItemIds = history.present.pieces
+      .map((piece) => piece.itemId)
+      .filter((itemId) => !itemsById.has(itemId));
+    if (addedItem) trackItem(addedItem);
     setHistory((current) => {
-      const existingPieces = current.present.pieces.filter((piece) => itemsById.has(piece.itemId));
+      const existingPieces = current.present.pieces.filter(
+        (piece) => !deletedItemIds.includes(piece.itemId),
+      );
       const pieces = edit(existingPieces);
       return pieces === existingPieces
         ? current

@@ -65,7 +65,7 @@ export function usePieceEditing(
     if (hasPiece(pieces, item.id)) return select(item.id);
     if (isCanvasFull(pieces))
       return showToast({ message: `An outfit can have up to ${FIELD_LIMITS.pieceCount} pieces.` });
-    editPieces((current) => addPiece(current, item, center));
+    editPieces((current) => addPiece(current, item, center), item);
     setSelectedItemId(item.id);
     haptics.play('impact');
     AccessibilityInfo.announceForAccessibility(`Added ${item.name}`);
@@ -98,7 +98,7 @@ export function usePieceEditing(
 
   function swapSelected(newItem: CanvasItem): void {
     if (!selectedLayer) return;
-    editPieces((current) => swapPiece(current, selectedLayer.item, newItem));
+    editPieces((current) => swapPiece(current, selectedLayer.item, newItem), newItem);
     setSelectedItemId(newItem.id);
   }
 

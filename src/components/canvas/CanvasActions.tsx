@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { OCCASION_LABELS } from '../../data/wardrobeLabels';
 import { formatOutfitContext } from '../../domain/outfitSummary';
 import type { TemperatureUnit } from '../../domain/temperature';
 import type { DraftState } from '../../hooks/useDraftState';
@@ -31,6 +32,7 @@ export function CanvasActions({
   const backgroundSheet = useSheet();
   const libraryImport = useLibraryImport(onPermissionDenied);
   const context = formatOutfitContext(draft.details, unit);
+  const hasContext = draft.base !== null || context !== OCCASION_LABELS.casual;
   const isEmpty = items.length === 0;
 
   return (
@@ -45,7 +47,7 @@ export function CanvasActions({
           },
           {
             icon: 'thermometer',
-            label: context,
+            label: hasContext ? context : 'Details',
             accessibilityLabel: `Outfit details, ${context}`,
             onPress: onEditContext,
           },

@@ -3,6 +3,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
+import type { ClosetCell } from '../../db/closetRepository';
 import type { CanvasItem } from '../../domain/canvas/geometry';
 import type { ClosetFilter } from '../../domain/closetFilter';
 import { useItemSearch } from '../../hooks/useItemSearch';
@@ -39,7 +40,7 @@ export function ItemTray({
   const navigation = useNavigation();
   const window = useWindowDimensions();
   const [filter, setFilter] = useState<ClosetFilter>({});
-  const items = useItemSearch(filter);
+  const listProps = useItemSearch(filter);
 
   const rowCellSize = window.height < SHORT_WINDOW_HEIGHT ? SHORT_ROW_CELL_SIZE : ROW_CELL_SIZE;
   const columnCount = Math.max(
@@ -58,34 +59,39 @@ export function ItemTray({
           },
         };
 
+  function renderCell({ item }: ClosetCell): ReactElement {
+    const cellStyle = [styles.cell, !isBesideCanvas && { width: rowCellSize }];
+    if (!item) return <View style={cellStyle} />;
+    return (
+      <TrayTile
+        item={item}
+        isOnCanvas={canvasItemIds.includes(item.id)}
+        scrollAxis={isBesideCanvas ? 'y' : 'x'}
+        drag={drag}
+        onPress={onPressItem}
+        style={cellStyle}
+      />
+    );
+  }
+
   return (
     <View style={isBesideCanvas ? [styles.sideTray, { width: gridWidth }] : styles.bottomTray}>
       <TrayFilters filter={filter} isCompact={!isBesideCanvas} onChange={setFilter} />
       <View testID="item-tray" style={isBesideCanvas ? styles.grid : { height: rowCellSize }}>
-        {items?.length === 0 ? (
+        {listProps.data?.length === 0 ? (
           <Banner {...emptyBanner} icon="hanger" style={styles.banner} />
         ) : (
           <FlashList
             // The list cannot change its direction, and a new category starts at its first item.
             key={`${isBesideCanvas}:${filter.category}`}
-            data={items}
+            {...listProps}
             horizontal={!isBesideCanvas}
             numColumns={isBesideCanvas ? columnCount : 1}
-            keyExtractor={(item) => item.id}
             keyboardShouldPersistTaps="handled"
             showsHorizontalScrollIndicator={false}
             maintainVisibleContentPosition={{ disabled: true }}
             contentContainerStyle={styles.content}
-            renderItem={({ item }) => (
-              <TrayTile
-                item={item}
-                isOnCanvas={canvasItemIds.includes(item.id)}
-                scrollAxis={isBesideCanvas ? 'y' : 'x'}
-                drag={drag}
-                onPress={onPressItem}
-                style={[styles.cell, !isBesideCanvas && { width: rowCellSize }]}
-              />
-            )}
+            renderItem={({ item: cell }) => renderCell(cell)}
           />
         )}
       </View>
@@ -98,6 +104,6 @@ const useStyles = createThemedStyles((colors) => ({
   sideTray: { gap: spacing.xs, borderLeftWidth: 1, borderColor: colors.border },
   grid: { flex: 1 },
   content: { paddingHorizontal: GUTTER - CELL_PADDING },
-  cell: { padding: CELL_PADDING },
+  cell: { aspectRatio: 1, padding: CELL_PADDING },
   banner: { marginHorizontal: GUTTER, marginTop: spacing.sm },
 }));

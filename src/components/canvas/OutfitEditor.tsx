@@ -21,18 +21,18 @@ import { Screen } from '../common/Screen';
 import { Sheet } from '../common/Sheet';
 import { StackHeader } from '../common/StackHeader';
 import { InspirationEditor } from '../inspiration/InspirationEditor';
-import { ItemPickerSheet } from '../items/ItemPickerSheet';
 import { CanvasActions } from './CanvasActions';
 import { CanvasStage } from './CanvasStage';
 import { ContextSheet } from './ContextSheet';
 import { DragPreview } from './DragPreview';
 import { EditorTabBar, type EditorTab } from './EditorTabBar';
 import { ItemTray } from './ItemTray';
+import { SwapSheet } from './SwapSheet';
 import { useTrayDrag } from './useTrayDrag';
 
 interface Props {
   initialDraft: OutfitDraft;
-  itemsById: ReadonlyMap<string, CanvasItem>;
+  initialItems: CanvasItem[];
   initialUnit: TemperatureUnit;
   /** The latest result of the Model Preview screen. */
   modelPreview: ModelPreviewFields | undefined;
@@ -40,7 +40,7 @@ interface Props {
 
 export function OutfitEditor({
   initialDraft,
-  itemsById,
+  initialItems,
   initialUnit,
   modelPreview,
 }: Props): ReactElement {
@@ -55,7 +55,7 @@ export function OutfitEditor({
   const swapSheet = useSheet();
   const permissionSheet = useSheet();
 
-  const state = useDraftState(initialDraft, itemsById);
+  const state = useDraftState(initialDraft, initialItems);
   const { draft, items, editDetails } = state;
   const editing = usePieceEditing(state, swapSheet.open);
   const contextForm = useContextForm(draft.details, unit, editDetails);
@@ -70,11 +70,6 @@ export function OutfitEditor({
   function handleSave(): void {
     if (items.length === 0) showToast({ message: 'Add at least one piece to save this outfit.' });
     else void contextForm.handleSubmit(() => save(), contextSheet.open)();
-  }
-
-  function swapSelectedPiece([itemId]: string[]): void {
-    const item = itemsById.get(itemId);
-    if (item) editing.swapSelected(item);
   }
 
   return (
@@ -139,13 +134,7 @@ export function OutfitEditor({
         unit={unit}
         defaultName={createDefaultOutfitName(items)}
       />
-      <ItemPickerSheet
-        controller={swapSheet}
-        title="Swap for"
-        category={editing.selectedLayer?.item.category}
-        excludedItemIds={itemIds}
-        onPick={swapSelectedPiece}
-      />
+      <SwapSheet controller={swapSheet} editing={editing} />
       <Sheet controller={permissionSheet} title="Add photos">
         <PermissionDenied permission="photos" />
       </Sheet>

@@ -8,17 +8,18 @@ import { ProgressBar } from '../common/ProgressBar';
 import { Text } from '../common/Text';
 
 interface Props {
-  itemCount: number;
-  itemLimit: number;
+  entity: 'item' | 'outfit';
+  count: number;
+  limit: number;
 }
 
-export function FreeAllowance({ itemCount, itemLimit }: Props): ReactElement {
+export function FreeAllowance({ entity, count, limit }: Props): ReactElement {
   const navigation = useNavigation();
   const message =
-    itemCount > itemLimit
-      ? `${itemCount - itemLimit} over the free ${itemLimit} items`
-      : `${itemCount} of ${itemLimit} free items`;
-  const reason = itemCount < itemLimit ? 'settings' : 'itemLimit';
+    count > limit
+      ? `${count - limit} over the free ${limit} ${entity}s`
+      : `${count} of ${limit} free ${entity}s`;
+  const reason = count < limit ? 'settings' : (`${entity}Limit` as const);
 
   return (
     <FadingPressable
@@ -29,7 +30,7 @@ export function FreeAllowance({ itemCount, itemLimit }: Props): ReactElement {
       <Text variant="detail" color="foregroundMuted" style={styles.message}>
         {message}
       </Text>
-      <ProgressBar label="Free items used" value={itemCount} max={itemLimit} style={styles.bar} />
+      <ProgressBar label={`Free ${entity}s used`} value={count} max={limit} style={styles.bar} />
       <Text variant="labelStrong">Get Plus</Text>
     </FadingPressable>
   );

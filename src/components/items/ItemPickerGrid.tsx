@@ -29,7 +29,7 @@ const CELL_PADDING = spacing.xs;
 
 export function ItemPickerGrid({
   category,
-  excludedItemIds = [],
+  excludedItemIds,
   selectedIds,
   onPress,
 }: Props): ReactElement {
@@ -40,9 +40,11 @@ export function ItemPickerGrid({
     minColumnCount: 3,
     gap: 2 * CELL_PADDING,
   });
-  const items = useItemSearch({ category: category ?? chosenCategory, searchText })?.filter(
-    (item) => !excludedItemIds.includes(item.id),
-  );
+  const listProps = useItemSearch({
+    category: category ?? chosenCategory,
+    searchText,
+    excludedItemIds,
+  });
   const isFiltered = searchText !== '' || chosenCategory !== undefined;
 
   function clearFilters(): void {
@@ -59,7 +61,7 @@ export function ItemPickerGrid({
         style={styles.search}
       />
       {!category && <CategoryFilterPills category={chosenCategory} onChange={setChosenCategory} />}
-      {items?.length === 0 ? (
+      {listProps.data?.length === 0 ? (
         <EmptyState
           illustration={<Illustration variant={isFiltered ? 'noResults' : 'closet'} />}
           title={isFiltered ? 'No items match' : 'Nothing else to choose'}
@@ -68,21 +70,24 @@ export function ItemPickerGrid({
         />
       ) : (
         <FlashList
-          data={items}
+          {...listProps}
           numColumns={columnCount}
-          keyExtractor={(item) => item.id}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"
           maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={styles.content}
-          renderItem={({ item }) => (
-            <ItemTile
-              item={item}
-              isSelected={selectedIds?.includes(item.id)}
-              onPress={onPress}
-              style={styles.tile}
-            />
-          )}
+          renderItem={({ item: { item } }) =>
+            item ? (
+              <ItemTile
+                item={item}
+                isSelected={selectedIds?.includes(item.id)}
+                onPress={onPress}
+                style={styles.tile}
+              />
+            ) : (
+              <View style={styles.tile} />
+            )
+          }
         />
       )}
     </View>
@@ -93,5 +98,5 @@ const styles = StyleSheet.create({
   container: { flex: 1, gap: spacing.sm },
   search: { marginHorizontal: GUTTER },
   content: { paddingHorizontal: GUTTER - CELL_PADDING },
-  tile: { margin: CELL_PADDING },
+  tile: { aspectRatio: 1, margin: CELL_PADDING },
 });

@@ -14,11 +14,13 @@ interface Props {
 /** Fills its parent. */
 export function CanvasBackground({ background, photoSize, onPhotoDisplay }: Props): ReactElement {
   const gradientId = useId();
+  // Reanimated's Babel plugin mistakes `.value` inside a style for a shared value.
+  const { type, value } = background;
 
-  if (background.type === 'image') {
+  if (type === 'image') {
     return (
       <MediaImage
-        mediaKey={background.value}
+        mediaKey={value}
         size={photoSize}
         contentFit="cover"
         onDisplay={onPhotoDisplay}
@@ -26,10 +28,9 @@ export function CanvasBackground({ background, photoSize, onPhotoDisplay }: Prop
       />
     );
   }
-  if (background.type === 'color')
-    return <View style={[styles.fill, { backgroundColor: background.value }]} />;
+  if (type === 'color') return <View style={[styles.fill, { backgroundColor: value }]} />;
 
-  const [topColor, bottomColor] = background.value.split(',');
+  const [topColor, bottomColor] = value.split(',');
   return (
     <View style={styles.fill}>
       <Svg width="100%" height="100%">

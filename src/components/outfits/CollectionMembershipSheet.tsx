@@ -1,15 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { useAccount } from '../../contexts/AccountContext';
 import type { Collection } from '../../domain/entities';
 import { useAction } from '../../hooks/useAction';
 import type { SheetController } from '../../hooks/useSheet';
 import { Button } from '../common/Button';
-import { OptionRow } from '../common/OptionRow';
+import { Chip } from '../common/Chip';
+import { ChipRow } from '../common/ChipRow';
 import { Sheet } from '../common/Sheet';
-import { SwitchRow } from '../common/SwitchRow';
 import { Text } from '../common/Text';
 
 interface Props {
@@ -44,21 +43,26 @@ export function CollectionMembershipSheet({
           Group outfits for a trip, a season or a capsule wardrobe.
         </Text>
       )}
-      <View>
-        {collections.map(({ id, name, outfitIds }) => (
-          <SwitchRow
-            key={id}
-            label={name}
-            value={outfitIds.includes(outfitId)}
-            onChange={(isMember) => setMembership.run(id, isMember)}
-          />
-        ))}
-        <OptionRow
+      <ChipRow layout="wrap">
+        {collections.map(({ id, name, outfitIds }) => {
+          const isMember = outfitIds.includes(outfitId);
+          return (
+            <Chip
+              key={id}
+              variant="checkbox"
+              label={name}
+              isSelected={isMember}
+              onPress={() => setMembership.run(id, !isMember)}
+            />
+          );
+        })}
+        <Chip
+          variant="action"
           label="New collection"
           icon="plus"
           onPress={() => controller.closeThen(() => navigation.navigate('CollectionForm'))}
         />
-      </View>
+      </ChipRow>
     </Sheet>
   );
 }

@@ -1,16 +1,19 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import type { StyleProp, ViewStyle } from 'react-native';
 
 import { readLocalValue } from '../../db/localValueRepository';
 import { OUTFIT_DRAFTS } from '../../db/outfitDraftRepository';
 import { localValues } from '../../db/schema';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
-import { GUTTER, spacing } from '../../styles/layout';
 import { Banner } from '../common/Banner';
 
+interface Props {
+  style: StyleProp<ViewStyle>;
+}
+
 /** Offers the draft that was open when the app was last closed. */
-export function DraftBanner(): ReactElement | null {
+export function DraftBanner({ style }: Props): ReactElement | null {
   const navigation = useNavigation();
   // The editor writes its draft after each edit, and that draft needs no banner.
   const drafts = useLocalQuery({
@@ -35,11 +38,7 @@ export function DraftBanner(): ReactElement | null {
         label: 'Continue',
         onPress: () => navigation.navigate('OutfitEditor', { outfitId: draft.outfitId }),
       }}
-      style={styles.banner}
+      style={style}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  banner: { marginHorizontal: GUTTER, marginBottom: spacing.sm },
-});

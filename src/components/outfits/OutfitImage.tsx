@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import type { OutfitView } from '../../db/outfitRepository';
@@ -21,21 +21,29 @@ export function OutfitImage({ outfit, size = 'thumbnail', style }: Props): React
   const styles = useStyles();
   const { thumbnailKey, thumbnailSignature, currentSignature, pieces, items, background } = outfit;
 
+  const isCurrent = size !== 'full' && thumbnailSignature === currentSignature;
+  const flattenedKey = isCurrent ? thumbnailKey : null;
+  // A drawing stays until its new thumbnail is displayed, so that the card does not blink.
+  const [drawnOutfitId, setDrawnOutfitId] = useState<string | null>(null);
+  if (!flattenedKey && drawnOutfitId !== outfit.id) setDrawnOutfitId(outfit.id);
+
   return (
     <View style={[styles.frame, style]}>
-      {size !== 'full' && thumbnailKey && thumbnailSignature === currentSignature ? (
-        <MediaImage
-          mediaKey={thumbnailKey}
-          size={size}
-          contentFit="cover"
-          style={StyleSheet.absoluteFill}
-        />
-      ) : (
+      {drawnOutfitId === outfit.id && (
         <OutfitDrawing
           pieces={pieces}
           items={items}
           background={background}
           photoSize={size === 'full' ? 'canvas' : 'thumbnail'}
+        />
+      )}
+      {flattenedKey && (
+        <MediaImage
+          mediaKey={flattenedKey}
+          size={size}
+          contentFit="cover"
+          onDisplay={() => setDrawnOutfitId(null)}
+          style={StyleSheet.absoluteFill}
         />
       )}
     </View>

@@ -103,7 +103,7 @@ export function ClosetScreen({ navigation, route }: ScreenProps<'Closet'>): Reac
       <ImportProgress style={styles.banner} />
       {!isEmpty && <ClosetFilterBar query={query} onChange={updateFilter} />}
       {!isEmpty && plan?.itemLimit ? (
-        <FreeAllowance itemCount={plan.itemCount} itemLimit={plan.itemLimit} />
+        <FreeAllowance entity="item" count={plan.itemCount} limit={plan.itemLimit} />
       ) : null}
       {renderContent()}
       {selectedIds && (

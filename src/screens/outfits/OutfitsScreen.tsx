@@ -1,12 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { FreeAllowance } from '../../components/closet/FreeAllowance';
+import { SyncBanner } from '../../components/closet/SyncBanner';
 import { Chip } from '../../components/common/Chip';
 import { EmptyState } from '../../components/common/EmptyState';
 import { FloatingButton } from '../../components/common/FloatingButton';
 import { Screen } from '../../components/common/Screen';
 import { TabHeader } from '../../components/common/TabHeader';
-import { Text } from '../../components/common/Text';
 import { Illustration } from '../../components/illustrations/Illustration';
 import { DraftBanner } from '../../components/outfits/DraftBanner';
 import { OutfitFilters } from '../../components/outfits/OutfitFilters';
@@ -95,11 +96,10 @@ export function OutfitsScreen({ navigation }: ScreenProps<'Outfits'>): ReactElem
         </View>
       </TabHeader>
       {!isEmpty && plan?.outfitLimit != null && (
-        <Text variant="detail" color="foregroundMuted" style={styles.allowance}>
-          {Math.min(plan.outfitCount, plan.outfitLimit)} of {plan.outfitLimit} free outfits used
-        </Text>
+        <FreeAllowance entity="outfit" count={plan.outfitCount} limit={plan.outfitLimit} />
       )}
-      <DraftBanner />
+      <SyncBanner style={styles.banner} />
+      <DraftBanner style={styles.banner} />
       {collectionOutfits && !isEmpty && (
         <OutfitFilters
           outfits={collectionOutfits}
@@ -117,5 +117,5 @@ export function OutfitsScreen({ navigation }: ScreenProps<'Outfits'>): ReactElem
 
 const styles = StyleSheet.create({
   headerAction: { flexShrink: 1, marginRight: spacing.sm },
-  allowance: { paddingHorizontal: GUTTER, paddingBottom: spacing.sm },
+  banner: { marginHorizontal: GUTTER, marginBottom: spacing.sm },
 });

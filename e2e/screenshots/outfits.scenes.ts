@@ -1,0 +1,98 @@
+import path from 'node:path';
+
+import { getCanvas, openNewOutfit, waitForStoredDraft } from '../support/canvas';
+import { createAccount, createSession, DEMO_EMAIL, requestApi } from '../support/devApi';
+import { ROOT_DIRECTORY } from '../support/environment';
+import { expect } from '../support/fixtures';
+import { getPoint } from '../support/touch';
+import { scene } from './scene';
+
+const PHOTO_PATH = path.join(ROOT_DIRECTORY, 'assets/icon.png');
+
+scene('outfits-empty', async ({ app, page, capture }) => {
+  await app.launchWithNewAccount();
+  await app.openTab('Outfits');
+  await expect(page.getByText('No outfits yet')).toBeVisible();
+  await capture('outfits-empty');
+
+  await openNewOutfit(app);
+  await capture('editor-empty-closet');
+});
+
+scene('outfits-list', async ({ app, page, capture }) => {
+  await app.launch(await createSession(DEMO_EMAIL));
+  await app.openTab('Outfits');
+  const card = page.getByRole('button', { name: /^Monday office/ });
+  await expect(card).toBeVisible();
+  await capture('outfits');
+
+  await card.click();
+  await capture('outfit');
+  await page
+    .getByRole('heading', { name: 'Wear history' })
+    .evaluate((heading) => heading.scrollIntoView());
+  await capture('outfit-history');
+  await page.getByRole('button', { name: 'Add to a collection' }).click();
+  await capture('outfit-collections');
+});
+
+scene('outfits-editor', async ({ app, page, capture }) => {
+  const pressButton = (name: string | RegExp) =>
+    page.getByRole('button', { name, exact: true }).click();
+  await app.launch(await createSession(DEMO_EMAIL));
+  await app.openTab('Outfits');
+  await page.getByRole('button', { name: /^Monday office/ }).click();
+  await pressButton('Edit outfit');
+  await expect(getCanvas(page)).toBeVisible();
+
+  await pressButton('Background');
+  await page.getByRole('radio', { name: 'Sunrise' }).click();
+  await capture('editor-background');
+  await pressButton('Done');
+  await expect(page.getByRole('dialog')).toBeHidden();
+
+  const { x, y } = await getPoint(getCanvas(page), { x: 0.7, y: 0.3 });
+  await page.touchscreen.tap(x, y);
+  await capture('editor');
+  await pressButton('Move, resize or rotate in steps');
+  await capture('editor-steps');
+  await pressButton('Swap for another item');
+  await capture('editor-swap');
+  await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
+
+  await pressButton(/^Outfit details/);
+  await capture('editor-details');
+  await page.getByLabel('Lowest temperature', { exact: true }).fill('30');
+  await pressButton('Done');
+  await capture('editor-details-error');
+  await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
+
+  await page.getByRole('radio', { name: 'Inspiration' }).click();
+  await app.pickPhotos(page.getByRole('button', { name: 'Add images' }), [PHOTO_PATH, PHOTO_PATH]);
+  await pressButton('Add a link');
+  await page.getByLabel('Web address').fill('wool coat');
+  await page.getByLabel('Title (optional)').fill('Camel wool coat');
+  await pressButton('Add link');
+  await capture('editor-link-error');
+  await page.getByLabel('Web address').fill('shop.example/coat');
+  await pressButton('Add link');
+  await capture('editor-inspiration');
+  await pressButton('View inspiration image 2');
+  await capture('editor-image-viewer');
+});
+
+scene('outfits-draft', async ({ app, page, capture }) => {
+  const session = await createAccount('free');
+  await requestApi('/dev/demo-closet', { email: session.user.email });
+  await app.launch(session);
+  await openNewOutfit(app);
+  await capture('editor-new');
+
+  await page.getByTestId('item-tray').getByRole('checkbox').first().click();
+  await capture('editor-first-piece');
+  await waitForStoredDraft(page);
+  await page.reload();
+  await app.openTab('Outfits');
+  await expect(page.getByText('You have an unsaved outfit.')).toBeVisible();
+  await capture('outfits-free-draft');
+});

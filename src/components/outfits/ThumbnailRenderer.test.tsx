@@ -1,0 +1,117 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+
+import { createTestServices } from '../../../test/createTestServices';
+import { buildItem, buildOutfit, buildPieces, createMediaKey } from '../../../test/factories';
+import {
+  createMediaFetch,
+  findCapturedPhotos,
+  waitForNextFrames,
+} from '../../../test/outfitPhotos';
+import { renderComponent } from '../../../test/renderComponent';
+import { listOutboxMutations, seedAccount } from '../../../test/testAccount';
+import { writeLocalValue } from '../../db/localValueRepository';
+import { computeThumbnailSignature } from '../../domain/canvas/thumbnailSignature';
+import type { Item, Outfit } from '../../domain/entities';
+import { LAST_SYNCED_AT } from '../../sync/exchangeChanges';
+import { ThumbnailRenderer } from './ThumbnailRenderer';
+
+const items = [buildItem(), buildItem(), buildItem()];
+const cutoutKey = createMediaKey();
+const outfit = buildOutfit({ pieces: buildPieces(items.map((item) => item.id)) });
+const signature = computeThumbnailSignature(
+  outfit.canvasRevision,
+  items.map((item) => ({ photoKey: item.originalPhotoKey })),
+);
+const renderedOutfit = { ...outfit, thumbnailKey: createMediaKey(), thumbnailSignature: signature };
+
+async function renderThumbnails(outfits: Outfit[]) {
+  const services = createTestServices({
+    fetch: createMediaFetch([cutoutKey, ...items.map((item) => item.originalPhotoKey)]),
+  });
+  const { account } = await renderComponent(<ThumbnailRenderer />, {
+    services,
+    data: { items, outfits },
+  });
+  const receive = (data: { items?: Item[]; outfits?: Outfit[] }) =>
+    act(() => seedAccount(account, data));
+  return { account, services, receive };
+}
+
+async function displayPhotos(count: number) {
+  for (const display of await findCapturedPhotos(count)) await display();
+}
+
+async function expectNoCapture() {
+  await waitForNextFrames();
+  await waitFor(() =>
+    expect(screen.queryByTestId('outfit-capture', { includeHiddenElements: true })).toBeNull(),
+  );
+}
+
+it('stores the thumbnail with the signature of the canvas', async () => {
+  const { account } = await renderThumbnails([outfit]);
+
+  await displayPhotos(3);
+
+  await waitFor(async () =>
+    expect(await listOutboxMutations(account)).toMatchObject([
+      { type: 'outfit.setThumbnail', args: { thumbnailSignature: signature } },
+    ]),
+  );
+});
+
+it('captures only after the last photo is displayed', async () => {
+  const { services } = await renderThumbnails([outfit]);
+  const [displayFirst, displaySecond, displayLate] = await findCapturedPhotos(3);
+
+  await displayFirst();
+  await displaySecond();
+  await waitForNextFrames();
+  expect(services.viewCapture.capture).not.toHaveBeenCalled();
+
+  await displayLate();
+  await waitFor(() => expect(services.viewCapture.capture).toHaveBeenCalledTimes(1));
+});
+
+it('leaves a current thumbnail alone', async () => {
+  await renderThumbnails([renderedOutfit]);
+
+  await expectNoCapture();
+});
+
+it('renders again after the photo of a piece changes', async () => {
+  const { receive } = await renderThumbnails([renderedOutfit]);
+
+  await receive({ items: [{ ...items[0], processedPhotoKey: cutoutKey }] });
+
+  expect(await findCapturedPhotos(3)).toHaveLength(3);
+});
+
+it('renders again without the piece of a deleted item', async () => {
+  const { account } = await renderThumbnails([renderedOutfit]);
+
+  await act(() => account.mutate({ type: 'item.delete', rowId: items[0].id, args: {} }));
+
+  expect(await findCapturedPhotos(2)).toHaveLength(2);
+});
+
+it('does not overwrite the thumbnail of another device a second time', async () => {
+  const { account, receive } = await renderThumbnails([outfit]);
+  await displayPhotos(3);
+  await waitFor(async () => expect(await listOutboxMutations(account)).toHaveLength(1));
+
+  await receive({ outfits: [{ ...renderedOutfit, thumbnailSignature: 'other-device' }] });
+
+  await expectNoCapture();
+});
+
+it('does not render before the first sync has ended', async () => {
+  const { account } = await renderThumbnails([outfit]);
+  await findCapturedPhotos(3);
+
+  await act(() =>
+    account.database.write((transaction) => writeLocalValue(transaction, LAST_SYNCED_AT, null)),
+  );
+
+  await expectNoCapture();
+});
