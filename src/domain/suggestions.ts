@@ -1,5 +1,6 @@
 import type { components } from '../generated/api';
 import { FIELD_LIMITS } from '../generated/vocabulary';
+import { clamp } from './clamp';
 import type { AiJobRequest, Category, Item } from './entities';
 import type { OutfitSeed } from './outfitDraft';
 
@@ -71,7 +72,7 @@ export function createSteadyWeather(temperatureC: number): DayWeather {
 
 export function clampTemperature(temperatureC: number): number {
   const { min, max } = FIELD_LIMITS.temperatureC;
-  return Math.min(max, Math.max(min, Math.round(temperatureC)));
+  return clamp(Math.round(temperatureC), min, max);
 }
 
 /** The fields of an outfit that was suggested for `day`. */

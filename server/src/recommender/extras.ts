@@ -21,7 +21,10 @@ interface ExtraOptions {
 function completesOutfit(accessory: Garment, outfit: readonly Garment[], day: Day): boolean {
   const includesType = (types: GarmentType[]): boolean =>
     outfit.some((garment) => hasType(garment, types));
-  if (accessory.type === 'tie') return includesType(['shirt']) && includesType(['trousers']);
+  if (accessory.type === 'tie') {
+    const isDressedUp = day.occasion === 'formal' || includesType(['blazer']);
+    return isDressedUp && includesType(['shirt']) && includesType(['trousers']);
+  }
   if (accessory.type === 'belt') {
     return includesType(['jeans', 'trousers']) && includesType(['shirt', 'blouse', 'polo']);
   }

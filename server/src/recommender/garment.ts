@@ -42,7 +42,7 @@ const SPORTSWEAR = createKeywordPattern(
 const WARM_FABRIC = createKeywordPattern('wool|cashmere|fleece|flannel|corduroy|tweed|thermal');
 const LIGHT_FABRIC = createKeywordPattern('linen|chiffon|seersucker|sleeveless|short sleeved?');
 const FORMAL_STYLE = createKeywordPattern(
-  'silk|satin|velvet|tailored|suit|tuxedo|pencil|formal|trench',
+  'silk|satin|velvet|tailored|suit|tuxedo|pencil|formal|trench|dress shirt|briefcase',
 );
 const RELAXED_STYLE = createKeywordPattern('linen|chino|corduroy|plaid|canvas');
 const CASUAL_STYLE = createKeywordPattern(

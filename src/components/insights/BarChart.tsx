@@ -7,21 +7,24 @@ import type { Segment } from '../../domain/insights';
 import { formatCount } from '../../domain/text';
 import { sizes, spacing } from '../../styles/layout';
 import { FadingPressable } from '../common/FadingPressable';
+import { SectionHeader } from '../common/SectionHeader';
 import { Text } from '../common/Text';
 
 interface Props<Key> {
+  title: string;
   segments: Segment<Key>[];
   getLabel: (key: Key) => string;
   onPress: (key: Key) => void;
 }
 
 const BAR_HEIGHT = 14;
-const LABEL_WIDTH = 104;
+const LABEL_WIDTH = 108;
 const COUNT_WIDTH = 24;
 /** The shortest bar that still shows its round ends. */
 const MIN_BAR_PERCENT = 7;
 
 export function BarChart<Key extends string>({
+  title,
   segments,
   getLabel,
   onPress,
@@ -34,6 +37,7 @@ export function BarChart<Key extends string>({
 
   return (
     <View>
+      <SectionHeader title={title} />
       {segments.map(({ key, count }) => (
         <FadingPressable
           key={key}

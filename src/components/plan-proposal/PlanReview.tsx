@@ -5,6 +5,7 @@ import { useShowToast } from '../../contexts/ToastContext';
 import { getChosenOption, listAllowedOptions, type OptionIndexes } from '../../domain/planProposal';
 import type { DayProposal } from '../../domain/suggestions';
 import { formatCount } from '../../domain/text';
+import { toggleValue } from '../../domain/toggleValue';
 import { useAction } from '../../hooks/useAction';
 import { useItemsByIds } from '../../hooks/useItems';
 import { useSaveSuggestions } from '../../hooks/useSaveSuggestions';
@@ -29,7 +30,7 @@ export function PlanReview({ header, period, proposals, onStartOver }: Props): R
   const showToast = useShowToast();
   const { savePlan } = useSaveSuggestions();
   const [optionIndexes, setOptionIndexes] = useState<OptionIndexes>({});
-  const [skippedDates, setSkippedDates] = useState<Partial<Record<string, boolean>>>({});
+  const [skippedDates, setSkippedDates] = useState<string[]>([]);
   const optionItemIds = proposals.flatMap(({ options }) =>
     options.flatMap(({ itemIds }) => itemIds),
   );
@@ -37,7 +38,7 @@ export function PlanReview({ header, period, proposals, onStartOver }: Props): R
 
   const chosenOutfits = proposals.flatMap((day) => {
     const option = getChosenOption(day, optionIndexes);
-    return option && !skippedDates[day.date] ? [{ day, itemIds: option.itemIds }] : [];
+    return option && !skippedDates.includes(day.date) ? [{ day, itemIds: option.itemIds }] : [];
   });
   const itemCount = new Set(chosenOutfits.flatMap(({ itemIds }) => itemIds)).size;
 
@@ -65,11 +66,11 @@ export function PlanReview({ header, period, proposals, onStartOver }: Props): R
         chosenOption={chosenOption}
         allowedOptions={listAllowedOptions(proposal, proposals, optionIndexes, items)}
         items={items}
-        isSkipped={skippedDates[date] ?? false}
+        isSkipped={skippedDates.includes(date)}
         onChoose={(option) =>
           setOptionIndexes({ ...optionIndexes, [date]: proposal.options.indexOf(option) })
         }
-        onToggleSkipped={() => setSkippedDates({ ...skippedDates, [date]: !skippedDates[date] })}
+        onToggleSkipped={() => setSkippedDates(toggleValue(skippedDates, date))}
       />
     );
   }

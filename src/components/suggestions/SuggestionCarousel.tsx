@@ -8,6 +8,7 @@ import {
 } from 'react-native';
 
 import type { ItemView } from '../../db/itemRepository';
+import { clamp } from '../../domain/clamp';
 import type { Suggestion } from '../../domain/suggestions';
 import { GUTTER, radii, spacing } from '../../styles/layout';
 import { Button } from '../common/Button';
@@ -53,7 +54,7 @@ export function SuggestionCarousel({
 
   function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
     const page = Math.round(nativeEvent.contentOffset.x / pageWidth);
-    const index = Math.min(lastIndex, Math.max(0, page));
+    const index = clamp(page, 0, lastIndex);
     if (targetIndex.current === index) targetIndex.current = null;
     if (targetIndex.current === null) onSelect(index);
   }
@@ -68,6 +69,10 @@ export function SuggestionCarousel({
         decelerationRate="fast"
         scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
         onScroll={handleScroll}
+        // A banner or a rotation resizes the cards, which moves the selected one.
+        onContentSizeChange={() =>
+          scrollView.current?.scrollTo({ x: selectedIndex * pageWidth, animated: false })
+        }
         onScrollBeginDrag={() => (targetIndex.current = null)}
         // The trailing space lets the last card reach the left edge.
         contentContainerStyle={[styles.cards, { paddingRight: viewportWidth - cardWidth - GUTTER }]}

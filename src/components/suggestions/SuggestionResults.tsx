@@ -29,7 +29,6 @@ export function SuggestionResults({ form, ...carouselProps }: Props): ReactEleme
   return (
     <ScrollView contentContainerStyle={styles.content}>
       <SuggestionCarousel {...carouselProps} items={items} />
-      <Text style={styles.text}>{selected.reason}</Text>
       <KeepablePieces
         items={selectItems(selected, items)}
         keptItemIds={form.seedIds}
@@ -38,11 +37,13 @@ export function SuggestionResults({ form, ...carouselProps }: Props): ReactEleme
       <Text variant="caption" color="foregroundMuted" style={styles.text}>
         Tap a piece to keep it when you ask again.
       </Text>
+      <Text style={[styles.text, styles.reason]}>{selected.reason}</Text>
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.sm, paddingTop: spacing.sm },
+  content: { gap: spacing.xs, paddingVertical: spacing.sm },
   text: { maxWidth: sizes.formMaxWidth, paddingHorizontal: GUTTER },
+  reason: { paddingTop: spacing.xs },
 });

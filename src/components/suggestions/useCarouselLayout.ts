@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useWindowDimensions, type LayoutChangeEvent } from 'react-native';
 
 import { CANVAS_ASPECT_RATIO } from '../../domain/canvas/geometry';
+import { clamp } from '../../domain/clamp';
 
 export interface CarouselLayout {
   cardWidth: number;
@@ -26,9 +27,7 @@ export function useCarouselLayout(): CarouselLayout {
   );
 
   return {
-    cardWidth: Math.round(
-      Math.min(CARD_WIDTH_RANGE.max, Math.max(CARD_WIDTH_RANGE.min, fittingWidth)),
-    ),
+    cardWidth: Math.round(clamp(fittingWidth, CARD_WIDTH_RANGE.min, CARD_WIDTH_RANGE.max)),
     viewportWidth: width,
     onLayout: ({ nativeEvent: { layout } }) => {
       // A covered screen reports a size of 0, which would move the cards.

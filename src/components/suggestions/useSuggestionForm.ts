@@ -8,6 +8,7 @@ import {
   type DayWeather,
   type SuggestRequest,
 } from '../../domain/suggestions';
+import { toggleValue } from '../../domain/toggleValue';
 import { FIELD_LIMITS } from '../../generated/vocabulary';
 import { useItemsByIds } from '../../hooks/useItems';
 import { useOwnedCategories } from '../../hooks/useOwnedCategories';
@@ -64,11 +65,7 @@ export function useSuggestionForm({ job, start }: SuggestJobController): Suggest
     seedIds,
     setSeedIds,
     toggleSeed: (itemId) =>
-      setSeedIds(
-        requestedIds.includes(itemId)
-          ? requestedIds.filter((id) => id !== itemId)
-          : [...requestedIds, itemId].slice(0, FIELD_LIMITS.seedItemCount),
-      ),
+      setSeedIds(toggleValue(requestedIds, itemId).slice(0, FIELD_LIMITS.seedItemCount)),
     seedProblem: describeSeedProblem(seeds, ownedCategories),
     hasChanged:
       occasion !== request?.days[0].occasion ||

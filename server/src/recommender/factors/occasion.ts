@@ -58,6 +58,7 @@ export function getFormalityError(garment: Garment, occasion: Occasion): number 
 
 function isAvoided(garment: Garment, occasion: Occasion): boolean {
   if (garment.isSportswear) return occasion !== 'sport' && occasion !== 'travel';
+  if (garment.text.includes('briefcase')) return occasion !== 'work';
   if (occasion === 'sport' && NON_SPORT_FABRIC.test(garment.text)) return true;
   return hasType(garment, DRESS_CODES[occasion].avoidedTypes);
 }

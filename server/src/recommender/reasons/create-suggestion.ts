@@ -12,7 +12,12 @@ import {
 } from './style-reasons.js';
 import { describeWeather } from './weather-reasons.js';
 
-export const MAX_REASON_LENGTH = 170;
+/** A third sentence is added only up to this length, which is three lines on a phone. */
+const MAX_FULL_REASON_LENGTH = 120;
+
+function joinSentences(sentences: (string | null)[]): string {
+  return sentences.filter((sentence) => sentence !== null).join(' ');
+}
 
 /**
  * One sentence each on style, weather and the user's history. Every sentence reads the function
@@ -20,17 +25,19 @@ export const MAX_REASON_LENGTH = 170;
  */
 function createReason(outfit: Outfit, context: ScoringContext, unit: TemperatureUnit): string {
   const { day } = context;
+  const mismatch = describeOccasionMismatch(outfit, day.occasion);
   const style =
-    describeOccasionMismatch(outfit, day.occasion) ??
+    mismatch ??
     describeAccentColors(outfit) ??
     describeCompatibility(outfit, context) ??
     describeOccasionFit(outfit, day.occasion) ??
     describeNeutralColors(outfit);
   const weather = describeWeather(outfit, day, unit);
   const personal = describePairing(outfit, context) ?? describeFreshness(outfit, context);
-  const sentences = [style, weather].filter((sentence) => sentence !== null);
-  const fullReason = [...sentences, personal].join(' ');
-  return personal && fullReason.length <= MAX_REASON_LENGTH ? fullReason : sentences.join(' ');
+
+  const fullReason = joinSentences([style, weather, personal]);
+  if (fullReason.length <= MAX_FULL_REASON_LENGTH) return fullReason;
+  return joinSentences([mismatch ?? personal ?? style, weather]);
 }
 
 export function createSuggestion(

@@ -1,0 +1,41 @@
+import { expect, type Locator, type Page } from '@playwright/test';
+
+import type { Session } from '../../src/domain/entities';
+import type { AppDriver } from './AppDriver';
+import { createAccount, requestApi, type TestPlan } from './devApi';
+
+export function getButton(page: Page, name: string | RegExp): Locator {
+  return page.getByRole('button', { name, exact: true });
+}
+
+export async function launchWithDemoCloset(app: AppDriver, plan: TestPlan): Promise<Session> {
+  const session = await createAccount(plan);
+  await requestApi('/dev/demo-closet', { email: session.user.email });
+  await app.launch(session);
+  return session;
+}
+
+export async function openSuggestions(app: AppDriver): Promise<void> {
+  await app.openTab('Outfits');
+  await getButton(app.page, 'Suggest outfits').click();
+  await expect(app.page.getByRole('heading', { name: 'Suggestions', exact: true })).toBeVisible();
+}
+
+/** Asks for work outfits at 12 °C. */
+export async function requestSuggestions(page: Page): Promise<void> {
+  await getButton(page, /^Occasion,/).click();
+  await page.getByRole('dialog').getByText('Work').click();
+  await getButton(page, /^Temperature,/).click();
+  await page.getByRole('radio', { name: 'Cool' }).click();
+  await getButton(page, 'Done').click();
+  await getButton(page, 'Suggest outfits').click();
+  await expect(page.getByText('1 of 5')).toBeVisible();
+}
+
+/** The item names of each outfit on screen. */
+export async function readSuggestedOutfits(page: Page): Promise<string[][]> {
+  const labels = await getButton(page, /^Outfit \d:/).evaluateAll((cards) =>
+    cards.map((card) => card.getAttribute('aria-label') ?? ''),
+  );
+  return labels.map((label) => label.split(': ')[1].split(', '));
+}
