@@ -55,3 +55,8 @@ export function formatCalendarDate(
   // Both the instant and the formatter use UTC, so a cached formatter survives a change of time zone.
   return getFormatter(languageTag, options).format(new Date(`${date}T00:00:00Z`));
 }
+
+/** Adds the year to a date format unless `date` is in the year of `today`. */
+export function getYearOption(date: string, today: string): Intl.DateTimeFormatOptions {
+  return date.startsWith(today.slice(0, 'YYYY'.length)) ? {} : { year: 'numeric' };
+}

@@ -11,11 +11,12 @@ import { items, outfits, planEntries, wearDays } from '../db/schema';
 import { useLocalQuery } from './useLocalQuery';
 
 /** Newest first. */
-export function useOutfits(filter: OutfitFilter = {}): OutfitView[] | undefined {
+export function useOutfits(filter: OutfitFilter = {}, isEnabled = true): OutfitView[] | undefined {
   return useLocalQuery({
     key: ['outfits', filter],
     tables: OUTFIT_VIEW_TABLES,
     read: (sql) => listOutfitViews(sql, filter),
+    isEnabled,
     keepsPreviousData: true,
   });
 }

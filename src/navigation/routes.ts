@@ -47,7 +47,8 @@ export type RootRouteParams = {
   ModelPreview: { itemIds: string[]; outfitId?: string };
 
   Collection: { collectionId: string };
-  CollectionForm: { collectionId?: string } | undefined;
+  /** `outfitId` becomes the first member of a new collection. */
+  CollectionForm: { collectionId?: string; outfitId?: string } | undefined;
 
   Settings: undefined;
   SyncStatus: undefined;

@@ -60,7 +60,9 @@ export function CollectionMembershipSheet({
           variant="action"
           label="New collection"
           icon="plus"
-          onPress={() => controller.closeThen(() => navigation.navigate('CollectionForm'))}
+          onPress={() =>
+            controller.closeThen(() => navigation.navigate('CollectionForm', { outfitId }))
+          }
         />
       </ChipRow>
     </Sheet>

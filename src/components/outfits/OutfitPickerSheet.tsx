@@ -15,6 +15,8 @@ interface Props extends PickerOptions {
   outfits: OutfitView[] | undefined;
   getCaption?: (outfit: OutfitView) => string | undefined;
   emptyTitle?: string;
+  /** Starts the label of the confirm button. */
+  confirmVerb?: string;
   /** Adds a "New outfit" button while there is nothing to pick. It runs after the sheet has closed. */
   onCreateOutfit?: () => void;
 }
@@ -26,6 +28,7 @@ export function OutfitPickerSheet({
   outfits,
   getCaption,
   emptyTitle = 'No outfits yet',
+  confirmVerb = 'Add',
   onCreateOutfit,
   ...options
 }: Props): ReactElement {
@@ -35,9 +38,7 @@ export function OutfitPickerSheet({
 
   const footer = selectedIds && !isEmpty && (
     <Button
-      label={
-        selectedIds.length > 0 ? `Add ${formatCount(selectedIds.length, 'outfit')}` : 'Add outfits'
-      }
+      label={`${confirmVerb} ${selectedIds.length > 0 ? formatCount(selectedIds.length, 'outfit') : 'outfits'}`}
       isDisabled={selectedIds.length === 0}
       onPress={confirm}
     />

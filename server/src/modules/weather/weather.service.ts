@@ -74,7 +74,7 @@ async function refreshCell(
   try {
     update = { fetchedAt: clock.now(), forecast: await weatherProvider.fetchForecast(coordinates) };
   } catch (error) {
-    logger.warn({ err: error }, 'Weather provider request failed');
+    logger.warn({ error }, 'Weather provider request failed');
   }
   await database
     .update(weatherCells)

@@ -1,0 +1,115 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import type { CalendarDay } from '../../db/calendarRepository';
+import type { DayWeather } from '../../hooks/useCalendarWeather';
+import { useDayActions } from '../../hooks/useDayActions';
+import { useProfile } from '../../hooks/useProfile';
+import { createThemedStyles } from '../../styles/createThemedStyles';
+import { GUTTER, radii, spacing } from '../../styles/layout';
+import { fontScaleLimits } from '../../styles/typography';
+import { Badge } from '../common/Badge';
+import { Button } from '../common/Button';
+import { FadingPressable } from '../common/FadingPressable';
+import { Text } from '../common/Text';
+import { OutfitImage } from '../outfits/OutfitImage';
+import { describeWeather } from '../weather/WeatherChip';
+
+interface Props {
+  day: CalendarDay;
+  weather: DayWeather | undefined;
+  onOpen: () => void;
+  onChooseOutfit: () => void;
+}
+
+export function TodayCard({ day, weather, onOpen, onChooseOutfit }: Props): ReactElement {
+  const styles = useStyles();
+  const { tempUnit } = useProfile();
+  const { markWorn } = useDayActions();
+  const { date, outfit, isOutfitWorn } = day;
+  const caption = weather ? `Today · ${describeWeather(weather, tempUnit)}` : 'Today';
+  const title = outfit?.name ?? 'Nothing planned';
+
+  function renderAction(): ReactElement {
+    if (!outfit)
+      return (
+        <Button
+          label="Plan"
+          accessibilityLabel="Plan today"
+          icon="plus"
+          size="compact"
+          onPress={onChooseOutfit}
+        />
+      );
+    if (isOutfitWorn)
+      return (
+        <Badge
+          label="Worn"
+          tone="neutral"
+          icon="check-circle"
+          iconColor="success"
+          style={styles.badge}
+        />
+      );
+    return (
+      <Button
+        label="Mark worn"
+        accessibilityLabel="Mark today worn"
+        icon="check"
+        size="compact"
+        onPress={() => markWorn(date, outfit)}
+      />
+    );
+  }
+
+  return (
+    <View style={styles.card}>
+      <FadingPressable aria-label={`${caption}, ${title}`} onPress={onOpen} style={styles.summary}>
+        {outfit && <OutfitImage outfit={outfit} style={styles.picture} />}
+        <View style={styles.texts}>
+          <Text
+            variant="caption"
+            color="foregroundMuted"
+            numberOfLines={2}
+            maxFontSizeMultiplier={fontScaleLimits.compact}
+          >
+            {caption}
+          </Text>
+          <Text
+            variant="bodyStrong"
+            numberOfLines={1}
+            maxFontSizeMultiplier={fontScaleLimits.compact}
+          >
+            {title}
+          </Text>
+        </View>
+      </FadingPressable>
+      {renderAction()}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  card: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.sm,
+    marginHorizontal: GUTTER,
+    marginVertical: spacing.sm,
+    padding: spacing.md,
+    borderRadius: radii.lg,
+    backgroundColor: colors.surface,
+  },
+  summary: {
+    flexGrow: 1,
+    flexBasis: 120,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: 44,
+  },
+  picture: { width: 42, borderRadius: radii.sm },
+  texts: { flex: 1 },
+  badge: { alignSelf: 'center' },
+}));
