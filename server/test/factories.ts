@@ -118,7 +118,7 @@ export function createCollection(
   });
 }
 
-export function buildCatalogRequest(
+function buildCatalogRequest(
   name: string,
   overrides: Partial<Args<'catalogRequest.create'>> = {},
 ): Args<'catalogRequest.create'> {

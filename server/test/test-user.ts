@@ -52,6 +52,11 @@ export class TestUser {
     this.token = session.token;
   }
 
+  /** The same session, on another API process. */
+  connectTo(serverUrl: string): TestUser {
+    return new TestUser(serverUrl, { token: this.token, user: this });
+  }
+
   request(method: 'get' | 'post' | 'put' | 'delete', path: string): Test {
     return request(this.serverUrl)[method](path).auth(this.token, { type: 'bearer' });
   }

@@ -4,9 +4,8 @@ import { fileURLToPath } from 'node:url';
 import express, { Router } from 'express';
 
 const PUBLIC_DIRECTORY = fileURLToPath(new URL('../../public', import.meta.url));
-const FONT_DIRECTORY = dirname(
-  createRequire(import.meta.url).resolve('@fontsource-variable/plus-jakarta-sans'),
-);
+const require = createRequire(import.meta.url);
+const FONT_DIRECTORY = dirname(require.resolve('@fontsource-variable/plus-jakarta-sans'));
 
 /** The stylesheet, icon and font of the web pages. */
 export function createStaticRouter(): Router {
