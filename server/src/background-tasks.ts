@@ -1,3 +1,4 @@
+import { purgeDeletedMedia } from './modules/account-deletion/account-deletion.service.js';
 import { runCleanup } from './cleanup.js';
 import { runNextJob } from './modules/ai-jobs/job-runner.js';
 import { startRepeatedTask, type RepeatedTask } from './process/repeat.js';
@@ -7,6 +8,7 @@ const IDLE_POLL_INTERVAL_MS = 250;
 const JOB_ERROR_DELAY_MS = 2000;
 const CLEANUP_DELAY_MS = 10 * 60_000;
 const CLEANUP_INTERVAL_MS = 6 * 3_600_000;
+const MEDIA_PURGE_INTERVAL_MS = 60_000;
 
 function startJobLoop(services: WorkerServices): RepeatedTask {
   return startRepeatedTask(services.logger, {
@@ -29,11 +31,24 @@ function startCleanupLoop(services: WorkerServices): RepeatedTask {
   });
 }
 
-/** Runs up to `concurrency` jobs at a time, and the periodic cleanup. */
+function startMediaPurgeLoop(services: WorkerServices): RepeatedTask {
+  return startRepeatedTask(services.logger, {
+    name: 'media purge',
+    initialDelayMs: 0,
+    errorDelayMs: MEDIA_PURGE_INTERVAL_MS,
+    step: async () => {
+      await purgeDeletedMedia(services);
+      return MEDIA_PURGE_INTERVAL_MS;
+    },
+  });
+}
+
+/** Runs up to `concurrency` jobs at a time, the periodic cleanup and the media purge. */
 export function startBackgroundTasks(services: WorkerServices, concurrency: number): RepeatedTask {
   const tasks = [
     ...Array.from({ length: concurrency }, () => startJobLoop(services)),
     startCleanupLoop(services),
+    startMediaPurgeLoop(services),
   ];
   return {
     stop: async () => {

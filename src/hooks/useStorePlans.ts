@@ -1,7 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
 
 import { useServices } from '../contexts/ServicesContext';
-import type { StorePlan } from '../services/Billing';
+import type { Billing, StorePlan } from '../services/Billing';
+
+const STORE_TIMEOUT_MS = 15_000;
 
 interface StorePlans {
   /** Undefined while loading, and empty when the store is unavailable. */
@@ -9,11 +11,26 @@ interface StorePlans {
   reload(): void;
 }
 
+/** The stores set no timeout of their own. */
+function getPlansWithTimeout(billing: Billing, signal: AbortSignal): Promise<StorePlan[]> {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(
+      () => reject(new Error(`getPlans took more than ${STORE_TIMEOUT_MS} ms`)),
+      STORE_TIMEOUT_MS,
+    );
+    signal.addEventListener('abort', () => clearTimeout(timer));
+    billing
+      .getPlans()
+      .then(resolve, reject)
+      .finally(() => clearTimeout(timer));
+  });
+}
+
 export function useStorePlans(): StorePlans {
   const { billing } = useServices();
   const { data, isFetching, refetch } = useQuery({
     queryKey: ['storePlans'],
-    queryFn: () => billing.getPlans(),
+    queryFn: ({ signal }) => getPlansWithTimeout(billing, signal),
     // Prices depend on the store account, which can change between two visits.
     gcTime: 0,
   });

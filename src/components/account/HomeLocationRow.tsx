@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 
 import { useHomeLocation } from '../../hooks/useHomeLocation';
 import { useSheet } from '../../hooks/useSheet';
-import { ValueRow } from '../common/ValueRow';
 import { HomeLocationSheet } from '../weather/HomeLocationSheet';
+import { SettingsRow } from './SettingsRow';
 
 export function HomeLocationRow(): ReactElement {
   const { location } = useHomeLocation();
@@ -11,7 +11,12 @@ export function HomeLocationRow(): ReactElement {
 
   return (
     <>
-      <ValueRow label="Weather location" value={location?.name ?? 'Not set'} onPress={sheet.open} />
+      <SettingsRow
+        icon="map-marker-outline"
+        label="Weather location"
+        value={location?.name ?? 'Not set'}
+        onPress={sheet.open}
+      />
       <HomeLocationSheet controller={sheet} />
     </>
   );

@@ -4,7 +4,7 @@ import { useProfile } from '../../hooks/useProfile';
 import { useSheet } from '../../hooks/useSheet';
 import { useUpdateProfile } from '../../hooks/useUpdateProfile';
 import { CurrencySheet } from '../common/CurrencySheet';
-import { ValueRow } from '../common/ValueRow';
+import { SettingsRow } from './SettingsRow';
 
 export function MainCurrencyRow(): ReactElement {
   const { mainCurrency } = useProfile();
@@ -13,7 +13,12 @@ export function MainCurrencyRow(): ReactElement {
 
   return (
     <>
-      <ValueRow label="Main currency" value={mainCurrency} onPress={sheet.open} />
+      <SettingsRow
+        icon="cash-multiple"
+        label="Main currency"
+        value={mainCurrency}
+        onPress={sheet.open}
+      />
       <CurrencySheet
         controller={sheet}
         value={mainCurrency}

@@ -45,10 +45,9 @@ function describeAction({ entity, mutation }: OutboxEntry): string {
 }
 
 function getRowName({ entity, rowId, rowName }: OutboxEntry, languageTag: string): string {
-  const isDate = entity === 'planEntry' || entity === 'wearDay';
-  return isDate
-    ? formatCalendarDate(rowId, 'longWeekday', languageTag)
-    : (rowName ?? 'Your change');
+  if (entity === 'planEntry' || entity === 'wearDay')
+    return formatCalendarDate(rowId, 'longWeekday', languageTag);
+  return entity === 'profile' ? 'Preferences' : (rowName ?? 'Unnamed');
 }
 
 export function RejectedChangeCard({ entry }: Props): ReactElement {

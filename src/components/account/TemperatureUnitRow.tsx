@@ -1,12 +1,10 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useProfile } from '../../hooks/useProfile';
 import { useUpdateProfile } from '../../hooks/useUpdateProfile';
-import { createThemedStyles } from '../../styles/createThemedStyles';
-import { spacing } from '../../styles/layout';
 import { SegmentedControl } from '../common/SegmentedControl';
-import { Text } from '../common/Text';
+import { SettingsRow } from './SettingsRow';
 
 const UNITS = [
   { value: 'C', label: '°C' },
@@ -14,13 +12,11 @@ const UNITS = [
 ] as const;
 
 export function TemperatureUnitRow(): ReactElement {
-  const styles = useStyles();
   const { tempUnit } = useProfile();
   const updateProfile = useUpdateProfile();
 
   return (
-    <View style={styles.row}>
-      <Text style={styles.label}>Temperature</Text>
+    <SettingsRow icon="thermometer" label="Temperature">
       <SegmentedControl
         label="Temperature unit"
         options={UNITS}
@@ -28,19 +24,8 @@ export function TemperatureUnitRow(): ReactElement {
         onChange={(unit) => updateProfile({ tempUnit: unit })}
         style={styles.control}
       />
-    </View>
+    </SettingsRow>
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.lg,
-    paddingVertical: spacing.sm,
-    borderBottomWidth: 1,
-    borderBottomColor: colors.border,
-  },
-  label: { flex: 1 },
-  control: { width: 120 },
-}));
+const styles = StyleSheet.create({ control: { width: 120 } });

@@ -16,8 +16,7 @@ export function RenewalTerms({ monthlyJobLimit }: Props): ReactElement {
     <View>
       <Text variant="caption" color="foregroundMuted" align="center">
         {monthlyJobLimit !== undefined && `${monthlyJobLimit} AI jobs a month. `}
-        Renews automatically until you cancel in {storeName}, at least a day before the renewal.
-        Pleat also works without a subscription.
+        Renews automatically until you cancel in {storeName}. Subscribing is optional.
       </Text>
       <LegalLinks />
     </View>

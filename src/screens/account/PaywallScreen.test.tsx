@@ -58,6 +58,16 @@ describe('offer', () => {
     expect(await screen.findByText('€5.99 / month')).toBeOnTheScreen();
   });
 
+  it('asks the store again when it is reopened after a stalled request', async () => {
+    services.billing.getPlans.mockReturnValueOnce(new Promise(() => undefined));
+    const { navigation } = await openPaywall();
+    await pressButton('Close');
+
+    act(() => navigation.navigate('Paywall', { reason: 'settings' }));
+
+    expect(await screen.findByText('€5.99 / month')).toBeOnTheScreen();
+  });
+
   it("opens the server's terms page", async () => {
     await openPaywall();
 

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Banner } from '../../components/common/Banner';
 import { Button } from '../../components/common/Button';
@@ -20,12 +20,16 @@ import type { ScreenProps } from '../../navigation/routes';
 import type { PaidPlan } from '../../services/Billing';
 import { spacing } from '../../styles/layout';
 
+// In a shorter window the picture would push the prices out of view.
+const MIN_HEIGHT_FOR_PICTURE = 740;
+
 export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): ReactElement {
   const { reason } = route.params;
   const { plan, entitlement } = useSubscription() ?? {};
   const { storePlans, reload } = useStorePlans();
   const { outcome, runningRequest, sendRequest } = usePurchaseFlow();
   const [preferredPlan, setPreferredPlan] = useState<PaidPlan>('yearly');
+  const { height, fontScale } = useWindowDimensions();
 
   const isChangingPlan = reason === 'changePlan';
   // A pending payment can be approved while this screen is open.
@@ -40,7 +44,7 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): Re
     .filter((name) => name !== currentPlan);
   const selectedPlan = offeredPlans?.includes(preferredPlan) ? preferredPlan : offeredPlans?.at(0);
   const isUnconfirmed = outcome?.status === 'unconfirmed';
-  const purchaseLabel = isChangingPlan ? 'Change plan' : 'Subscribe';
+  const purchaseLabel = isChangingPlan ? 'Switch plan' : 'Subscribe';
 
   function submit(): void {
     if (isUnconfirmed) sendRequest({ kind: 'confirm', purchases: outcome.purchases });
@@ -74,7 +78,11 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): Re
         </>
       }
     >
-      <CutoutComparison />
+      {height / fontScale >= MIN_HEIGHT_FOR_PICTURE && (
+        <View style={styles.picture}>
+          <CutoutComparison />
+        </View>
+      )}
       <View style={styles.headline}>
         <Text role="heading" variant="title">
           Pleat Plus
@@ -82,24 +90,30 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): Re
         <Text color="foregroundMuted">{describeReason(reason, entitlement)}</Text>
       </View>
       <PaywallBenefits />
-      {storePlans?.length === 0 ? (
-        <Banner
-          icon="store-off-outline"
-          message="Prices couldn't be loaded. Check your connection, and that this device allows purchases."
-          action={{ label: 'Retry', onPress: reload }}
-        />
-      ) : (
-        <PlanOptions
-          storePlans={storePlans}
-          selectedPlan={selectedPlan}
-          currentPlan={currentPlan}
-          isDisabled={runningRequest !== null}
-          onSelect={setPreferredPlan}
-        />
-      )}
-      <RenewalTerms monthlyJobLimit={entitlement?.monthlyJobLimit} />
+      <View style={styles.offer}>
+        {storePlans?.length === 0 ? (
+          <Banner
+            icon="store-off-outline"
+            message="Prices couldn't be loaded. Check your connection, and that this device allows purchases."
+            action={{ label: 'Retry', onPress: reload }}
+          />
+        ) : (
+          <PlanOptions
+            storePlans={storePlans}
+            selectedPlan={selectedPlan}
+            currentPlan={currentPlan}
+            isDisabled={runningRequest !== null}
+            onSelect={setPreferredPlan}
+          />
+        )}
+        <RenewalTerms monthlyJobLimit={entitlement?.monthlyJobLimit} />
+      </View>
     </FormScreen>
   );
 }
 
-const styles = StyleSheet.create({ headline: { gap: spacing.xxs } });
+const styles = StyleSheet.create({
+  picture: { alignSelf: 'center', width: 280 },
+  headline: { gap: spacing.xxs },
+  offer: { gap: spacing.sm },
+});

@@ -3,16 +3,15 @@ import { StyleSheet } from 'react-native';
 
 import { HomeLocationRow } from '../../components/account/HomeLocationRow';
 import { MainCurrencyRow } from '../../components/account/MainCurrencyRow';
+import { SettingsRow } from '../../components/account/SettingsRow';
 import { SettingsSection } from '../../components/account/SettingsSection';
 import { SignOutButton } from '../../components/account/SignOutButton';
 import { SubscriptionCard } from '../../components/account/SubscriptionCard';
 import { TemperatureUnitRow } from '../../components/account/TemperatureUnitRow';
 import { Button } from '../../components/common/Button';
 import { FormScreen } from '../../components/common/FormScreen';
-import { Icon } from '../../components/common/Icon';
 import { Skeleton } from '../../components/common/Skeleton';
 import { StackHeader } from '../../components/common/StackHeader';
-import { ValueRow } from '../../components/common/ValueRow';
 import { useAccount } from '../../contexts/AccountContext';
 import { useOpenLegalPage } from '../../hooks/useOpenLegalPage';
 import { useSubscription } from '../../hooks/useSubscription';
@@ -40,29 +39,47 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
         <HomeLocationRow />
       </SettingsSection>
       <SettingsSection title="Closet">
-        <ValueRow label="Labels" onPress={() => navigation.navigate('Labels')} />
-        <ValueRow
+        <SettingsRow
+          icon="tag-outline"
+          label="Labels"
+          onPress={() => navigation.navigate('Labels')}
+        />
+        <SettingsRow
+          icon="text-box-plus-outline"
           label="Brand and material requests"
           onPress={() => navigation.navigate('CatalogRequests')}
         />
       </SettingsSection>
       <SettingsSection title="Account">
-        <ValueRow label="E-mail" value={email} />
-        <ValueRow
+        <SettingsRow icon="email-outline" label="E-mail" value={email} />
+        <SettingsRow
+          icon="cloud-outline"
           label="Sync"
           value={syncSummary.title}
-          accessory={needsAttention && <Icon name="alert-circle" size={18} color="danger" />}
+          needsAttention={needsAttention}
           onPress={() => navigation.navigate('SyncStatus')}
         />
-        <ValueRow label="Export your data" onPress={() => navigation.navigate('Export')} />
+        <SettingsRow
+          icon="export-variant"
+          label="Export your data"
+          onPress={() => navigation.navigate('Export')}
+        />
       </SettingsSection>
       <SettingsSection title="About">
-        <ValueRow label="Credits" onPress={() => navigation.navigate('Credits')} />
-        <ValueRow label="Terms of Use" onPress={() => openLegalPage('terms')} />
-        <ValueRow
+        <SettingsRow
+          icon="heart-outline"
+          label="Credits"
+          onPress={() => navigation.navigate('Credits')}
+        />
+        <SettingsRow
+          icon="file-document-outline"
+          label="Terms of Use"
+          onPress={() => openLegalPage('terms')}
+        />
+        <SettingsRow
+          icon="shield-lock-outline"
           label="Privacy Policy"
           onPress={() => openLegalPage('privacy')}
-          hasDivider={false}
         />
       </SettingsSection>
       <SignOutButton />

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'drizzle-orm';
-import { describe, expect } from 'vitest';
+import { describe, expect, vi } from 'vitest';
 import {
   buildPieces,
   createCatalogRequest,
@@ -11,9 +11,11 @@ import {
 import { it } from '../../../test/fixtures.js';
 import type { TestServer } from '../../../test/test-server.js';
 import { buildMutation, type TestUser } from '../../../test/test-user.js';
+import { startBackgroundTasks } from '../../background-tasks.js';
 import type { Database } from '../../db/database.js';
 import type { MediaStore } from '../media/stores/media-store.js';
-import { MEDIA_PURGE_DELAY_MS, purgeDeletedMedia } from './account-deletion.service.js';
+import { MEDIA_PURGE_DELAY_MS } from './account-deletion.service.js';
+import { mediaPurges } from './media-purge.table.js';
 
 /** Reads the tables from the database's schema, so that a table added later is covered. */
 async function listTablesThatMention(database: Database, user: TestUser): Promise<string[]> {
@@ -53,9 +55,13 @@ async function fillAccount(server: TestServer, user: TestUser): Promise<void> {
   await user.post('/billing/purchases', { store: 'apple', proof }).expect(200);
 }
 
+/** Goes through the worker's own tasks, so that it fails when they omit the purge. */
 async function runFinalPurge({ services }: TestServer): Promise<void> {
   services.clock.advance(MEDIA_PURGE_DELAY_MS);
-  await purgeDeletedMedia(services);
+  const tasks = startBackgroundTasks(services, 0);
+  await vi
+    .waitUntil(async () => (await services.database.$count(mediaPurges)) === 0, 10_000)
+    .finally(() => tasks.stop());
 }
 
 describe('DELETE /account', () => {

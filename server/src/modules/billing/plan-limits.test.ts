@@ -19,6 +19,14 @@ describe('the free plan', () => {
     await expect(createItem(user)).rejects.toThrow('item_limit_reached');
   });
 
+  it('accepts one of two concurrent items when 49 exist', async ({ user }) => {
+    await createItems(user, 49);
+
+    const results = await Promise.allSettled([createItem(user), createItem(user)]);
+
+    expect(results.map((result) => result.status).sort()).toEqual(['fulfilled', 'rejected']);
+  });
+
   it('accepts exactly 10 of 12 concurrent outfits', async ({ user }) => {
     const results = await Promise.allSettled(Array.from({ length: 12 }, () => createOutfit(user)));
 
