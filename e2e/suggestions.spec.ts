@@ -8,6 +8,7 @@ import { API_URL, ROOT_DIRECTORY } from './support/environment';
 import { expect, test } from './support/fixtures';
 import {
   getButton,
+  JOB_WAIT,
   launchWithDemoCloset,
   openSuggestions,
   readSuggestedOutfits,
@@ -70,8 +71,9 @@ test.describe('with the demo closet', () => {
     await page.getByRole('checkbox', { name: `Keep ${keptName}` }).click();
     await getButton(page, 'Ask again').click();
 
+    await expect(page.getByText('Putting outfits together')).toBeVisible();
+    await expect(getButton(page, 'Open in canvas')).toBeVisible(JOB_WAIT);
     await expect(page.getByText('98 left')).toBeVisible();
-    await expect(getButton(page, 'Open in canvas')).toBeVisible();
     await expect(getButton(page, /^Outfit 1: \w/)).toBeVisible();
     for (const itemNames of await readSuggestedOutfits(page)) {
       expect(itemNames).toContain(keptName);

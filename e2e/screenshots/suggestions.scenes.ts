@@ -1,6 +1,7 @@
 import { expect } from '../support/fixtures';
 import {
   getButton,
+  JOB_WAIT,
   launchWithDemoCloset,
   openSuggestions,
   requestSuggestions,
@@ -36,7 +37,7 @@ scene('suggestions', async ({ app, page, capture }) => {
   await getButton(page, 'Ask again').click();
   await capture('suggestions-loading');
 
-  await expect(getButton(page, 'Open in canvas')).toBeVisible();
+  await expect(getButton(page, 'Open in canvas')).toBeVisible(JOB_WAIT);
   await app.goOffline();
   await expect(page.getByText('New suggestions need a connection')).toBeVisible();
   await capture('suggestions-offline');

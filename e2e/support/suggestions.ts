@@ -4,6 +4,9 @@ import type { Session } from '../../src/domain/entities';
 import type { AppDriver } from './AppDriver';
 import { createAccount, requestApi, type TestPlan } from './devApi';
 
+/** A new account renders and uploads its outfit thumbnails while the job runs. */
+export const JOB_WAIT = { timeout: 60_000 };
+
 export function getButton(page: Page, name: string | RegExp): Locator {
   return page.getByRole('button', { name, exact: true });
 }
@@ -29,7 +32,7 @@ export async function requestSuggestions(page: Page): Promise<void> {
   await page.getByRole('radio', { name: 'Cool' }).click();
   await getButton(page, 'Done').click();
   await getButton(page, 'Suggest outfits').click();
-  await expect(page.getByText('1 of 5')).toBeVisible();
+  await expect(page.getByText('1 of 5')).toBeVisible(JOB_WAIT);
 }
 
 /** The item names of each outfit on screen. */
@@ -38,4 +41,21 @@ export async function readSuggestedOutfits(page: Page): Promise<string[][]> {
     cards.map((card) => card.getAttribute('aria-label') ?? ''),
   );
   return labels.map((label) => label.split(': ')[1].split(', '));
+}
+
+export async function openWeekPlan(app: AppDriver): Promise<void> {
+  await app.openTab('Calendar');
+  await getButton(app.page, 'Plan my week').click();
+  await expect(app.page.getByText('The week ahead')).toBeVisible();
+}
+
+export async function openTripPlan(app: AppDriver): Promise<void> {
+  await app.openTab('Collections');
+  await getButton(app.page, /^Lisbon/).click();
+  await getButton(app.page, 'Plan this trip').click();
+}
+
+export async function requestPlan(page: Page): Promise<void> {
+  await getButton(page, /^Plan \d days$/).click();
+  await expect(getButton(page, /^Add \d days to calendar$/)).toBeVisible(JOB_WAIT);
 }

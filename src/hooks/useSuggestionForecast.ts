@@ -1,6 +1,8 @@
-import type { Collection } from '../domain/entities';
-import type { DayWeather } from '../domain/suggestions';
-import { useProfile } from './useProfile';
+import type { Collection, WeatherDay } from '../domain/entities';
+import { clampTemperature, type DayWeather } from '../domain/suggestions';
+import { isRainy, roundCoordinate } from '../domain/weather';
+import { useCalendarWeather } from './useCalendarWeather';
+import { useForecast } from './useForecasts';
 
 interface SuggestionForecast {
   latitude: number | null;
@@ -8,8 +10,21 @@ interface SuggestionForecast {
   getWeather: (date: string) => DayWeather | null;
 }
 
-/** The weather at the destination of `trip`, or at home. */
+function toDayWeather({ minC, maxC, code }: WeatherDay): DayWeather {
+  return { minC: clampTemperature(minC), maxC: clampTemperature(maxC), isRainy: isRainy(code) };
+}
+
+/** The weather at the destination of `trip`, or without a trip the weather of the calendar. */
 export function useSuggestionForecast(trip?: Collection): SuggestionForecast {
-  const { homeLat } = useProfile();
-  return { latitude: trip?.destination?.lat ?? homeLat, getWeather: () => null };
+  const calendarWeather = useCalendarWeather();
+  const tripForecast = useForecast(trip?.destination);
+  const location = trip ? trip.destination : calendarWeather.home;
+
+  return {
+    latitude: location ? roundCoordinate(location.lat) : null,
+    getWeather(date) {
+      const day = trip ? tripForecast?.daysByDate.get(date) : calendarWeather.getDayWeather(date);
+      return day ? toDayWeather(day) : null;
+    },
+  };
 }

@@ -3,23 +3,26 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { GUTTER, sizes, spacing } from '../../styles/layout';
 import { Text } from '../common/Text';
+import { WeatherAttribution } from '../weather/WeatherAttribution';
+import type { PlanPeriod } from './usePlanPeriod';
 
 interface Props {
-  title: string;
+  period: PlanPeriod;
   description: string;
   children: ReactNode;
 }
 
-export function DayList({ title, description, children }: Props): ReactElement {
+export function DayList({ period, description, children }: Props): ReactElement {
   return (
     <ScrollView contentContainerStyle={styles.content}>
       <Text role="heading" variant="heading">
-        {title}
+        {period.trip?.name ?? 'The week ahead'}
       </Text>
       <Text variant="detail" color="foregroundMuted" aria-live="polite" style={styles.description}>
         {description}
       </Text>
       {children}
+      {period.days.some(({ forecast }) => forecast) && <WeatherAttribution />}
     </ScrollView>
   );
 }

@@ -89,7 +89,7 @@ export function PlanReview({ header, period, proposals, onStartOver }: Props): R
     <Screen footer={footer}>
       {header}
       <DayList
-        title={period.trip?.name ?? 'The week ahead'}
+        period={period}
         description={
           period.trip
             ? `${formatCount(itemCount, 'item')} to pack for ${dayCount}. They go on your packing list.`

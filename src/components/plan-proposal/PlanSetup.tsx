@@ -90,7 +90,7 @@ export function PlanSetup({ header, period, controller }: Props): ReactElement {
       {header}
       <SuggestionNotice controller={controller} />
       <DayList
-        title={period.trip?.name ?? 'The week ahead'}
+        period={period}
         description={
           period.trip
             ? 'An outfit for every open day, from as few pieces as possible. This uses one AI job.'

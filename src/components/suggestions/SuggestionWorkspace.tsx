@@ -1,7 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { createSteadyWeather } from '../../domain/suggestions';
 import { useSheet } from '../../hooks/useSheet';
 import type { SuggestJobController } from '../../hooks/useSuggestJob';
 import { GUTTER, spacing } from '../../styles/layout';
@@ -37,13 +36,8 @@ export function SuggestionWorkspace({ header, controller }: Props): ReactElement
   const canAsk = controller.canStart && !form.seedProblem;
 
   function ask(): void {
-    if (form.weather) form.submit(form.weather);
+    if (form.weather) form.submit();
     else temperaturePrompt.open();
-  }
-
-  function askWithTemperature(temperatureC: number): void {
-    form.setChosenC(temperatureC);
-    form.submit(createSteadyWeather(temperatureC));
   }
 
   // The outfits on screen stay usable while no new job can replace them.
@@ -101,7 +95,7 @@ export function SuggestionWorkspace({ header, controller }: Props): ReactElement
       <TemperatureSheet
         controller={temperaturePrompt}
         title="How warm is it?"
-        onConfirm={askWithTemperature}
+        onConfirm={form.submit}
       />
     </Screen>
   );

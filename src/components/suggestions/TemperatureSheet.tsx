@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import type { SheetController } from '../../hooks/useSheet';
 import { Button } from '../common/Button';
 import { Sheet } from '../common/Sheet';
+import { WeatherAttribution } from '../weather/WeatherAttribution';
 import { TemperatureStepper } from './TemperatureStepper';
 
 interface Props {
@@ -45,6 +46,7 @@ export function TemperatureSheet({
   return (
     <Sheet controller={controller} title={title} footer={footer}>
       <TemperatureStepper temperatureC={temperatureC} onChange={setEditedC} />
+      {onUseForecast && <WeatherAttribution />}
     </Sheet>
   );
 }

@@ -32,12 +32,18 @@ export interface SuggestionForm {
   seedProblem: string | null;
   /** The inputs differ from those of the outfits on screen. */
   hasChanged: boolean;
-  submit: (weather: DayWeather) => void;
+  /** Needs `weather`, or else the temperature as its argument. */
+  submit: (chosenC?: number | null) => void;
 }
 
+/** A chosen temperature is sent as equal bounds, which a forecast almost never has. */
 function getChosenC(request: SuggestRequest | undefined): number | null {
   const day = request?.days[0];
   return day && day.minC === day.maxC ? day.maxC : null;
+}
+
+function getInputKey(occasion: Occasion, chosenC: number | null, seedIds: string[]): string {
+  return JSON.stringify([occasion, chosenC, seedIds]);
 }
 
 /** The inputs of the Suggestions screen. They start from the request of today's latest job. */
@@ -49,10 +55,13 @@ export function useSuggestionForm({ job, start }: SuggestJobController): Suggest
   const [occasion, setOccasion] = useState(request?.days[0].occasion ?? 'casual');
   const [chosenC, setChosenC] = useState(getChosenC(request));
   const [requestedIds, setSeedIds] = useState(request?.seedItemIds ?? []);
+  const [submittedKey, setSubmittedKey] = useState(getInputKey(occasion, chosenC, requestedIds));
   // Reading the items drops the ids of deleted ones.
   const seeds = (useItemsByIds(requestedIds) ?? []).filter(({ id }) => requestedIds.includes(id));
   const seedIds = seeds.map(({ id }) => id);
   const forecast = getWeather(today);
+  const getInputWeather = (temperatureC: number | null): DayWeather | null =>
+    temperatureC === null ? forecast : createSteadyWeather(temperatureC);
 
   return {
     occasion,
@@ -60,19 +69,20 @@ export function useSuggestionForm({ job, start }: SuggestJobController): Suggest
     forecast,
     chosenC,
     setChosenC,
-    weather: chosenC === null ? forecast : createSteadyWeather(chosenC),
+    weather: getInputWeather(chosenC),
     seeds,
     seedIds,
     setSeedIds,
     toggleSeed: (itemId) =>
       setSeedIds(toggleValue(requestedIds, itemId).slice(0, FIELD_LIMITS.seedItemCount)),
     seedProblem: describeSeedProblem(seeds, ownedCategories),
-    hasChanged:
-      occasion !== request?.days[0].occasion ||
-      chosenC !== getChosenC(request) ||
-      requestedIds.join() !== request.seedItemIds?.join(),
-    submit: (weather) => {
+    hasChanged: getInputKey(occasion, chosenC, requestedIds) !== submittedKey,
+    submit: (newChosenC = chosenC) => {
+      const weather = getInputWeather(newChosenC);
+      if (!weather) return;
+      setChosenC(newChosenC);
       setSeedIds(seedIds);
+      setSubmittedKey(getInputKey(occasion, newChosenC, seedIds));
       start({ days: [{ date: today, occasion, ...weather }], latitude, seedItemIds: seedIds });
     },
   };

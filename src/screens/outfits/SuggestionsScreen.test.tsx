@@ -7,9 +7,11 @@ import {
   buildOutfit,
   buildSubscription,
 } from '../../../test/factories';
+import { FakeApi } from '../../../test/fakes/FakeApi';
 import { renderScreen } from '../../../test/renderScreen';
 import { finishSuggestJob, updateSuggestJob, waitForSuggestJob } from '../../../test/suggestJobs';
 import { listOutboxMutations, type AccountData } from '../../../test/testAccount';
+import type { Services } from '../../services/Services';
 
 const shirt = buildItem({ name: 'Shirt' });
 const jeans = buildItem({ name: 'Jeans', category: 'bottom' });
@@ -20,7 +22,7 @@ const OUTFITS = [
   [dress, boots],
 ];
 
-function renderSuggestions(data: AccountData = {}, services = createTestServices()) {
+function renderSuggestions(data: AccountData = {}, services?: Services) {
   return renderScreen('Suggestions', {
     services,
     data: {
@@ -84,6 +86,26 @@ describe('SuggestionsScreen before a request', () => {
 
     expect(await screen.findByText(/New suggestions need a connection/)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Suggest outfits' })).toBeDisabled();
+  });
+
+  it("defaults to today's forecast", async () => {
+    const forecastDay = { date: '2027-03-10', lat: 52.4, lon: 4.9, minC: 2.6, maxC: 8.2, code: 61 };
+    const api = new FakeApi().handle('GET /weather', () => ({
+      days: [{ ...forecastDay, fetchedAt: '2027-03-10T11:00:00Z' }],
+    }));
+    const profile = { homeCity: 'Amsterdam', homeLat: 52.37, homeLon: 4.89 };
+    const { account } = await renderSuggestions(
+      { profile },
+      createTestServices({ fetch: api.fetch }),
+    );
+    await screen.findByText('3–8°C today');
+
+    await pressButton('Suggest outfits');
+
+    expect((await waitForSuggestJob(account)).request).toMatchObject({
+      latitude: 52.4,
+      days: [{ minC: 3, maxC: 8, isRainy: true }],
+    });
   });
 
   it('sends the temperature that the user chooses', async () => {
