@@ -3,13 +3,13 @@ import { fileURLToPath } from 'node:url';
 import { z } from 'zod';
 import { databaseConfigSchema, portSchema, readConfig } from '../src/config.js';
 import { createCoreServices } from '../src/core-services.js';
-import { loadSegmenter } from '../src/imaging/cutout/load-segmenter.js';
+import { loadImagingModels } from '../src/imaging/load-models.js';
 import { migrateDatabase } from '../src/migrate.js';
 import type { WorkerServices } from '../src/services.js';
 import { createDatabaseIfMissing, DEFAULT_DATABASE_URL } from './database-admin.js';
 import { createStandIns, type StandIns } from './stand-ins.js';
 
-const SEGMENTER_THREAD_COUNT = 2;
+const MODEL_THREAD_COUNT = 2;
 
 export const DEFAULT_DATA_DIRECTORY = fileURLToPath(new URL('../.data', import.meta.url));
 
@@ -41,7 +41,7 @@ export async function createDevServices(config: DevConfig): Promise<StandIns & W
       MEDIA_DIRECTORY: join(config.DATA_DIRECTORY, 'media'),
     })),
     ...createStandIns((mail) => console.log(`Mail to ${mail.to}: ${mail.subject}`)),
-    segmenter: await loadSegmenter({ threadCount: SEGMENTER_THREAD_COUNT }),
+    ...(await loadImagingModels({ threadCount: MODEL_THREAD_COUNT })),
   };
   await migrateDatabase(services.database);
   return services;

@@ -2,7 +2,7 @@ import type { Logger } from 'pino';
 import type { Clock } from './clock.js';
 import type { Database } from './db/database.js';
 import type { RateLimiter } from './http/rate-limiter.js';
-import type { Segmenter } from './imaging/cutout/segmenter.js';
+import type { ImagingModels } from './imaging/load-models.js';
 import type { MailSender } from './mail/mail-sender.js';
 import type { StoreGateways } from './modules/billing/store-gateway.js';
 import type { MediaStore } from './modules/media/stores/media-store.js';
@@ -39,6 +39,4 @@ export interface ApiServices extends CoreServices {
   weatherProvider: WeatherProvider;
 }
 
-export interface WorkerServices extends CoreServices {
-  segmenter: Segmenter;
-}
+export type WorkerServices = CoreServices & ImagingModels;

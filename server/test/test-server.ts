@@ -8,6 +8,7 @@ import { runJobsUntilIdle } from '../src/modules/ai-jobs/job-runner.js';
 import { createLogger } from '../src/process/logger.js';
 import type { ApiServices, WorkerServices } from '../src/services.js';
 import { FakeClock } from './fake-clock.js';
+import { FixedClassifier } from './fixed-classifier.js';
 import { FixedMaskSegmenter } from './fixed-mask-segmenter.js';
 import { InMemoryMediaStore } from './in-memory-media-store.js';
 import { createTestUser, type TestUser } from './test-user.js';
@@ -16,6 +17,7 @@ interface TestServices extends StandIns, WorkerServices {
   clock: FakeClock;
   mediaStore: InMemoryMediaStore;
   segmenter: FixedMaskSegmenter;
+  classifier: FixedClassifier;
 }
 
 export type ServiceOverrides = Partial<ApiServices & WorkerServices>;
@@ -43,6 +45,7 @@ export async function startTestServer(
     clock: new FakeClock(),
     mediaStore: new InMemoryMediaStore(),
     segmenter: new FixedMaskSegmenter(),
+    classifier: new FixedClassifier(),
     logger: createLogger(process.env.LOG_LEVEL === 'error' ? 'error' : 'silent'),
   };
   const effectiveServices = { ...services, ...overrides };

@@ -2,7 +2,7 @@ import { computeCoverage, type Photo } from '../photo.js';
 import type { Segmentation, Segmenter } from './segmenter.js';
 
 const MIN_COVERAGE = 0.005;
-const MIN_TRUSTED_CONFIDENCE = 0.8;
+const MIN_TRUSTED_CONFIDENCE = 0.9;
 
 export class GarmentNotFoundError extends Error {
   constructor(coverage: number) {

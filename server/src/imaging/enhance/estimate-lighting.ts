@@ -1,7 +1,7 @@
 import { predictProbabilities, readPerceptron } from '../network/perceptron.js';
 import { resizePhoto, type Photo } from '../photo.js';
 import { computeLightingFeatures, LIGHTING_GRID } from './lighting-features.js';
-import type { LightingChange } from './lighting.js';
+import { convertToLinear, type LightingChange } from './lighting.js';
 
 /** A perceptron that chooses among `levels`, in stops and ascending. */
 export interface Estimator {
@@ -12,7 +12,7 @@ export interface Estimator {
 export const ESTIMATORS: Record<keyof LightingChange, Estimator> = {
   exposureStops: {
     url: new URL('../../../assets/models/exposure-estimator.bin', import.meta.url),
-    levels: [-1.5, -1.25, -1, -0.75, -0.5, 0, 0.5],
+    levels: [-1.5, -1.25, -1, -0.75, -0.5, -0.25, 0],
   },
   warmthStops: {
     url: new URL('../../../assets/models/warmth-estimator.bin', import.meta.url),
@@ -22,6 +22,7 @@ export const ESTIMATORS: Record<keyof LightingChange, Estimator> = {
 
 const MAX_DOMINANT_SHARE = 0.85;
 const SAME_COLOR_TOLERANCE = 20;
+const MIN_CORRECTED_HIGHLIGHT = 225;
 
 /** Estimates how the light of `photo` differs from that of a well-lit photo. */
 export async function estimateLighting(photo: Photo): Promise<LightingChange> {
@@ -29,8 +30,9 @@ export async function estimateLighting(photo: Photo): Promise<LightingChange> {
   // Without a scene around it, a dark or orange garment cannot be told from dim or warm light.
   if (photo.ownMask || isSingleColored(sample)) return { exposureStops: 0, warmthStops: 0 };
   const features = computeLightingFeatures(sample);
+  const exposureStops = await estimateLevel(ESTIMATORS.exposureStops, features);
   return {
-    exposureStops: await estimateLevel(ESTIMATORS.exposureStops, features),
+    exposureStops: exposureStops < 0 ? Math.min(exposureStops, getHighlightDeficit(sample)) : 0,
     warmthStops: await estimateLevel(ESTIMATORS.warmthStops, features),
   };
 }
@@ -40,6 +42,14 @@ async function estimateLevel({ url, levels }: Estimator, features: Float32Array)
   const probabilities = predictProbabilities(await readPerceptron(url), features);
   let cumulative = 0;
   return levels[probabilities.findIndex((probability) => (cumulative += probability) >= 0.5)];
+}
+
+// A dim photo of a white bed has the average level of a normal photo, so the estimator alone
+// brightens it too little. The result is in stops, and negative when the highlights are too dark.
+function getHighlightDeficit({ rgb }: Photo): number {
+  const highlight = rgb.reduce((max, value) => Math.max(max, value));
+  const stops = Math.log2(convertToLinear(highlight) / convertToLinear(MIN_CORRECTED_HIGHLIGHT));
+  return Math.max(ESTIMATORS.exposureStops.levels[0], stops);
 }
 
 function isSingleColored({ rgb }: Photo): boolean {

@@ -188,6 +188,37 @@ describe('cutout repair', () => {
     expect(centerPixel[0]).toBe(0);
   });
 
+  it('costs no AI job', async ({ server, subscriber }) => {
+    const { id, originalPhotoKey } = await createCutoutItem(server, subscriber);
+
+    await subscriber.mutate('item.repairCutout', id, { originalPhotoKey, strokes });
+    await server.runJobs();
+
+    expect((await subscriber.sync()).entitlement.usedJobCount).toBe(1);
+  });
+
+  it('marks the cutout as checked when there are no strokes', async ({ server, subscriber }) => {
+    server.services.segmenter.confidence = 0.5;
+    const { id, originalPhotoKey, maskKey } = await createCutoutItem(server, subscriber);
+
+    await subscriber.mutate('item.repairCutout', id, { originalPhotoKey, strokes: [] });
+    await server.runJobs();
+
+    expect(await subscriber.getRow('item', id)).toMatchObject({ maskKey, needsCutoutCheck: false });
+  });
+
+  it('keeps the mask when the strokes would erase all of it', async ({ server, subscriber }) => {
+    const { id, originalPhotoKey, maskKey } = await createCutoutItem(server, subscriber);
+
+    await subscriber.mutate('item.repairCutout', id, {
+      originalPhotoKey,
+      strokes: [{ ...strokes[0], radius: 1 }],
+    });
+    await server.runJobs();
+
+    expect(await subscriber.getRow('item', id)).toMatchObject({ maskKey, processingState: 'done' });
+  });
+
   it('rejects strokes that were drawn on another photo', async ({ server, subscriber }) => {
     const { id } = await createCutoutItem(server, subscriber);
 

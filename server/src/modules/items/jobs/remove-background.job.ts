@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { JobError } from '../../ai-jobs/job-handler.js';
+import { describeGarment } from './describe-garment.js';
 import { defineItemJob } from './item-job.js';
 import { findCutout, loadOriginalPhoto, renderProcessedPhoto, saveMask } from './item-photos.js';
 
@@ -10,17 +11,14 @@ export const removeBackgroundJob = defineItemJob({
     const cutout = await findCutout(services, photo);
     if (!cutout)
       throw new JobError('no_garment_found', `photo of item ${item.id} has an empty mask`);
-    const update = {
-      isBackgroundRemoved: true,
-      maskKey: await saveMask(services, item, cutout.mask),
-      needsCutoutCheck: cutout.needsCheck,
-    };
-    const rendered = await renderProcessedPhoto(
-      services,
-      { ...item, ...update },
-      photo,
-      cutout.mask,
-    );
-    return () => ({ ...update, ...rendered });
+    const { mask, needsCheck } = cutout;
+    const options = { isBackgroundRemoved: true };
+    const [rendered, maskKey, computeDefaults] = await Promise.all([
+      renderProcessedPhoto(services, { ...item, ...options }, photo, mask),
+      saveMask(services, item, mask),
+      describeGarment(services, photo, mask),
+    ]);
+    const update = { ...options, ...rendered, maskKey, needsCutoutCheck: needsCheck };
+    return (currentItem) => ({ ...update, ...computeDefaults(currentItem) });
   },
 });
