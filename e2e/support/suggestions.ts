@@ -51,7 +51,7 @@ export async function openWeekPlan(app: AppDriver): Promise<void> {
 
 export async function openTripPlan(app: AppDriver): Promise<void> {
   await app.openTab('Collections');
-  await getButton(app.page, /^Lisbon/).click();
+  await getButton(app.page, /^Long weekend in Lisbon/).click();
   await getButton(app.page, 'Plan this trip').click();
 }
 
