@@ -121,16 +121,6 @@ export function createItemFormSchema(
     }));
 }
 
-/** An update names only these, so that it keeps what another device or the server changed meanwhile. */
-export function getChangedFields(previous: ItemFields, next: ItemFields): Partial<ItemFields> {
-  const previousValues = new Map(Object.entries(previous));
-  return Object.fromEntries(
-    Object.entries(next).filter(
-      ([name, value]) => JSON.stringify(value) !== JSON.stringify(previousValues.get(name)),
-    ),
-  );
-}
-
 /** The fields of a new item that the server may fill in from its photo. */
 export function listDefaultFields({ garmentType, colors }: ItemFields): Item['defaultFields'] {
   const defaultFields: Item['defaultFields'] = [];

@@ -1,9 +1,9 @@
-export type PhotoJobKind = 'removeBg';
+export type PhotoJobKind = 'removeBg' | 'enhance';
 
 /** Which AI jobs the user wants for a new photo. */
 export type PhotoJobChoice = Record<PhotoJobKind, boolean>;
 
-const PHOTO_JOB_KINDS: PhotoJobKind[] = ['removeBg'];
+const PHOTO_JOB_KINDS: PhotoJobKind[] = ['removeBg', 'enhance'];
 
 /** The chosen jobs in the order of their requests, as far as `remainingJobCount` allows. */
 export function listPhotoJobKinds(
@@ -12,6 +12,11 @@ export function listPhotoJobKinds(
 ): PhotoJobKind[] {
   return PHOTO_JOB_KINDS.filter((kind) => choice[kind]).slice(0, remainingJobCount);
 }
+
+export const PHOTO_JOB_PAYWALL_REASONS = {
+  removeBg: 'removeBackground',
+  enhance: 'enhance',
+} as const;
 
 export function isPhotoJobKind(value: string | null): value is PhotoJobKind {
   return PHOTO_JOB_KINDS.some((kind) => kind === value);

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 
 import { CATALOG_TABLES } from '../db/catalogRepository';
-import type { CatalogOption } from '../domain/catalog';
 import {
   CLOSET_TABLES,
   countItemsByCategory,
@@ -12,6 +11,8 @@ import {
   type ClosetQuery,
 } from '../db/closetRepository';
 import { items } from '../db/schema';
+import type { CatalogOption } from '../domain/catalog';
+import { computeCellLimit } from '../domain/closetPaging';
 import { useLocalQuery } from './useLocalQuery';
 
 interface ClosetCells {
@@ -19,21 +20,17 @@ interface ClosetCells {
   setLastVisibleIndex: (index: number) => void;
 }
 
-const PAGE_SIZE = 30;
-export const FIRST_CELL_COUNT = 2 * PAGE_SIZE;
 const ITEM_AND_CATALOG_TABLES = [items, ...CATALOG_TABLES];
 
-/** Reads the grid up to the end of the page that follows the last visible cell. */
 export function useClosetCells(query: ClosetQuery): ClosetCells {
-  const [pageIndex, setPageIndex] = useState(0);
-  const limit = FIRST_CELL_COUNT + pageIndex * PAGE_SIZE;
+  const [limit, setLimit] = useState(computeCellLimit(0));
   const cells = useLocalQuery({
     key: ['closetCells', query, limit],
     tables: CLOSET_TABLES,
     read: (sql) => listClosetCells(sql, query, limit),
     keepsPreviousData: true,
   });
-  return { cells, setLastVisibleIndex: (index) => setPageIndex(Math.floor(index / PAGE_SIZE)) };
+  return { cells, setLastVisibleIndex: (index) => setLimit(computeCellLimit(index)) };
 }
 
 export function useCategoryCounts(query: ClosetQuery): CategoryCountMap | undefined {

@@ -1,7 +1,12 @@
 import { useState } from 'react';
 
 import type { LocalValue } from '../db/localValueRepository';
-import { listPhotoJobKinds, type PhotoJobChoice, type PhotoJobKind } from '../domain/photoJobs';
+import {
+  listPhotoJobKinds,
+  PHOTO_JOB_PAYWALL_REASONS,
+  type PhotoJobChoice,
+  type PhotoJobKind,
+} from '../domain/photoJobs';
 import { useAction } from './useAction';
 import { useLocalValue } from './useLocalValue';
 import { usePlan } from './usePlan';
@@ -18,9 +23,8 @@ export interface PhotoJobs {
 
 const PHOTO_JOB_CHOICE: LocalValue<PhotoJobChoice> = {
   key: 'closet.photoJobChoice',
-  defaultValue: { removeBg: true },
+  defaultValue: { removeBg: true, enhance: false },
 };
-const PAYWALL_REASONS = { removeBg: 'removeBackground', enhance: 'enhance' } as const;
 
 /** The "Remove background" and "Enhance" switches, which remember the last choice. Undefined while loading. */
 export function usePhotoJobChoice(): PhotoJobs | undefined {
@@ -39,7 +43,7 @@ export function usePhotoJobChoice(): PhotoJobs | undefined {
   }
 
   const unlock = useAction(async (kind: PhotoJobKind) => {
-    if (await gate.requireAiJob(PAYWALL_REASONS[kind])) applyChoice(kind, true);
+    if (await gate.requireAiJob(PHOTO_JOB_PAYWALL_REASONS[kind])) applyChoice(kind, true);
   });
 
   if (!plan || !choice) return undefined;

@@ -1,8 +1,9 @@
 import { useAccount } from '../contexts/AccountContext';
 import { useServices } from '../contexts/ServicesContext';
 import type { ItemView } from '../db/itemRepository';
+import { getChangedFields } from '../domain/changedFields';
 import type { ItemFields } from '../domain/entities';
-import { getChangedFields, listDefaultFields } from '../domain/itemForm';
+import { listDefaultFields } from '../domain/itemForm';
 import type { DisplayedPhoto } from '../domain/itemPhoto';
 import type { PhotoJobKind } from '../domain/photoJobs';
 import { createItem, replaceItemPhoto } from '../sync/itemEdits';

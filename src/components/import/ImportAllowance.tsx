@@ -30,10 +30,7 @@ export function ImportAllowance({ review }: { review: ImportReview }): ReactElem
   if (jobCount === 0) return null;
   if (jobCount <= jobs.remainingJobCount)
     return (
-      <Banner
-        icon="creation"
-        message={`This import uses ${jobCount} of your ${formatCount(jobs.remainingJobCount, 'remaining AI job')}.`}
-      />
+      <Banner icon="creation" message={`This import uses ${formatCount(jobCount, 'AI job')}.`} />
     );
 
   const coveredCount = Math.ceil(jobs.remainingJobCount / jobs.kinds.length);

@@ -11,10 +11,11 @@ import { IconButton } from '../common/IconButton';
 import { OptionSheet } from '../common/OptionSheet';
 import { Screen } from '../common/Screen';
 import { StackHeader } from '../common/StackHeader';
+import { ItemPhotoActions } from '../photo/ItemPhotoActions';
 import { ItemPhoto } from './ItemPhoto';
 import { ItemSections } from './ItemSections';
 
-const PHOTO_WINDOW_SHARES = { phone: 0.36, tablet: 0.6 };
+const PHOTO_WINDOW_SHARES = { phone: 0.34, tablet: 0.6 };
 
 export function ItemPage({ item }: { item: ItemView }): ReactElement {
   const isTablet = useIsTablet();
@@ -30,8 +31,9 @@ export function ItemPage({ item }: { item: ItemView }): ReactElement {
         <IconButton icon="dots-horizontal" label="More actions" onPress={menuSheet.open} />
       </StackHeader>
       <ScrollView contentContainerStyle={[styles.content, isTablet && styles.columns]}>
-        <View style={[styles.section, isTablet && styles.column]}>
+        <View style={isTablet && styles.column}>
           <ItemPhoto item={item} style={{ height: photoHeight }} />
+          <ItemPhotoActions item={item} />
         </View>
         <View style={[styles.section, isTablet && styles.column]}>
           <ItemSections item={item} />
@@ -55,7 +57,7 @@ export function ItemPage({ item }: { item: ItemView }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.md, paddingHorizontal: GUTTER, paddingBottom: spacing.lg },
+  content: { gap: spacing.sm, paddingHorizontal: GUTTER, paddingBottom: spacing.lg },
   columns: {
     flexDirection: 'row',
     justifyContent: 'center',

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import type { ItemView } from '../../db/itemRepository';
+import { useIsCutout } from '../../hooks/useIsCutout';
 import { useMediaUri } from '../../hooks/useMediaUri';
 import { createThemedStyles } from '../../styles/createThemedStyles';
 import { radii, spacing } from '../../styles/layout';
@@ -17,6 +18,7 @@ interface Props {
 export function ItemPhoto({ item, style }: Props): ReactElement {
   const styles = useStyles();
   const badge = getStatusBadge(item);
+  const isCutout = useIsCutout(item);
   // Every device has the thumbnail, so it stands in while the large photo downloads, and offline.
   const hasLargePhoto = useMediaUri(item.photoKey, 'canvas').uri !== undefined;
 
@@ -26,7 +28,7 @@ export function ItemPhoto({ item, style }: Props): ReactElement {
         mediaKey={item.photoKey}
         size={hasLargePhoto ? 'canvas' : 'thumbnail'}
         accessibilityLabel={`Photo of ${item.name}`}
-        style={item.isBackgroundRemoved ? styles.cutout : StyleSheet.absoluteFill}
+        style={isCutout ? styles.cutout : StyleSheet.absoluteFill}
       />
       {badge && <Badge {...badge} iconColor="accent" style={styles.badge} />}
     </View>

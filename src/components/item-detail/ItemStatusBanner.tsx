@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { getMessageForCode } from '../../api/errorMessages';
 import { useAccount } from '../../contexts/AccountContext';
 import type { ItemView } from '../../db/itemRepository';
-import { isPhotoJobKind } from '../../domain/photoJobs';
+import { isPhotoJobKind, PHOTO_JOB_PAYWALL_REASONS } from '../../domain/photoJobs';
 import { useAction } from '../../hooks/useAction';
 import { useIsReadOnly } from '../../hooks/usePlan';
 import { usePlanGate } from '../../hooks/usePlanGate';
@@ -29,7 +29,11 @@ export function ItemStatusBanner({ item }: { item: ItemView }): ReactElement | n
   const { processingError } = item;
 
   const retry = useAction(async () => {
-    if (isPhotoJobKind(processingError) && !(await gate.requireAiJob('removeBackground'))) return;
+    if (
+      isPhotoJobKind(processingError) &&
+      !(await gate.requireAiJob(PHOTO_JOB_PAYWALL_REASONS[processingError]))
+    )
+      return;
     await account.edit((edit) => retryItem(edit, item));
   });
 

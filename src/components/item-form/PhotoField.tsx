@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { ActivityIndicator, useWindowDimensions, View } from 'react-native';
 
 import { getPhotoErrorMessage } from '../../api/errorMessages';
+import { useTheme } from '../../contexts/ThemeContext';
 import type { PhotoDraft } from '../../hooks/usePhotoDraft';
 import { createThemedStyles } from '../../styles/createThemedStyles';
 import { radii, spacing } from '../../styles/layout';
@@ -17,10 +18,11 @@ interface Props {
   savedPhotoKey: string | undefined;
 }
 
-const PREVIEW_WINDOW_SHARE = 0.27;
+const PREVIEW_WINDOW_SHARE = 0.24;
 
 export function PhotoField({ draft, savedPhotoKey }: Props): ReactElement {
   const styles = useStyles();
+  const { colors } = useTheme();
   const height = useWindowDimensions().height * PREVIEW_WINDOW_SHARE;
   const photoKey = draft.source ? draft.photo?.photoKey : savedPhotoKey;
 
@@ -28,6 +30,9 @@ export function PhotoField({ draft, savedPhotoKey }: Props): ReactElement {
     <View style={styles.field}>
       <View style={[styles.preview, { height }]}>
         {draft.error && <Icon name="image-broken-variant" size={48} color="onTile" />}
+        {!photoKey && !draft.error && (
+          <ActivityIndicator aria-label="Preparing the photo" color={colors.onTile} />
+        )}
         {photoKey && (
           <MediaImage
             mediaKey={photoKey}

@@ -14,6 +14,7 @@ interface Props {
 
 const SWITCHES: { kind: PhotoJobKind; label: string; icon: IconName }[] = [
   { kind: 'removeBg', label: 'Remove background', icon: 'content-cut' },
+  { kind: 'enhance', label: 'Enhance', icon: 'auto-fix' },
 ];
 
 function formatAllowance({ isLocked, remainingJobCount }: PhotoJobs): string {

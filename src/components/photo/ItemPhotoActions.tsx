@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { useAccount } from '../../contexts/AccountContext';
 import type { ItemView } from '../../db/itemRepository';
+import { PHOTO_JOB_PAYWALL_REASONS, type PhotoJobKind } from '../../domain/photoJobs';
 import { useAction } from '../../hooks/useAction';
 import { useAiJobsOfItem } from '../../hooks/useAiJob';
 import { usePhotoEditing, type PhotoOptions } from '../../hooks/usePhotoEditing';
@@ -18,9 +19,6 @@ interface Props {
   item: ItemView;
 }
 
-const PAYWALL_REASONS = { removeBg: 'removeBackground', enhance: 'enhance' } as const;
-type PhotoJobKind = keyof typeof PAYWALL_REASONS;
-
 export function ItemPhotoActions({ item }: Props): ReactElement {
   const navigation = useNavigation();
   const account = useAccount();
@@ -31,7 +29,7 @@ export function ItemPhotoActions({ item }: Props): ReactElement {
   const comparison = useSheet();
 
   const startJob = useAction(async (kind: PhotoJobKind) => {
-    if (await gate.requireAiJob(PAYWALL_REASONS[kind])) {
+    if (await gate.requireAiJob(PHOTO_JOB_PAYWALL_REASONS[kind])) {
       await account.requestAiJob({ kind, itemId: item.id });
     }
   });
