@@ -14,6 +14,11 @@ export interface CalendarDay {
   wornItemIds: string[];
 }
 
+/** Without an outfit, the remaining wear records decide. */
+export function isDayWorn({ outfit, isOutfitWorn, wornItemIds }: CalendarDay): boolean {
+  return outfit ? isOutfitWorn : wornItemIds.length > 0;
+}
+
 export const CALENDAR_TABLES = [planEntries, wearDays, outfits, items];
 
 /** Returns only the days that have an outfit or wear records. */

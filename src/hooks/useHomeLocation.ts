@@ -13,8 +13,10 @@ export interface HomeLocation {
   location: (Coordinates & { name: string }) | null | undefined;
   source: 'city' | 'device';
   permission: LocationPermission | undefined;
-  /** Shows the system prompt. Nothing else here does. */
-  requestPermission(): Promise<LocationPermission>;
+  /** The permission is granted, but the last attempt found no position. */
+  isPositionUnavailable: boolean;
+  /** Shows the system prompt, as nothing else here does. Resolves to whether a position was found. */
+  requestPosition(): Promise<boolean>;
 }
 
 /** Finding a position can take seconds or fail, so the previous one is used meanwhile. */
@@ -71,10 +73,12 @@ export function useHomeLocation(): HomeLocation {
     location: city ?? getDeviceLocation(),
     source: city ? 'city' : 'device',
     permission,
-    async requestPermission() {
+    isPositionUnavailable:
+      permission === 'granted' && (positionQuery.isError || positionQuery.data === null),
+    async requestPosition() {
       const answer = await deviceLocation.requestPermission();
       await permissionQuery.refetch();
-      return answer;
+      return answer === 'granted' && Boolean((await positionQuery.refetch()).data);
     },
   };
 }

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useServices } from '../../contexts/ServicesContext';
-import type { CalendarDay } from '../../db/calendarRepository';
+import { isDayWorn, type CalendarDay } from '../../db/calendarRepository';
 import { CANVAS_ASPECT_RATIO } from '../../domain/canvas/geometry';
 import { formatCalendarDate, parseCalendarDate } from '../../domain/dates';
 import type { TemperatureUnit } from '../../domain/temperature';
@@ -40,7 +40,7 @@ export function DayCell({
 }: Props): ReactElement {
   const styles = useStyles();
   const { languageTag } = useServices().locale;
-  const isWorn = day !== undefined && (day.isOutfitWorn || day.outfit === null);
+  const isWorn = day !== undefined && isDayWorn(day);
   const labelParts = [
     formatCalendarDate(date, 'longWeekday', languageTag),
     isToday && 'today',

@@ -10,12 +10,12 @@ import { useDayActions } from '../../hooks/useDayActions';
 import { useIsTablet } from '../../hooks/useIsTablet';
 import { useProfile } from '../../hooks/useProfile';
 import { radii, spacing } from '../../styles/layout';
-import { Badge } from '../common/Badge';
 import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
 import { FadingPressable } from '../common/FadingPressable';
 import { Text } from '../common/Text';
 import { OutfitImage } from '../outfits/OutfitImage';
+import { WornBadge } from './WornBadge';
 
 interface Props {
   day: CalendarDay;
@@ -55,7 +55,7 @@ export function PlannedOutfit({ day, outfit, weather, onChange, onOpen }: Props)
             {formatOutfitContext(outfit, tempUnit)}
           </Text>
           {day.isOutfitWorn && (
-            <Badge label="Worn" tone="neutral" icon="check-circle" iconColor="success" />
+            <WornBadge />
           )}
         </View>
       </FadingPressable>

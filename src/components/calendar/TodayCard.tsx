@@ -1,19 +1,20 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import type { CalendarDay } from '../../db/calendarRepository';
+import { isDayWorn, type CalendarDay } from '../../db/calendarRepository';
+import { formatCount } from '../../domain/text';
 import type { DayWeather } from '../../hooks/useCalendarWeather';
 import { useDayActions } from '../../hooks/useDayActions';
 import { useProfile } from '../../hooks/useProfile';
 import { createThemedStyles } from '../../styles/createThemedStyles';
 import { GUTTER, radii, spacing } from '../../styles/layout';
 import { fontScaleLimits } from '../../styles/typography';
-import { Badge } from '../common/Badge';
 import { Button } from '../common/Button';
 import { FadingPressable } from '../common/FadingPressable';
 import { Text } from '../common/Text';
 import { OutfitImage } from '../outfits/OutfitImage';
 import { describeWeather } from '../weather/WeatherChip';
+import { WornBadge } from './WornBadge';
 
 interface Props {
   day: CalendarDay;
@@ -26,11 +27,13 @@ export function TodayCard({ day, weather, onOpen, onChooseOutfit }: Props): Reac
   const styles = useStyles();
   const { tempUnit } = useProfile();
   const { markWorn } = useDayActions();
-  const { date, outfit, isOutfitWorn } = day;
+  const { date, outfit, wornItemIds } = day;
+  const isWorn = isDayWorn(day);
   const caption = weather ? `Today · ${describeWeather(weather, tempUnit)}` : 'Today';
-  const title = outfit?.name ?? 'Nothing planned';
+  const title = outfit?.name ?? (isWorn ? formatCount(wornItemIds.length, 'item') : 'Nothing planned');
 
   function renderAction(): ReactElement {
+    if (isWorn) return <WornBadge style={styles.badge} />;
     if (!outfit)
       return (
         <Button
@@ -39,16 +42,6 @@ export function TodayCard({ day, weather, onOpen, onChooseOutfit }: Props): Reac
           icon="plus"
           size="compact"
           onPress={onChooseOutfit}
-        />
-      );
-    if (isOutfitWorn)
-      return (
-        <Badge
-          label="Worn"
-          tone="neutral"
-          icon="check-circle"
-          iconColor="success"
-          style={styles.badge}
         />
       );
     return (

@@ -17,13 +17,12 @@ interface Props {
 
 export function HomeLocationSheet({ controller }: Props): ReactElement {
   const { systemSettings } = useServices();
-  const { location, source, permission, requestPermission } = useHomeLocation();
+  const { location, source, permission, isPositionUnavailable, requestPosition } = useHomeLocation();
   const updateProfile = useUpdateProfile();
   const openSystemSettings = useAction(() => systemSettings.open());
-  const isPositionMissing = source === 'device' && permission === 'granted' && location === null;
 
   const selectDevice = useAction(async () => {
-    if ((await requestPermission()) !== 'granted') return;
+    if (!(await requestPosition())) return;
     updateProfile({ homeCity: null, homeLat: null, homeLon: null });
     controller.close();
   });
@@ -47,16 +46,16 @@ export function HomeLocationSheet({ controller }: Props): ReactElement {
         <OptionRow
           icon="crosshairs-gps"
           label="Use my current location"
-          description="Only an approximate position leaves this device."
-          isSelected={source === 'device' && permission === 'granted'}
+          description={selectDevice.isRunning ? 'Finding your position…' : 'Only an approximate position leaves this device.'}
+          isSelected={source === 'device' && Boolean(location)}
           onPress={() => selectDevice.run()}
         />
-        {(permission === 'denied' || isPositionMissing) && (
+        {(permission === 'denied' || isPositionUnavailable) && (
           <Banner
             icon="map-marker-off-outline"
             message={
-              isPositionMissing
-                ? 'Location services are off. Turn them on, or search for a city.'
+              isPositionUnavailable
+                ? "Your position isn't available. Turn on location services, or search for a city."
                 : "Pleat isn't allowed to use your location. Allow it, or search for a city."
             }
             action={{ label: 'Open settings', onPress: () => openSystemSettings.run() }}

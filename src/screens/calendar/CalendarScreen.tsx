@@ -35,17 +35,21 @@ export function CalendarScreen({ navigation }: ScreenProps<'Calendar'>): ReactEl
   const daySheet = useSheet();
   const outfitPicker = useSheet();
   // Both follow today, across midnight too, until the user chooses otherwise.
-  const [monthOffset, setMonthOffset] = useState(0);
+  const [chosenMonth, setChosenMonth] = useState<string | null>(null);
   const [chosenDate, setChosenDate] = useState<string | null>(null);
 
-  const monthStart = shiftMonth(getMonthStart(today), monthOffset);
+  const currentMonth = getMonthStart(today);
+  const monthStart = chosenMonth ?? currentMonth;
   const selectedDate = chosenDate ?? today;
   const selectedDay = useCalendarDay(selectedDate);
   const selectedWeather = weather.getDayWeather(selectedDate);
   const selectedTitle = formatCalendarDate(selectedDate, 'longWeekday', languageTag);
   const currentDay = useCalendarDay(today);
 
-  const changeMonth = (monthCount: number): void => setMonthOffset((offset) => offset + monthCount);
+  function changeMonth(monthCount: number): void {
+    const nextMonth = shiftMonth(monthStart, monthCount);
+    setChosenMonth(nextMonth === currentMonth ? null : nextMonth);
+  }
 
   function openDay(date: string): void {
     setChosenDate(date);
@@ -53,7 +57,7 @@ export function CalendarScreen({ navigation }: ScreenProps<'Calendar'>): ReactEl
   }
 
   function returnToToday(): void {
-    setMonthOffset(0);
+    setChosenMonth(null);
     setChosenDate(null);
   }
 
@@ -86,7 +90,7 @@ export function CalendarScreen({ navigation }: ScreenProps<'Calendar'>): ReactEl
           </TabHeader>
           <ScrollView>
             <WeatherBar weather={weather}>
-              {monthOffset !== 0 && <Chip variant="action" label="Today" onPress={returnToToday} />}
+              {monthStart !== currentMonth && <Chip variant="action" label="Today" onPress={returnToToday} />}
               <Chip
                 variant="action"
                 icon="creation"

@@ -1,0 +1,57 @@
+import type { Page } from '@playwright/test';
+
+import { closeSheet, findUpcomingDay } from '../support/calendar';
+import { createSession, DEMO_EMAIL } from '../support/devApi';
+import { API_URL } from '../support/environment';
+import { expect } from '../support/fixtures';
+import { getButton } from '../support/suggestions';
+import { scene } from './scene';
+
+/** A tablet shows the day beside the month, without a sheet. */
+async function closeDay(page: Page) {
+  if (await page.getByRole('dialog').isVisible()) await closeSheet(page);
+}
+
+scene('calendar', async ({ app, page, capture }) => {
+  await app.launch(await createSession(DEMO_EMAIL));
+  await app.openTab('Calendar');
+  await expect(page.getByTestId('weather-chip').first()).toBeVisible();
+  await capture('calendar');
+
+  await getButton(page, 'Previous month').click();
+  await capture('calendar-history');
+  await getButton(page, /, worn$/).first().click();
+  await capture('calendar-day-worn');
+  await closeDay(page);
+  await getButton(page, 'Today').click();
+
+  await (await findUpcomingDay(page, 1)).click();
+  await capture('calendar-day-empty');
+  await getButton(page, 'Choose an outfit').click();
+  await expect(page.getByText('Suits the forecast').first()).toBeVisible();
+  await capture('calendar-outfit-picker');
+  await closeSheet(page);
+
+  await app.goOffline();
+  await expect(page.getByText(/^updated /).first()).toBeVisible();
+  await capture('calendar-offline');
+  await (await findUpcomingDay(page, 5)).click();
+  await capture('calendar-day-trip');
+});
+
+scene('calendar-empty', async ({ app, page, capture }) => {
+  await page.route(`${API_URL}/weather*`, (route) => route.abort());
+  await app.launchWithNewAccount();
+  await app.openTab('Calendar');
+  await expect(page.getByText('Set a location')).toBeVisible();
+  await capture('calendar-no-location');
+
+  await getButton(page, 'Settings').click();
+  await capture('location');
+  await page.getByRole('searchbox', { name: 'Search for a city' }).fill('sao');
+  await expect(getButton(page, 'São Paulo, Brazil')).toBeVisible();
+  await capture('location-search');
+  await getButton(page, 'São Paulo, Brazil').click();
+  await expect(page.getByText("The forecast isn't available")).toBeVisible();
+  await capture('calendar-weather-error');
+});

@@ -1,0 +1,117 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { buildCollection, buildItem, buildOutfit, buildPieces } from '../../../test/factories';
+import { pressButton } from '../../../test/renderEditor';
+import { renderScreen } from '../../../test/renderScreen';
+import { listOutboxMutations } from '../../../test/testAccount';
+import type { Collection } from '../../domain/entities';
+
+const shirt = buildItem({ name: 'Shirt' });
+const blouse = buildItem({ name: 'Blouse' });
+const jeans = buildItem({ name: 'Jeans', category: 'bottom' });
+const skirt = buildItem({ name: 'Skirt', category: 'bottom' });
+const museum = buildOutfit({ name: 'Museum', pieces: buildPieces([jeans.id, shirt.id]) });
+const market = buildOutfit({ name: 'Market', pieces: buildPieces([jeans.id, blouse.id]) });
+const dinner = buildOutfit({ name: 'Dinner', pieces: buildPieces([skirt.id, blouse.id]) });
+const trip = buildCollection({ outfitIds: [museum.id, market.id] });
+
+function renderCollection(overrides: Partial<Collection> = {}) {
+  return renderScreen('Collection', {
+    params: { collectionId: trip.id },
+    data: {
+      items: [shirt, blouse, jeans, skirt],
+      outfits: [museum, market, dinner],
+      collections: [{ ...trip, ...overrides }],
+    },
+  });
+}
+
+async function pressControl(role: 'checkbox' | 'radio', name: string | RegExp) {
+  fireEvent.press(await screen.findByRole(role, { name }));
+}
+
+it('offers only the outfits that are not members', async () => {
+  await renderCollection();
+
+  await pressButton('Add outfits');
+
+  expect(await screen.findByRole('checkbox')).toHaveAccessibleName(/^Dinner/);
+});
+
+it('lists an added outfit', async () => {
+  await renderCollection();
+
+  await pressButton('Add outfits');
+  await pressControl('checkbox', /^Dinner/);
+  await pressButton('Add 1 outfit');
+
+  expect(await screen.findByRole('button', { name: /^Dinner/ })).toBeOnTheScreen();
+});
+
+it('removes only the membership of an outfit', async () => {
+  const { account } = await renderCollection();
+
+  await pressButton('More actions');
+  await pressButton('Remove outfits');
+  await pressControl('checkbox', /^Museum/);
+  await pressButton('Remove 1 outfit');
+
+  await waitFor(async () =>
+    expect(await listOutboxMutations(account)).toMatchObject([
+      { type: 'collection.removeOutfit', rowId: trip.id, args: { outfitId: museum.id } },
+    ]),
+  );
+});
+
+it('lists each item to pack once, by category', async () => {
+  await renderCollection();
+
+  await pressControl('radio', 'Packing list');
+
+  const rows = await screen.findAllByText(/^(Tops|Bottoms|Shoes|Shirt|Blouse|Jeans|Skirt)$/);
+  expect(rows.map((row) => row.children[0])).toEqual(['Tops', 'Shirt', 'Blouse', 'Bottoms', 'Jeans']);
+});
+
+it('packs the last item', async () => {
+  await renderCollection({ packedItemIds: [shirt.id, blouse.id] });
+  await pressControl('radio', 'Packing list');
+
+  await pressControl('checkbox', 'Jeans');
+
+  expect(await screen.findByText('All packed')).toBeOnTheScreen();
+});
+
+it("shows how many outfits a capsule's items make", async () => {
+  await renderCollection({ type: 'capsule', outfitIds: [museum.id, dinner.id] });
+
+  expect(await screen.findByText('These 4 items can make 4 outfits.')).toBeOnTheScreen();
+});
+
+it('opens the plan proposal for the trip', async () => {
+  const { navigation } = await renderCollection();
+
+  await pressButton('Plan this trip');
+
+  expect(navigation.getCurrentRoute()).toMatchObject({
+    name: 'PlanProposal',
+    params: { collectionId: trip.id },
+  });
+});
+
+it('deletes the collection and closes', async () => {
+  const { account, navigation } = await renderCollection();
+
+  await pressButton('More actions');
+  await pressButton('Delete collection');
+
+  await waitFor(() => expect(navigation.getCurrentRoute()?.name).toBe('Closet'));
+  expect(await listOutboxMutations(account)).toMatchObject([{ type: 'collection.delete' }]);
+});
+
+it('reports a collection that is deleted while it is open', async () => {
+  const { account } = await renderCollection();
+
+  await act(() => account.mutate({ type: 'collection.delete', rowId: trip.id, args: {} }));
+
+  expect(await screen.findByText('This collection was deleted')).toBeOnTheScreen();
+});
