@@ -9,14 +9,15 @@ import {
 } from './support/catalog';
 import { createAccount } from './support/devApi';
 import { expect, test } from './support/fixtures';
-import { getButton, launchWithDemoCloset } from './support/suggestions';
+import { getButton } from './support/suggestions';
+import { launchWithTwoOutfits } from './support/wardrobe';
 
 test('AC-08: a requested brand is pending and selectable, and cannot be requested twice', async ({
   app,
   page,
 }) => {
-  await launchWithDemoCloset(app, 'free');
-  await editItem(page, 'Chelsea boots');
+  await launchWithTwoOutfits(app);
+  await editItem(page, 'Boots');
   await getButton(page, /^Brand,/).click();
   await requestBrand(page, 'Nordhaven');
   await expect(getButton(page, 'Brand, Nordhaven (pending)')).toBeVisible();

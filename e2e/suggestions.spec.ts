@@ -1,10 +1,4 @@
-import { randomUUID } from 'node:crypto';
-import { readFile } from 'node:fs/promises';
-
-import type { Item, Session } from '../src/domain/entities';
-import { buildItemCreate } from '../test/factories';
-import { createAccount, requestApi } from './support/devApi';
-import { API_URL, ROOT_DIRECTORY } from './support/environment';
+import { createAccount } from './support/devApi';
 import { expect, test } from './support/fixtures';
 import {
   getButton,
@@ -14,19 +8,7 @@ import {
   readSuggestedOutfits,
   requestSuggestions,
 } from './support/suggestions';
-
-async function createItems({ token }: Session, items: Partial<Item>[]): Promise<void> {
-  const body = new FormData();
-  body.append('file', new Blob([await readFile(`${ROOT_DIRECTORY}/assets/icon.png`)]), 'photo.png');
-  const headers = { Authorization: `Bearer ${token}` };
-  const { key } = await (await fetch(`${API_URL}/media`, { method: 'POST', headers, body })).json();
-  const mutations = items.map((item) => ({
-    id: randomUUID(),
-    ...buildItemCreate({ ...item, originalPhotoKey: key }),
-  }));
-  const { results } = await requestApi('/sync', { cursor: null, mutations }, token);
-  expect(results).toMatchObject(items.map(() => ({ status: 'applied' })));
-}
+import { createItems } from './support/wardrobe';
 
 test('AC-12 shows "Add more items" for three tops and a jacket, and uses no job', async ({
   app,

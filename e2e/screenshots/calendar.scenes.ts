@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
 import { closeSheet, findUpcomingDay } from '../support/calendar';
 import { createSession, DEMO_EMAIL } from '../support/devApi';
@@ -6,6 +6,12 @@ import { API_URL } from '../support/environment';
 import { expect } from '../support/fixtures';
 import { getButton } from '../support/suggestions';
 import { scene } from './scene';
+
+/** Until its thumbnail is rendered, an outfit is drawn from one image per piece. */
+async function waitForThumbnails(dayCells: Locator) {
+  await expect(dayCells.first()).toBeVisible();
+  await expect(dayCells.locator('img')).toHaveCount(await dayCells.count(), { timeout: 90_000 });
+}
 
 /** A tablet shows the day beside the month, without a sheet. */
 async function closeDay(page: Page) {
@@ -16,14 +22,19 @@ scene('calendar', async ({ app, page, capture }) => {
   await app.launch(await createSession(DEMO_EMAIL));
   await app.openTab('Calendar');
   await expect(page.getByTestId('weather-chip').first()).toBeVisible();
+  await expect(getButton(page, 'Mark today worn').or(getButton(page, 'Mark worn'))).toBeVisible();
+  await waitForThumbnails(getButton(page, /, worn$|, today, /));
   await capture('calendar');
 
   await getButton(page, 'Previous month').click();
+  await waitForThumbnails(getButton(page, /, worn$/));
   await capture('calendar-history');
-  await getButton(page, /, worn$/).first().click();
+  await getButton(page, /, worn$/)
+    .first()
+    .click();
   await capture('calendar-day-worn');
   await closeDay(page);
-  await getButton(page, 'Today').click();
+  await getButton(page, 'Go to today').click();
 
   await (await findUpcomingDay(page, 1)).click();
   await capture('calendar-day-empty');

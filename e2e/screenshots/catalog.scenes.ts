@@ -8,6 +8,7 @@ import { scene } from './scene';
 scene('catalog', async ({ app, page, capture }) => {
   await app.launch(await createSession(DEMO_EMAIL));
   await openSettingsRow(page, 'Labels');
+  await expect(getButton(page, 'Office')).toBeVisible();
   await capture('labels');
   await getButton(page, 'Office').click();
   await capture('label-editor');

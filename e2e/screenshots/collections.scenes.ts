@@ -8,7 +8,7 @@ scene('collections', async ({ app, page, capture }) => {
   await app.launch(await createSession(DEMO_EMAIL));
   await app.openTab('Collections');
   const tripCard = getButton(page, /^Long weekend in Lisbon/);
-  await expect(tripCard).toBeVisible();
+  await expect(tripCard.locator('img')).toHaveCount(4, { timeout: 90_000 });
   await capture('collections');
 
   await tripCard.click();
@@ -18,6 +18,7 @@ scene('collections', async ({ app, page, capture }) => {
   await capture('collection-add-outfits');
   await closeSheet(page);
   await page.getByRole('radio', { name: 'Packing list' }).click();
+  await expect(page.getByText('Weather data by')).toBeVisible();
   await capture('collection-packing');
 
   await getButton(page, 'Back').click();

@@ -2,20 +2,19 @@ import { randomUUID } from 'node:crypto';
 import { expect, type Page } from '@playwright/test';
 
 import type { CatalogRequest, Session } from '../../src/domain/entities';
-import { getLatestCode, requestApi } from './devApi';
+import { getLatestCode } from './devApi';
 import { API_URL } from './environment';
 import { getButton } from './suggestions';
+import { sendMutations } from './wardrobe';
 
 const MODERATOR_EMAIL = 'moderator@pleat.test';
 
 export async function createCatalogRequest(
-  { token }: Session,
+  session: Session,
   fields: Pick<CatalogRequest, 'kind' | 'name'>,
 ): Promise<void> {
   const args = { ...fields, note: null, createdAt: new Date().toISOString() };
-  const mutation = { id: randomUUID(), type: 'catalogRequest.create', rowId: randomUUID(), args };
-  const { results } = await requestApi('/sync', { cursor: null, mutations: [mutation] }, token);
-  expect(results).toMatchObject([{ status: 'applied' }]);
+  await sendMutations(session, [{ type: 'catalogRequest.create', rowId: randomUUID(), args }]);
 }
 
 export async function signInToConsole(page: Page): Promise<void> {

@@ -1,15 +1,4 @@
-import {
-  and,
-  count,
-  desc,
-  eq,
-  getTableColumns,
-  gte,
-  inArray,
-  max,
-  sql as fragment,
-  type SQL,
-} from 'drizzle-orm';
+import { and, desc, eq, gte, inArray, sql as fragment, type SQL } from 'drizzle-orm';
 import type { CanvasItem } from '../domain/canvas/geometry';
 import { sortByLayer } from '../domain/canvas/pieces';
 import { computeThumbnailSignature } from '../domain/canvas/thumbnailSignature';
@@ -25,8 +14,6 @@ export interface OutfitView extends Outfit {
   items: CanvasItem[];
   /** The signature that an up-to-date thumbnail has. */
   currentSignature: string;
-  wearCount: number;
-  lastWornDate: string | null;
 }
 
 export interface OutfitFilter {
@@ -38,7 +25,7 @@ export interface OutfitFilter {
 }
 
 /** The tables that an `OutfitView` is read from. */
-export const OUTFIT_VIEW_TABLES = [outfits, items, wearDays, collections];
+export const OUTFIT_VIEW_TABLES = [outfits, items, collections];
 
 function buildCondition({
   occasion,
@@ -79,15 +66,9 @@ export async function listCanvasItems(sql: Sql, itemIds: readonly string[]): Pro
 /** Newest first. */
 export async function listOutfitViews(sql: Sql, filter: OutfitFilter = {}): Promise<OutfitView[]> {
   const rows = await sql
-    .select({
-      ...getTableColumns(outfits),
-      wearCount: count(wearDays.date),
-      lastWornDate: max(wearDays.date),
-    })
+    .select()
     .from(outfits)
-    .leftJoin(wearDays, eq(wearDays.outfitId, outfits.id))
     .where(buildCondition(filter))
-    .groupBy(outfits.id)
     .orderBy(desc(outfits.createdAt), desc(outfits.id));
 
   const itemIds = new Set(rows.flatMap((row) => row.pieces.map((piece) => piece.itemId)));

@@ -23,7 +23,7 @@ it('does not count a packed item that has left the trip', () => {
 });
 
 it.each([
-  ['2027-03-12', '2027-03-19', '12 Mar – 19 Mar'],
+  ['2027-03-12', '2027-03-19', '12–19 Mar'],
   ['2027-12-30', '2028-01-02', '30 Dec – 2 Jan 2028'],
   ['2027-03-12', '2027-03-12', '12 Mar'],
   ['2027-03-12', null, 'From 12 Mar'],
@@ -31,6 +31,12 @@ it.each([
   [null, null, null],
 ])('formats the range %s to %s as %s', (startDate, endDate, text) => {
   expect(formatDateRange({ startDate, endDate }, '2027-01-10', 'en-GB')).toBe(text);
+});
+
+it("formats a range within a month in the locale's order", () => {
+  const range = { startDate: '2028-03-12', endDate: '2028-03-19' };
+
+  expect(formatDateRange(range, '2027-01-10', 'en-US')).toBe('Mar 12–19, 2028');
 });
 
 describe('collectionFormSchema', () => {

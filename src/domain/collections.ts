@@ -1,5 +1,6 @@
 import { CATEGORIES } from '../generated/vocabulary';
-import { formatCalendarDate, getYearOption } from './dates';
+import { getMonthStart } from './calendar';
+import { formatCalendarDate, getYearOption, parseCalendarDate } from './dates';
 import type { Category, City, Collection } from './entities';
 
 interface CategorizedItem {
@@ -57,7 +58,7 @@ export function countCombinations(items: CategorizedItem[]): number {
   );
 }
 
-/** Formats `12 Mar – 19 Mar`, with the year when a date is not in the year of `today`. */
+/** Formats `12–19 Mar` or `28 Mar – 2 Apr`, with the year when a date is not in the year of `today`. */
 export function formatDateRange(
   { startDate, endDate }: Pick<Collection, 'startDate' | 'endDate'>,
   today: string,
@@ -73,9 +74,12 @@ export function formatDateRange(
 
   if (!startDate) return endDate && `Until ${formatDate(endDate)}`;
   if (!endDate) return `From ${formatDate(startDate)}`;
-  return startDate === endDate
-    ? formatDate(startDate)
-    : `${formatDate(startDate)} – ${formatDate(endDate)}`;
+  if (startDate === endDate) return formatDate(startDate);
+  if (getMonthStart(startDate) !== getMonthStart(endDate))
+    return `${formatDate(startDate)} – ${formatDate(endDate)}`;
+  // The day is the first number in both `19 Mar 2028` and `Mar 19, 2028`.
+  const firstDay = parseCalendarDate(startDate).getDate();
+  return formatDate(endDate).replace(/\d+/, (lastDay) => `${firstDay}–${lastDay}`);
 }
 
 /** Keeps the order in which the outfits were added, and omits deleted ones. */

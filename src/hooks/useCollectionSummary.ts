@@ -5,7 +5,7 @@ import type { Collection } from '../domain/entities';
 import { formatCount } from '../domain/text';
 import { useToday } from './useToday';
 
-/** Formats `12 Mar – 19 Mar · 7 outfits · 9 of 14 packed` or `12 outfits from 15 items`. */
+/** Formats `12–19 Mar · 7 outfits · 9 of 14 packed` or `12 outfits from 15 items`. */
 export function useCollectionSummary(collection: Collection, outfits: OutfitView[]): string {
   const { languageTag } = useServices().locale;
   const dateRange = formatDateRange(collection, useToday(), languageTag);

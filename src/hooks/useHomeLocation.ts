@@ -7,6 +7,7 @@ import { roundCoordinate } from '../domain/weather';
 import type { Coordinates, LocationPermission } from '../services/DeviceLocation';
 import { useLocalValue } from './useLocalValue';
 import { useProfile } from './useProfile';
+import { useIsAwaitingFirstSync } from './useSyncStatus';
 
 export interface HomeLocation {
   /** Null without a city and without a position from the device. Undefined while it is read. */
@@ -30,6 +31,7 @@ export function useHomeLocation(): HomeLocation {
   const { location: deviceLocation } = useServices();
   const { database } = useAccount();
   const { homeCity, homeLat, homeLon, isLoaded } = useProfile();
+  const isAwaitingFirstSync = useIsAwaitingFirstSync();
   const [lastPosition] = useLocalValue(LAST_POSITION);
   const city =
     homeCity !== null && homeLat !== null && homeLon !== null
@@ -62,7 +64,7 @@ export function useHomeLocation(): HomeLocation {
   });
 
   function getDeviceLocation(): HomeLocation['location'] {
-    if (!isLoaded || permissionQuery.isPending) return undefined;
+    if (!isLoaded || isAwaitingFirstSync || permissionQuery.isPending) return undefined;
     if (permission !== 'granted') return null;
     const position = positionQuery.data ?? lastPosition;
     if (position) return { name: 'Current location', ...position };

@@ -21,6 +21,13 @@ export function useHasSyncedOnce(): boolean | undefined {
   });
 }
 
+/** True while a screen should show a skeleton in place of its empty state. */
+export function useIsAwaitingFirstSync(): boolean {
+  const hasSyncedOnce = useHasSyncedOnce();
+  const { isOffline } = useConnectionStatus();
+  return !hasSyncedOnce && !isOffline;
+}
+
 export function usePendingChangeCount(): number | undefined {
   return useLocalQuery({
     key: ['pendingChangeCount'],

@@ -64,7 +64,7 @@ export function DayCell({
         >
           {parseCalendarDate(date).getDate()}
         </Text>
-        {weather?.destinationName && <Icon name="airplane" size={11} color="foregroundMuted" />}
+        {weather?.destinationName && <Icon name="bag-suitcase" size={12} color="foregroundMuted" />}
       </View>
       <View style={[styles.picture, day?.outfit === null && styles.deletedOutfit]}>
         {day?.outfit && <OutfitImage outfit={day.outfit} style={styles.outfit} />}

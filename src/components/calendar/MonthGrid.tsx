@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useServices } from '../../contexts/ServicesContext';
-import { buildMonthWeeks, getMonthEnd } from '../../domain/calendar';
+import { buildMonthWeeks } from '../../domain/calendar';
 import { formatCalendarDate } from '../../domain/dates';
-import { useCalendarDays } from '../../hooks/useCalendarDays';
+import { useMonthDays } from '../../hooks/useCalendarDays';
 import type { CalendarWeather } from '../../hooks/useCalendarWeather';
 import { useProfile } from '../../hooks/useProfile';
 import { useToday } from '../../hooks/useToday';
@@ -26,7 +26,7 @@ export function MonthGrid({ monthStart, weather, selectedDate, onPressDay }: Pro
   const { firstWeekday, languageTag } = useServices().locale;
   const { tempUnit } = useProfile();
   const today = useToday();
-  const days = useCalendarDays(monthStart, getMonthEnd(monthStart));
+  const days = useMonthDays(monthStart);
   const weeks = buildMonthWeeks(monthStart, firstWeekday);
   // The second week of a month is always complete.
   const [, completeWeek] = weeks;

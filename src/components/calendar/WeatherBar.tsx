@@ -48,6 +48,7 @@ export function WeatherBar({ weather: { home, homeForecast }, children }: Props)
           icon="weather-partly-cloudy"
           message="Set a location to see the weather for your plans."
           action={{ label: 'Settings', onPress: locationSheet.open }}
+          style={styles.banner}
         />
       )}
       {homeForecast && hasFailed && (
@@ -55,6 +56,7 @@ export function WeatherBar({ weather: { home, homeForecast }, children }: Props)
           icon="cloud-off-outline"
           message="The forecast isn't available right now."
           action={{ label: 'Retry', onPress: homeForecast.retry }}
+          style={styles.banner}
         />
       )}
       <HomeLocationSheet controller={locationSheet} />
@@ -63,8 +65,15 @@ export function WeatherBar({ weather: { home, homeForecast }, children }: Props)
 }
 
 const styles = StyleSheet.create({
-  bar: { paddingHorizontal: GUTTER, paddingBottom: spacing.xs, gap: spacing.xs },
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  bar: { paddingHorizontal: GUTTER, paddingBottom: spacing.xs },
+  banner: { marginVertical: spacing.xs },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: spacing.sm,
+  },
   location: {
     flexGrow: 1,
     flexBasis: 96,

@@ -1,8 +1,9 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { searchCatalogOptions, type CatalogKind, type CatalogOption } from '../../domain/catalog';
+import { createThemedStyles } from '../../styles/createThemedStyles';
 import { GUTTER, spacing } from '../../styles/layout';
 import { OptionRow } from '../common/OptionRow';
 import { SearchField } from '../common/SearchField';
@@ -27,6 +28,7 @@ export function CatalogOptionList({
   onToggle,
   onRequest,
 }: Props): ReactElement {
+  const styles = useStyles();
   const [searchText, setSearchText] = useState('');
   // Rows keep their position while the list is open.
   const [initialIds] = useState(selectedIds);
@@ -81,8 +83,13 @@ export function CatalogOptionList({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
   search: { marginHorizontal: GUTTER, marginBottom: spacing.sm },
   noResults: { padding: spacing.xl },
-  request: { paddingHorizontal: GUTTER, paddingTop: spacing.xs },
-});
+  request: {
+    paddingHorizontal: GUTTER,
+    paddingTop: spacing.xs,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+  },
+}));

@@ -53,6 +53,6 @@ export function CollectionHeading({ collection, outfits }: Props): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  heading: { gap: spacing.xs, paddingHorizontal: GUTTER, paddingBottom: spacing.sm },
+  heading: { gap: spacing.xs, paddingHorizontal: GUTTER, paddingBottom: spacing.md },
   banner: { marginTop: spacing.sm },
 });

@@ -46,25 +46,44 @@ export function CollectionPage({ collection, allOutfits }: Props): ReactElement 
   const hasPackingList = isTrip && items.length > 0;
   const isPacking = hasPackingList && section === 'packing';
 
+  const header = (
+    <>
+      <CollectionHeading collection={collection} outfits={outfits} />
+      {hasPackingList && (
+        <SegmentedControl
+          label="Trip"
+          options={TRIP_SECTIONS}
+          value={section}
+          onChange={setSection}
+          style={styles.sections}
+        />
+      )}
+    </>
+  );
+
   function renderContent(): ReactElement {
-    if (isPacking) return <PackingList collection={collection} items={items} />;
+    if (isPacking) return <PackingList collection={collection} items={items} header={header} />;
     if (outfits.length > 0)
       return (
         <OutfitGrid
           outfits={outfits}
+          header={header}
           onPress={(outfitId) => navigation.navigate('Outfit', { outfitId })}
         />
       );
     return (
-      <EmptyState
-        illustration={<Illustration variant="collections" width={180} />}
-        title="Nothing here yet"
-        message={
-          isTrip
-            ? 'Add outfits, and their pieces become your packing list.'
-            : 'Add the outfits that belong together.'
-        }
-      />
+      <>
+        {header}
+        <EmptyState
+          illustration={<Illustration variant="collections" width={180} />}
+          title="Nothing here yet"
+          message={
+            isTrip
+              ? 'Add outfits, and their pieces become your packing list.'
+              : 'Add the outfits that belong together.'
+          }
+        />
+      </>
     );
   }
 
@@ -93,16 +112,6 @@ export function CollectionPage({ collection, allOutfits }: Props): ReactElement 
         />
         <IconButton icon="dots-horizontal" label="More actions" onPress={menu.open} />
       </StackHeader>
-      <CollectionHeading collection={collection} outfits={outfits} />
-      {hasPackingList && (
-        <SegmentedControl
-          label="Trip"
-          options={TRIP_SECTIONS}
-          value={section}
-          onChange={setSection}
-          style={styles.sections}
-        />
-      )}
       {renderContent()}
       <OptionSheet
         controller={menu}
@@ -144,7 +153,7 @@ export function CollectionPage({ collection, allOutfits }: Props): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  sections: { marginHorizontal: GUTTER, marginBottom: spacing.sm, maxWidth: sizes.formMaxWidth },
+  sections: { marginHorizontal: GUTTER, marginBottom: spacing.md, maxWidth: sizes.formMaxWidth },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   action: { flexGrow: 1 },
 });

@@ -5,7 +5,7 @@ import { useAccount } from '../../contexts/AccountContext';
 import { useServices } from '../../contexts/ServicesContext';
 import { CATEGORY_LABELS } from '../../data/wardrobeLabels';
 import type { CanvasItem } from '../../domain/canvas/geometry';
-import { countPackedItems, groupByCategory } from '../../domain/collections';
+import { countPackedItems, groupByCategory, isTripWithDestination } from '../../domain/collections';
 import type { Collection } from '../../domain/entities';
 import { useAction } from '../../hooks/useAction';
 import { GUTTER, sizes, spacing } from '../../styles/layout';
@@ -15,14 +15,17 @@ import { ProgressBar } from '../common/ProgressBar';
 import { SectionHeader } from '../common/SectionHeader';
 import { Text } from '../common/Text';
 import { ItemImage } from '../items/ItemImage';
+import { TripForecast } from './TripForecast';
 
 interface Props {
   collection: Collection;
   /** The distinct items of the collection's outfits. */
   items: CanvasItem[];
+  /** Scrolls with the list. */
+  header: ReactElement;
 }
 
-export function PackingList({ collection, items }: Props): ReactElement {
+export function PackingList({ collection, items, header }: Props): ReactElement {
   const account = useAccount();
   const { haptics } = useServices();
   const packedCount = countPackedItems(collection, items);
@@ -60,29 +63,33 @@ export function PackingList({ collection, items }: Props): ReactElement {
   }
 
   return (
-    <ScrollView contentContainerStyle={styles.list}>
-      <Text variant="labelStrong" aria-live="polite">
-        {packedCount === items.length ? 'All packed' : `${items.length - packedCount} left to pack`}
-      </Text>
-      <ProgressBar label="Packed items" value={packedCount} max={items.length} />
-      {groupByCategory(items).map((group) => (
-        <View key={group.category}>
-          <SectionHeader title={CATEGORY_LABELS[group.category].plural} />
-          {group.items.map(renderRow)}
-        </View>
-      ))}
+    <ScrollView contentContainerStyle={styles.content}>
+      {header}
+      <View style={styles.list}>
+        {isTripWithDestination(collection) && <TripForecast trip={collection} />}
+        <Text variant="labelStrong" aria-live="polite">
+          {packedCount === items.length
+            ? 'All packed'
+            : `${items.length - packedCount} left to pack`}
+        </Text>
+        <ProgressBar label="Packed items" value={packedCount} max={items.length} />
+        {groupByCategory(items).map((group) => (
+          <View key={group.category}>
+            <SectionHeader title={CATEGORY_LABELS[group.category].plural} />
+            {group.items.map(renderRow)}
+          </View>
+        ))}
+      </View>
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
+  content: { paddingVertical: spacing.sm },
   list: {
-    alignSelf: 'center',
     gap: spacing.sm,
-    width: '100%',
-    maxWidth: sizes.formMaxWidth,
+    maxWidth: sizes.formMaxWidth + 2 * GUTTER,
     paddingHorizontal: GUTTER,
-    paddingVertical: spacing.sm,
   },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.xs },
   picture: { width: 56 },

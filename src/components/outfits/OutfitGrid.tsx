@@ -16,6 +16,8 @@ interface Props {
   getCaption?: (outfit: OutfitView) => string | undefined;
   /** Undefined outside a selection. */
   selectedOutfitIds?: readonly string[];
+  /** Scrolls with the cards, and spans the grid's full width. */
+  header?: ReactElement;
   minCardWidth?: number;
   paddingBottom?: number;
 }
@@ -29,6 +31,7 @@ export function OutfitGrid({
   onPress,
   getCaption,
   selectedOutfitIds,
+  header,
   minCardWidth = DEFAULT_MIN_CARD_WIDTH,
   paddingBottom = 0,
 }: Props): ReactElement {
@@ -45,6 +48,8 @@ export function OutfitGrid({
           // Anchoring would keep a newly saved outfit scrolled out of view, above the first row.
           maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={{ ...styles.content, paddingBottom }}
+          ListHeaderComponent={header}
+          ListHeaderComponentStyle={styles.header}
           renderItem={({ item: outfit }) => (
             <OutfitCard
               outfit={outfit}
@@ -75,6 +80,7 @@ export function OutfitGrid({
 const styles = StyleSheet.create({
   grid: { flex: 1, overflow: 'hidden' },
   content: { paddingHorizontal: GUTTER - CELL_PADDING, paddingTop: spacing.sm },
+  header: { marginHorizontal: CELL_PADDING - GUTTER },
   cell: { paddingHorizontal: CELL_PADDING, paddingBottom: spacing.lg },
   skeletons: { flexDirection: 'row', flexWrap: 'wrap' },
   skeleton: { aspectRatio: CANVAS_ASPECT_RATIO, marginBottom: spacing.xxl },

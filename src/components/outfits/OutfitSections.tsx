@@ -6,6 +6,7 @@ import type { OutfitView } from '../../db/outfitRepository';
 import { formatMissingPieces, formatOutfitContext } from '../../domain/outfitSummary';
 import { formatCount } from '../../domain/text';
 import { useCollections } from '../../hooks/useCollections';
+import { useWornDates } from '../../hooks/useOutfits';
 import { useIsReadOnly } from '../../hooks/usePlan';
 import { useProfile } from '../../hooks/useProfile';
 import { useSheet } from '../../hooks/useSheet';
@@ -34,7 +35,8 @@ export function OutfitSections({ outfit, onEdit }: Props): ReactElement {
   const isReadOnly = useIsReadOnly('outfit', outfit.id);
   const collections = useCollections() ?? [];
   const collectionSheet = useSheet();
-  const { missingPieceCount, inspirationImages, shoppingLinks, wearCount } = outfit;
+  const { missingPieceCount, inspirationImages, shoppingLinks } = outfit;
+  const wearCount = useWornDates(outfit.id)?.length ?? 0;
   const itemIds = outfit.pieces.map(({ itemId }) => itemId);
   const context = formatOutfitContext(outfit, tempUnit);
 

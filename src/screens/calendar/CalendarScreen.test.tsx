@@ -23,7 +23,10 @@ const wearDays = [{ date: DATE, outfitId: office.id, itemIds: [shirt.id, jeans.i
 const WORN_DAY = { ...PLANNED_DAY, wearDays };
 
 function renderCalendar(data: AccountData = {}, services = createTestServices()) {
-  return renderScreen('Calendar', { services, data: { items, outfits: [office, dinner], ...data } });
+  return renderScreen('Calendar', {
+    services,
+    data: { items, outfits: [office, dinner], ...data },
+  });
 }
 
 async function renderDaySheet(data: AccountData = {}, services = createTestServices()) {
@@ -73,7 +76,7 @@ describe('month view', () => {
     await renderCalendar();
     await pressButton('Previous month');
 
-    await pressButton('Today');
+    await pressButton('Go to today');
 
     expect(await findHeading('March')).toBeOnTheScreen();
   });

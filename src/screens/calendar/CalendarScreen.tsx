@@ -11,6 +11,7 @@ import { Chip } from '../../components/common/Chip';
 import { IconButton } from '../../components/common/IconButton';
 import { Screen } from '../../components/common/Screen';
 import { Sheet } from '../../components/common/Sheet';
+import { Skeleton } from '../../components/common/Skeleton';
 import { TabHeader } from '../../components/common/TabHeader';
 import { Text } from '../../components/common/Text';
 import { WeatherAttribution } from '../../components/weather/WeatherAttribution';
@@ -67,13 +68,15 @@ export function CalendarScreen({ navigation }: ScreenProps<'Calendar'>): ReactEl
   }
 
   const leaveDay = (action: () => void): void => (isTablet ? action() : daySheet.closeThen(action));
-  const dayDetails = selectedDay && (
+  const dayDetails = selectedDay ? (
     <DayDetails
       day={selectedDay}
       weather={selectedWeather}
       onChooseOutfit={() => leaveDay(outfitPicker.open)}
       onOpenOutfit={(outfitId) => leaveDay(() => navigation.navigate('Outfit', { outfitId }))}
     />
+  ) : (
+    <Skeleton style={styles.daySkeleton} />
   );
 
   return (
@@ -90,7 +93,14 @@ export function CalendarScreen({ navigation }: ScreenProps<'Calendar'>): ReactEl
           </TabHeader>
           <ScrollView>
             <WeatherBar weather={weather}>
-              {monthStart !== currentMonth && <Chip variant="action" label="Today" onPress={returnToToday} />}
+              {monthStart !== currentMonth && (
+                <Chip
+                  variant="action"
+                  label="Today"
+                  accessibilityLabel="Go to today"
+                  onPress={returnToToday}
+                />
+              )}
               <Chip
                 variant="action"
                 icon="creation"
@@ -145,5 +155,6 @@ const useStyles = createThemedStyles((colors) => ({
   columns: { flex: 1, flexDirection: 'row' },
   month: { flex: 1 },
   panel: { width: '36%', maxWidth: 380, borderLeftWidth: 1, borderColor: colors.border },
+  daySkeleton: { height: 240 },
   panelContent: { gap: spacing.xs, padding: spacing.lg },
 }));

@@ -4,11 +4,13 @@ import { FlatList, View } from 'react-native';
 import { CatalogStatusBadge } from '../../components/catalog/CatalogStatusBadge';
 import { EmptyState } from '../../components/common/EmptyState';
 import { Screen } from '../../components/common/Screen';
+import { Skeleton } from '../../components/common/Skeleton';
 import { StackHeader } from '../../components/common/StackHeader';
 import { Text } from '../../components/common/Text';
 import { Illustration } from '../../components/illustrations/Illustration';
 import type { CatalogRequest } from '../../domain/entities';
 import { useCatalog, useCatalogRequests } from '../../hooks/useCatalog';
+import { useIsAwaitingFirstSync } from '../../hooks/useSyncStatus';
 import type { ScreenProps } from '../../navigation/routes';
 import { createThemedStyles } from '../../styles/createThemedStyles';
 import { GUTTER, sizes, spacing } from '../../styles/layout';
@@ -30,12 +32,13 @@ export function CatalogRequestsScreen({
 }: ScreenProps<'CatalogRequests'>): ReactElement {
   const styles = useStyles();
   const requests = useCatalogRequests();
+  const isAwaitingFirstSync = useIsAwaitingFirstSync();
   const { findOption } = useCatalog();
 
   return (
     <Screen>
       <StackHeader title="Your requests" />
-      {requests?.length === 0 ? (
+      {requests?.length === 0 && !isAwaitingFirstSync ? (
         <EmptyState
           illustration={<Illustration variant="labels" />}
           title="No requests yet"
@@ -49,6 +52,7 @@ export function CatalogRequestsScreen({
         <FlatList
           data={requests}
           contentContainerStyle={styles.list}
+          ListEmptyComponent={<Skeleton style={styles.skeleton} />}
           renderItem={({ item: request }) => (
             <View accessible style={styles.row}>
               <View style={styles.texts}>
@@ -80,5 +84,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderBottomWidth: 1,
     borderColor: colors.border,
   },
+  skeleton: { height: sizes.control },
   texts: { flex: 1, gap: spacing.xxs },
 }));

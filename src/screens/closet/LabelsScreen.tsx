@@ -5,6 +5,7 @@ import { EmptyState } from '../../components/common/EmptyState';
 import { OptionRow } from '../../components/common/OptionRow';
 import { Screen } from '../../components/common/Screen';
 import { Sheet } from '../../components/common/Sheet';
+import { Skeleton } from '../../components/common/Skeleton';
 import { StackHeader } from '../../components/common/StackHeader';
 import { Text } from '../../components/common/Text';
 import { Illustration } from '../../components/illustrations/Illustration';
@@ -15,12 +16,14 @@ import { formatCount } from '../../domain/text';
 import { useAction } from '../../hooks/useAction';
 import { useLabels, useReplaceLabel } from '../../hooks/useLabels';
 import { useSheet } from '../../hooks/useSheet';
+import { useIsAwaitingFirstSync } from '../../hooks/useSyncStatus';
 import type { ScreenProps } from '../../navigation/routes';
 import { GUTTER, sizes, spacing } from '../../styles/layout';
 
 export function LabelsScreen({ navigation }: ScreenProps<'Labels'>): ReactElement {
   const { dialogs } = useServices();
   const labels = useLabels();
+  const isAwaitingFirstSync = useIsAwaitingFirstSync();
   const replaceLabel = useAction(useReplaceLabel());
   const sheet = useSheet();
   const [editedLabel, setEditedLabel] = useState<LabelCount | null>(null);
@@ -48,7 +51,7 @@ export function LabelsScreen({ navigation }: ScreenProps<'Labels'>): ReactElemen
   return (
     <Screen>
       <StackHeader title="Labels" />
-      {labels?.length === 0 ? (
+      {labels?.length === 0 && !isAwaitingFirstSync ? (
         <EmptyState
           illustration={<Illustration variant="labels" />}
           title="No labels yet"
@@ -68,6 +71,7 @@ export function LabelsScreen({ navigation }: ScreenProps<'Labels'>): ReactElemen
               Tap a label to rename, merge or delete it on all of its items.
             </Text>
           }
+          ListEmptyComponent={<Skeleton style={styles.skeleton} />}
           renderItem={({ item: label }) => (
             <OptionRow
               icon="tag-outline"
@@ -99,5 +103,6 @@ const styles = StyleSheet.create({
     maxWidth: sizes.formMaxWidth,
     paddingHorizontal: GUTTER,
   },
+  skeleton: { height: sizes.control },
   introduction: { paddingBottom: spacing.sm },
 });

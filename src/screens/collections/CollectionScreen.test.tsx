@@ -1,9 +1,12 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { createTestServices } from '../../../test/createTestServices';
 import { buildCollection, buildItem, buildOutfit, buildPieces } from '../../../test/factories';
+import { FakeApi } from '../../../test/fakes/FakeApi';
 import { pressButton } from '../../../test/renderEditor';
 import { renderScreen } from '../../../test/renderScreen';
 import { listOutboxMutations } from '../../../test/testAccount';
+import { buildWeatherDays } from '../../../test/weather';
 import type { Collection } from '../../domain/entities';
 
 const shirt = buildItem({ name: 'Shirt' });
@@ -15,9 +18,10 @@ const market = buildOutfit({ name: 'Market', pieces: buildPieces([jeans.id, blou
 const dinner = buildOutfit({ name: 'Dinner', pieces: buildPieces([skirt.id, blouse.id]) });
 const trip = buildCollection({ outfitIds: [museum.id, market.id] });
 
-function renderCollection(overrides: Partial<Collection> = {}) {
+function renderCollection(overrides: Partial<Collection> = {}, api = new FakeApi()) {
   return renderScreen('Collection', {
     params: { collectionId: trip.id },
+    services: createTestServices({ fetch: api.fetch }),
     data: {
       items: [shirt, blouse, jeans, skirt],
       outfits: [museum, market, dinner],
@@ -69,7 +73,25 @@ it('lists each item to pack once, by category', async () => {
   await pressControl('radio', 'Packing list');
 
   const rows = await screen.findAllByText(/^(Tops|Bottoms|Shoes|Shirt|Blouse|Jeans|Skirt)$/);
-  expect(rows.map((row) => row.children[0])).toEqual(['Tops', 'Shirt', 'Blouse', 'Bottoms', 'Jeans']);
+  expect(rows.map((row) => row.children[0])).toEqual([
+    'Tops',
+    'Shirt',
+    'Blouse',
+    'Bottoms',
+    'Jeans',
+  ]);
+});
+
+it("shows the destination's forecast for the days of the trip above the packing list", async () => {
+  const destination = { name: 'Lisbon', country: 'Portugal', lat: 38.7, lon: -9.1 };
+  const api = new FakeApi().handle('GET /weather', () => ({
+    days: buildWeatherDays('2027-03-10', 14),
+  }));
+  await renderCollection({ destination, startDate: '2027-03-12', endDate: '2027-03-14' }, api);
+
+  await pressControl('radio', 'Packing list');
+
+  expect(await screen.findAllByText('12°/8°, rain')).toHaveLength(3);
 });
 
 it('packs the last item', async () => {

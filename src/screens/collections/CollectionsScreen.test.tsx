@@ -25,9 +25,13 @@ it('opens the form from the empty state', async () => {
 });
 
 it('summarizes a trip with its dates, existing outfits and packing progress', async () => {
-  await renderCard({ startDate: '2027-03-12', endDate: '2027-03-19', packedItemIds: [items[0].id] });
+  await renderCard({
+    startDate: '2027-03-12',
+    endDate: '2027-03-19',
+    packedItemIds: [items[0].id],
+  });
 
-  expect(await screen.findByText(/^12.*19 Mar · 1 outfit · 1 of 2 packed$/)).toBeOnTheScreen();
+  expect(await screen.findByText('12–19 Mar · 1 outfit · 1 of 2 packed')).toBeOnTheScreen();
 });
 
 it('summarizes a capsule with its item count', async () => {

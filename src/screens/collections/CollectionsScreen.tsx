@@ -13,7 +13,7 @@ import { listMemberOutfits } from '../../domain/collections';
 import { useCollections } from '../../hooks/useCollections';
 import { useGridColumns } from '../../hooks/useGridColumns';
 import { useOutfits } from '../../hooks/useOutfits';
-import { useConnectionStatus, useHasSyncedOnce } from '../../hooks/useSyncStatus';
+import { useIsAwaitingFirstSync } from '../../hooks/useSyncStatus';
 import type { ScreenProps } from '../../navigation/routes';
 import { FLOATING_BUTTON_CLEARANCE, GUTTER, radii, spacing } from '../../styles/layout';
 
@@ -23,8 +23,7 @@ const CELL_PADDING = spacing.md / 2;
 export function CollectionsScreen({ navigation }: ScreenProps<'Collections'>): ReactElement {
   const collections = useCollections();
   const outfits = useOutfits();
-  const hasSyncedOnce = useHasSyncedOnce();
-  const { isOffline } = useConnectionStatus();
+  const isAwaitingFirstSync = useIsAwaitingFirstSync();
   const { columnCount, tileWidth, onLayout } = useGridColumns({
     minTileWidth: MIN_CARD_WIDTH,
     minColumnCount: 1,
@@ -33,7 +32,7 @@ export function CollectionsScreen({ navigation }: ScreenProps<'Collections'>): R
   const createCollection = (): void => navigation.navigate('CollectionForm');
 
   function renderContent(): ReactElement {
-    if (!collections || !outfits || (isEmpty && !hasSyncedOnce && !isOffline)) {
+    if (!collections || !outfits || (isEmpty && isAwaitingFirstSync)) {
       return <Skeleton style={[styles.skeleton, { width: tileWidth }]} />;
     }
     if (isEmpty) {
