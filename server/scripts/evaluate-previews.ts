@@ -7,6 +7,7 @@ import type { Segmenter } from '../src/imaging/cutout/segmenter.js';
 import { renderModelPreview } from '../src/imaging/model-preview/render-model-preview.js';
 import { decodePhoto } from '../src/imaging/photo.js';
 import { renderPhoto } from '../src/imaging/render-photo.js';
+import { resolveUserPath } from './imaging/arguments.js';
 import { ENTRIES_PER_SHEET, writeContactSheet, type SheetEntry } from './previews/contact-sheet.js';
 import { readGarments, sampleOutfits, type SampleOutfit } from './previews/sample-outfits.js';
 
@@ -49,10 +50,7 @@ const [photoArgument, outputArgument, seed = DEFAULT_SEED] = process.argv.slice(
 if (!photoArgument || !outputArgument) {
   throw new Error('Usage: evaluate:previews <photo_directory> <output_directory> [<seed>]');
 }
-// npm runs scripts in the package's directory; INIT_CWD is where the command was typed.
-const [photoDirectory, outputDirectory] = [photoArgument, outputArgument].map((argument) =>
-  path.resolve(process.env.INIT_CWD ?? '.', argument),
-);
+const [photoDirectory, outputDirectory] = [photoArgument, outputArgument].map(resolveUserPath);
 await mkdir(outputDirectory, { recursive: true });
 const segmenter = await loadSegmenter({ threadCount: THREAD_COUNT });
 

@@ -20,14 +20,6 @@ export type PreviewStatus =
   | { name: 'failed'; errorCode: string | null }
   | { name: 'done'; result: ModelPreviewResult; itemIds: string[] };
 
-export interface ModelPreview {
-  /** Undefined until the remembered choice is read. */
-  choice: ModelChoice | undefined;
-  status: PreviewStatus;
-  choose: (choice: ModelChoice) => void;
-  generate: () => void;
-}
-
 function getStatus(job: LocalAiJob | null | undefined): PreviewStatus {
   if (job?.request.kind === 'modelPreview' && job.result?.type === 'modelPreview')
     return { name: 'done', result: job.result, itemIds: job.request.itemIds };
@@ -36,24 +28,29 @@ function getStatus(job: LocalAiJob | null | undefined): PreviewStatus {
   return { name: 'working', progress: job?.progress ?? 0, hasStarted: job?.state === 'running' };
 }
 
-/** Requests a preview of `itemIds` on the remembered model and follows its job. */
-export function useModelPreview(itemIds: string[]): ModelPreview {
+/** The figure and tone that this device remembers; undefined until they are read. */
+export function useModelChoice(): [ModelChoice | undefined, (choice: ModelChoice) => void] {
+  const [choice, writeChoice] = useLocalValue(MODEL_CHOICE);
+  return [choice, useAction(writeChoice).run];
+}
+
+/** Requests a preview of `itemIds` and follows its job. */
+export function useModelPreview(
+  itemIds: string[],
+  choice: ModelChoice,
+): { status: PreviewStatus; generate: () => void } {
   const account = useAccount();
   const gate = usePlanGate();
-  const [choice, writeChoice] = useLocalValue(MODEL_CHOICE);
   const [jobId, setJobId] = useState<string | null>(null);
   const job = useAiJob(jobId);
 
-  const choose = useAction(writeChoice);
   const generate = useAction(async () => {
-    if (!choice || !(await gate.requireAiJob('modelPreview'))) return;
+    if (!(await gate.requireAiJob('modelPreview'))) return;
     setJobId(await account.requestAiJob({ kind: 'modelPreview', itemIds, ...choice }));
   });
 
   return {
-    choice,
     status: jobId === null ? { name: 'idle' } : getStatus(job),
-    choose: choose.run,
     generate: () => generate.run(),
   };
 }

@@ -9,11 +9,11 @@ export interface FigureShape {
 
 const GIRTH_MEASURES = ['bust', 'underbust', 'waist', 'hips', 'thigh', 'calf', 'upperarm'];
 
-/** `size` runs from -1 (slimmest) through 0 (average) to 1 (largest). */
+/** `size` is 0 for the average body, negative for a slimmer one and positive for a larger one. */
 function createMorphWeights(sex: 'female' | 'male', size: number): MorphWeights {
   const girthWeights = GIRTH_MEASURES.map((measure): [string, number] => [
     `measure-${measure}-circ-${size < 0 ? 'decr' : 'incr'}`,
-    Math.abs(size) * (size < 0 ? 0.15 : 0.55),
+    Math.abs(size) * (size < 0 ? 0.15 : 0.6),
   ]);
   return {
     [`african-${sex}-young`]: 1 / 3,
@@ -27,10 +27,10 @@ function createMorphWeights(sex: 'female' | 'male', size: number): MorphWeights 
 }
 
 export const FIGURE_SHAPES: Record<ModelFigure, FigureShape> = {
-  feminineSmall: { morphWeights: createMorphWeights('female', -0.2), armAngleDegrees: 13 },
+  feminineSmall: { morphWeights: createMorphWeights('female', -0.4), armAngleDegrees: 13 },
   feminineMedium: { morphWeights: createMorphWeights('female', 0.35), armAngleDegrees: 15 },
-  feminineLarge: { morphWeights: createMorphWeights('female', 1), armAngleDegrees: 19 },
+  feminineLarge: { morphWeights: createMorphWeights('female', 1.45), armAngleDegrees: 22 },
   masculineSmall: { morphWeights: createMorphWeights('male', -0.4), armAngleDegrees: 11 },
   masculineMedium: { morphWeights: createMorphWeights('male', 0.25), armAngleDegrees: 13 },
-  masculineLarge: { morphWeights: createMorphWeights('male', 1), armAngleDegrees: 17 },
+  masculineLarge: { morphWeights: createMorphWeights('male', 1.5), armAngleDegrees: 19 },
 };

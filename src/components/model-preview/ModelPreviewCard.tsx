@@ -74,7 +74,7 @@ export function ModelPreviewCard({ outfit, itemIds, onOpen }: Props): ReactEleme
           <Chip
             variant="action"
             icon="creation"
-            label={isOutdated ? 'Update' : 'New preview'}
+            label={isOutdated ? 'Update' : 'Change'}
             onPress={onOpen}
           />
           <Chip

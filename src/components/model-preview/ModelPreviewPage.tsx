@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { FIGURE_OPTIONS, TONE_LABELS } from '../../data/modelOptions';
 import type { ItemView } from '../../db/itemRepository';
+import type { ModelChoice } from '../../domain/modelPreview';
 import type { Plan } from '../../domain/plan';
 import { useModelPreview } from '../../hooks/useModelPreview';
 import { useSavePreview, useSharePreview } from '../../hooks/useModelPreviewActions';
@@ -24,6 +25,8 @@ interface Props {
   items: ItemView[];
   plan: Plan;
   outfitId: string | undefined;
+  choice: ModelChoice;
+  onChangeChoice: (choice: ModelChoice) => void;
 }
 
 function findBlocker(plan: Plan, isOffline: boolean): PreviewBlocker | null {
@@ -32,13 +35,20 @@ function findBlocker(plan: Plan, isOffline: boolean): PreviewBlocker | null {
   return isOffline ? 'offline' : null;
 }
 
-export function ModelPreviewPage({ items, plan, outfitId }: Props): ReactElement {
+export function ModelPreviewPage({
+  items,
+  plan,
+  outfitId,
+  choice,
+  onChangeChoice,
+}: Props): ReactElement {
   const itemIds = items.map(({ id }) => id);
-  const { choice, status, choose, generate } = useModelPreview(itemIds);
+  const { status, generate } = useModelPreview(itemIds, choice);
   const { isOffline } = useConnectionStatus();
   const blocker = findBlocker(plan, isOffline);
   const modelSheet = useSheet();
   const mediaKey = status.name === 'done' ? status.result.mediaKey : null;
+  const choiceLabel = `${FIGURE_OPTIONS[choice.figure].label} · ${TONE_LABELS[choice.tone]}`;
   const share = useSharePreview();
   const save = useSavePreview(
     status.name === 'done'
@@ -72,44 +82,40 @@ export function ModelPreviewPage({ items, plan, outfitId }: Props): ReactElement
           />
         )}
       </StackHeader>
-      {choice && (
-        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-          <View style={[styles.column, styles.options]}>
-            <Chip
-              variant="dropdown"
-              icon="human"
-              label={`${FIGURE_OPTIONS[choice.figure].label} · ${TONE_LABELS[choice.tone]}`}
-              accessibilityLabel={`Choose a model, ${FIGURE_OPTIONS[choice.figure].label}, ${TONE_LABELS[choice.tone]}`}
-              isDisabled={status.name === 'working'}
-              onPress={modelSheet.open}
-            />
-            {plan.isSubscriber && (
-              <Text
-                variant="caption"
-                color="foregroundMuted"
-                maxFontSizeMultiplier={fontScaleLimits.compact}
-              >
-                {plan.remainingJobCount} left
-              </Text>
-            )}
-          </View>
-          <PreviewStage choice={choice} items={items} status={status} />
-          <View style={styles.column}>
-            <PreviewNotice status={status} blocker={blocker} isOffline={isOffline} />
-            <Text variant="caption" color="foregroundMuted" align="center">
-              A preview shows the look, not the size.
+      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+        <View style={[styles.column, styles.options]}>
+          <Chip
+            variant="dropdown"
+            icon="human"
+            label={choiceLabel}
+            accessibilityLabel={`Choose a model, ${choiceLabel}`}
+            isDisabled={status.name === 'working'}
+            onPress={modelSheet.open}
+          />
+          {plan.isSubscriber && (
+            <Text
+              variant="caption"
+              color="foregroundMuted"
+              maxFontSizeMultiplier={fontScaleLimits.compact}
+            >
+              {plan.remainingJobCount} left
             </Text>
-          </View>
-        </ScrollView>
-      )}
-      {choice && (
-        <ModelSheet
-          controller={modelSheet}
-          choice={choice}
-          onChange={choose}
-          onGenerateAgain={mediaKey !== null && blocker === null ? generate : undefined}
-        />
-      )}
+          )}
+        </View>
+        <PreviewStage choice={choice} items={items} status={status} />
+        <View style={styles.column}>
+          <PreviewNotice status={status} blocker={blocker} isOffline={isOffline} />
+          <Text variant="caption" color="foregroundMuted" align="center">
+            A preview shows the look, not the size.
+          </Text>
+        </View>
+      </ScrollView>
+      <ModelSheet
+        controller={modelSheet}
+        choice={choice}
+        onChange={onChangeChoice}
+        onGenerateAgain={mediaKey !== null && blocker === null ? generate : undefined}
+      />
     </Screen>
   );
 }

@@ -1,3 +1,5 @@
+import { clamp, interpolate } from '../planes/plane.js';
+
 export interface Point {
   x: number;
   y: number;
@@ -21,16 +23,13 @@ export type Profile = readonly number[];
 /** Input and output values of a piecewise linear function, by ascending input. */
 export type Stops = readonly (readonly [number, number])[];
 
-export function clamp(value: number, min: number, max: number): number {
-  return Math.min(max, Math.max(min, value));
-}
-
-export function mix(from: number, to: number, weight: number): number {
-  return from + (to - from) * weight;
-}
-
 export function mixPoints(from: Point, to: Point, weight: number): Point {
-  return { x: mix(from.x, to.x, weight), y: mix(from.y, to.y, weight) };
+  return { x: interpolate(from.x, to.x, weight), y: interpolate(from.y, to.y, weight) };
+}
+
+/** Returns how far `value` is from `start` to `end`, limited to the range 0 to 1. */
+export function computeProgress(start: number, end: number, value: number): number {
+  return clamp((value - start) / (end - start), 0, 1);
 }
 
 export function computeDistance(from: Point, to: Point): number {
@@ -54,7 +53,8 @@ export function computeQuantile(values: readonly number[], fraction: number): nu
 /** Returns the first of `candidates` with the highest score. */
 export function findBest<T>(candidates: readonly T[], getScore: (candidate: T) => number): T {
   const scores = candidates.map(getScore);
-  return candidates[scores.indexOf(Math.max(...scores))];
+  const bestIndex = scores.reduce((best, score, index) => (score > scores[best] ? index : best), 0);
+  return candidates[bestIndex];
 }
 
 /** Evaluates `stops` at `input`; the function is constant beyond its first and last stop. */
@@ -63,13 +63,13 @@ export function interpolateStops(stops: Stops, input: number): number {
   if (index === 0) return stops[0][1];
   if (index === -1) return stops[stops.length - 1][1];
   const [[fromInput, fromOutput], [toInput, toOutput]] = [stops[index - 1], stops[index]];
-  return mix(fromOutput, toOutput, (input - fromInput) / (toInput - fromInput));
+  return interpolate(fromOutput, toOutput, (input - fromInput) / (toInput - fromInput));
 }
 
 /** Reads `profile` at a fractional `position`, which is clamped to its ends. */
 export function sampleProfile(profile: Profile, position: number): number {
   const clamped = clamp(position, 0, profile.length - 1);
-  return mix(profile[Math.floor(clamped)], profile[Math.ceil(clamped)], clamped % 1);
+  return interpolate(profile[Math.floor(clamped)], profile[Math.ceil(clamped)], clamped % 1);
 }
 
 /** Moving average whose window shrinks towards the ends, so that they keep their values. */
@@ -86,7 +86,8 @@ export function computeUpperHull(profile: Profile): number[] {
   profile.forEach((value, index) => {
     while (hull.length >= 2) {
       const [[firstIndex, first], [secondIndex, second]] = hull.slice(-2);
-      if (second > mix(first, value, (secondIndex - firstIndex) / (index - firstIndex))) break;
+      if (second > interpolate(first, value, (secondIndex - firstIndex) / (index - firstIndex)))
+        break;
       hull.pop();
     }
     hull.push([index, value]);

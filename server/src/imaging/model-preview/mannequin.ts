@@ -35,6 +35,8 @@ export interface Mannequin {
   shoulderRows: Profile;
 }
 
+/** Continues the body's shading beyond its outline, where loose fabric hangs. */
+const OUTLINE_SHADING = 0.85 * NEUTRAL_SHADING;
 const SOFT_SHADING_SIGMA = 7;
 const EDGE_SMOOTHING_RADIUS = 3;
 
@@ -71,9 +73,7 @@ function measureShoulderRows(parts: Uint8Array, landmarks: Landmarks): Profile {
 }
 
 function softenShading(shading: Uint8Array, coverage: Uint8Array): Promise<Buffer> {
-  const filled = shading.map((value, index) =>
-    coverage[index] > 0 ? value : NEUTRAL_SHADING * 0.85,
-  );
+  const filled = shading.map((value, index) => (coverage[index] > 0 ? value : OUTLINE_SHADING));
   return openPixels(filled, { width: FRAME_WIDTH, height: FRAME_HEIGHT }, 1)
     .blur(SOFT_SHADING_SIGMA)
     .extractChannel(0)

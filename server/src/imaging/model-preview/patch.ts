@@ -1,7 +1,7 @@
+import { interpolate } from '../planes/plane.js';
 import {
   computeDistance,
   interpolateStops,
-  mix,
   mixPoints,
   sampleProfile,
   smoothProfile,
@@ -43,7 +43,7 @@ export function getLastPoint(curve: Curve): Point {
 /** Returns the curve whose x at each row from `firstRow` to `lastRow` is that row's `profile`. */
 export function traceRows(profile: Profile, firstRow: number, lastRow: number): Curve {
   return createCurve((parameter) => {
-    const y = mix(firstRow, lastRow, parameter);
+    const y = interpolate(firstRow, lastRow, parameter);
     return { x: sampleProfile(profile, y), y };
   });
 }

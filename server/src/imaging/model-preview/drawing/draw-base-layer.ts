@@ -1,6 +1,6 @@
 // A skintight, neutral tank top and shorts.
+import { clamp, interpolate } from '../../planes/plane.js';
 import { FRAME_CENTER_X, FRAME_WIDTH } from '../figures.js';
-import { clamp, mix } from '../geometry.js';
 import { isArmPart, type Mannequin } from '../mannequin.js';
 import { createShadingTable } from './draw-body.js';
 import { blendPixel, forEachPixel, includeBounds, type Layer } from './layer.js';
@@ -34,7 +34,7 @@ function paintTrunk(
 }
 
 function getWaistRow({ landmarks, trunk }: Mannequin, offset: number): number {
-  const row = Math.round(mix(landmarks.waist, landmarks.hip, 0.35));
+  const row = Math.round(interpolate(landmarks.waist, landmarks.hip, 0.35));
   return row + HEM_SAG * (1 - (offset / trunk.outer[row]) ** 2);
 }
 

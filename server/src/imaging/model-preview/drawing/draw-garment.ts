@@ -1,7 +1,7 @@
+import { clamp } from '../../planes/plane.js';
 import { NEUTRAL_SHADING } from '../figures.js';
 import type { FittedGarment, Panel } from '../fitting/panel.js';
 import type { Texture } from '../garment/texture.js';
-import { clamp } from '../geometry.js';
 import { isArmPart, type Mannequin } from '../mannequin.js';
 import { getLastPoint } from '../patch.js';
 import { drawPanel } from './draw-panel.js';

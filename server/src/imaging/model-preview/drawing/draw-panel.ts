@@ -1,7 +1,8 @@
+import { clamp, interpolate } from '../../planes/plane.js';
 import { FRAME_CENTER_X, FRAME_WIDTH } from '../figures.js';
 import type { Panel } from '../fitting/panel.js';
 import type { Texture } from '../garment/texture.js';
-import { clamp, listRange, mix } from '../geometry.js';
+import { listRange } from '../geometry.js';
 import { computeLength, measurePatchWidth, sampleCurve, samplePatch } from '../patch.js';
 import { blendPixel, expandBounds, includeBounds, type Layer } from './layer.js';
 import { sampleTexture } from './sample-texture.js';
@@ -19,7 +20,7 @@ interface Vertex {
 }
 
 const COLUMN_COUNT = 16;
-const ROW_COUNT = 48;
+const ROW_HEIGHT = 11;
 /** Sine of the angle by which fabric turns away from the viewer at the body's outline. */
 const WRAP = 0.8;
 const EDGE_SOFTNESS = 1.3;
@@ -50,7 +51,7 @@ function createVertex(panel: Panel, across: number, along: number, length: numbe
     y,
     textureX: texturePoint.x,
     textureY: texturePoint.y,
-    light: mix(
+    light: interpolate(
       computeCylinderLight(side * across),
       computeCylinderLight(side * (2 * across - 1)),
       tubeWeight,
@@ -60,6 +61,9 @@ function createVertex(panel: Panel, across: number, along: number, length: numbe
     endDistance: Math.min(along, 1 - along) * length,
   };
 }
+
+/** Reused for every pixel. */
+const color = new Float32Array(4);
 
 function drawTriangle(layer: Layer, texture: Texture, a: Vertex, b: Vertex, c: Vertex): void {
   const area = (b.x - a.x) * (c.y - a.y) - (c.x - a.x) * (b.y - a.y);
@@ -74,7 +78,6 @@ function drawTriangle(layer: Layer, texture: Texture, a: Vertex, b: Vertex, c: V
     0,
   );
   includeBounds(layer, bounds);
-  const color = new Float32Array(4);
   for (let y = bounds.top; y < bounds.bottom; y++) {
     for (let x = bounds.left; x < bounds.right; x++) {
       const offsetX = x + 0.5 - a.x;
@@ -102,13 +105,14 @@ function drawTriangle(layer: Layer, texture: Texture, a: Vertex, b: Vertex, c: V
 
 /** Draws the panel as a mesh of textured triangles. */
 export function drawPanel(layer: Layer, texture: Texture, panel: Panel): void {
-  const length = computeLength(panel.target.outer);
-  const grid = listRange(0, ROW_COUNT + 1).map((row) =>
+  const length = Math.max(computeLength(panel.target.inner), computeLength(panel.target.outer));
+  const rowCount = Math.max(2, Math.ceil(length / ROW_HEIGHT));
+  const grid = listRange(0, rowCount + 1).map((row) =>
     listRange(0, COLUMN_COUNT + 1).map((column) =>
-      createVertex(panel, column / COLUMN_COUNT, row / ROW_COUNT, length),
+      createVertex(panel, column / COLUMN_COUNT, row / rowCount, length),
     ),
   );
-  for (let row = 0; row < ROW_COUNT; row++) {
+  for (let row = 0; row < rowCount; row++) {
     const [upper, lower] = [grid[row], grid[row + 1]];
     for (let column = 0; column < COLUMN_COUNT; column++) {
       drawTriangle(layer, texture, upper[column], upper[column + 1], lower[column + 1]);

@@ -1,6 +1,7 @@
+import { clamp, interpolate } from '../../planes/plane.js';
 import { BODY_PART, FRAME_CENTER_X } from '../figures.js';
 import { createSilhouette, type HalfSilhouette, type Silhouette } from '../garment/silhouette.js';
-import { clamp, computeQuantile, mix, type Bounds } from '../geometry.js';
+import { computeQuantile, type Bounds } from '../geometry.js';
 import type { Mannequin } from '../mannequin.js';
 import type { Piece } from '../piece.js';
 import { centerBounds, drawSprite } from './draw-sprite.js';
@@ -16,6 +17,10 @@ const SHOE_WIDTH = 76;
 const SHOE_SHAPE = { height: 150, opening: 0.4 };
 const BOOT_SHAPE = { height: 200, opening: 0.16 };
 const SOLE_THICKNESS = 8;
+/** Rows per squared column: the shoe's opening curves up around the ankle. */
+const OPENING_CURVATURE = 0.03;
+/** The foot is hidden from this many rows below the opening, where the shoe covers the cut. */
+const HIDDEN_FOOT_OFFSET = 12;
 
 function measureShoe({ runsByRow, outerEdge, topEdge, bottomEdge }: HalfSilhouette): Bounds {
   const starts = runsByRow.flatMap((runs) => runs.slice(0, 1).map(({ start }) => start));
@@ -39,7 +44,7 @@ function isFrontalPair({ halves, symmetry }: Silhouette): boolean {
 
 /** Draws the shoes on the feet. Returns false, with nothing drawn, for any other view of them. */
 export function drawShoes(figure: Layer, mannequin: Mannequin, piece: Piece): boolean {
-  const silhouette = createSilhouette(piece.texture.region);
+  const silhouette = createSilhouette(piece.texture);
   if (silhouette === null || !isFrontalPair(silhouette)) return false;
 
   const { landmarks, trunk, coverage, parts } = mannequin;
@@ -51,25 +56,25 @@ export function drawShoes(figure: Layer, mannequin: Mannequin, piece: Piece): bo
     const source = measureShoe(half);
     const target = centerBounds(
       { width: SHOE_WIDTH, height },
-      FRAME_CENTER_X + half.side * (ankleX + 2),
+      FRAME_CENTER_X + half.side * ankleX,
       top,
     );
     drawSprite(shoes, piece.texture, target, (across, down) =>
       half.toTexturePoint({
-        x: mix(source.left, source.right, half.side === 1 ? across : 1 - across),
-        y: mix(source.top, source.bottom, down),
+        x: interpolate(source.left, source.right, half.side === 1 ? across : 1 - across),
+        y: interpolate(source.top, source.bottom, down),
       }),
     );
   }
 
   const openingRow = top + opening * height;
   maskLayer(shoes, shoes.bounds, (index, x, y) => {
-    const edgeRow = openingRow - 0.03 * (Math.abs(x - FRAME_CENTER_X) - ankleX) ** 2;
+    const edgeRow = openingRow - OPENING_CURVATURE * (Math.abs(x - FRAME_CENTER_X) - ankleX) ** 2;
     return 1 - (clamp(edgeRow - y, 0, 1) * coverage[index]) / 255;
   });
   const hiddenBounds = {
     ...figure.bounds,
-    top: Math.max(landmarks.ankle, Math.ceil(openingRow)) + 12,
+    top: Math.max(landmarks.ankle, Math.ceil(openingRow)) + HIDDEN_FOOT_OFFSET,
   };
   maskLayer(figure, hiddenBounds, (index) => (parts[index] === BODY_PART.foot ? 0 : 1));
   drawLayer(figure, shoes);

@@ -1,6 +1,7 @@
+import { interpolate } from '../../planes/plane.js';
 import type { Size } from '../../photo.js';
 import type { Texture } from '../garment/texture.js';
-import { mix, type Bounds, type Point } from '../geometry.js';
+import type { Bounds, Point } from '../geometry.js';
 import {
   blendPixel,
   createLayer,
@@ -12,7 +13,7 @@ import {
 import { sampleTexture } from './sample-texture.js';
 
 /** A sprite is much smaller than its photo, so each pixel averages a grid of samples. */
-const SUBPIXEL_OFFSETS = [1 / 6, 3 / 6, 5 / 6];
+const SUBPIXEL_OFFSETS = [1 / 4, 3 / 4];
 
 /** Draws `texture` into `target`. `locate` maps fractions of the target's size to the texture. */
 export function drawSprite(
@@ -48,8 +49,8 @@ export function createSpriteLayer(texture: Texture, target: Bounds): Layer {
   const { left, top, right, bottom } = texture.bounds;
   const layer = createLayer();
   drawSprite(layer, texture, target, (across, down) => ({
-    x: mix(left, right, across),
-    y: mix(top, bottom, down),
+    x: interpolate(left, right, across),
+    y: interpolate(top, bottom, down),
   }));
   return layer;
 }

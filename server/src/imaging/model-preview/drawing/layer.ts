@@ -61,11 +61,18 @@ export function blendPixel(
   rgba[index * 4 + 3] = totalAlpha * 255;
 }
 
-export function drawLayer(destination: Layer, source: Layer): void {
-  includeBounds(destination, source.bounds);
-  forEachPixel(source.bounds, (index) => {
-    blendPixel(destination, index, source.rgba, index * 4, source.rgba[index * 4 + 3] / 255);
-  });
+export function drawLayer(destination: Layer, { rgba, bounds }: Layer): void {
+  includeBounds(destination, bounds);
+  // The largest loop of a preview, so it avoids the callback of forEachPixel.
+  for (let y = bounds.top; y < bounds.bottom; y++) {
+    for (
+      let index = y * FRAME_WIDTH + bounds.left;
+      index < y * FRAME_WIDTH + bounds.right;
+      index++
+    ) {
+      blendPixel(destination, index, rgba, index * 4, rgba[index * 4 + 3] / 255);
+    }
+  }
 }
 
 /** Multiplies the alpha of each pixel in `bounds` by `getVisibility`, which is from 0 to 1. */

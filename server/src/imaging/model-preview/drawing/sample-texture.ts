@@ -1,5 +1,5 @@
+import { clamp } from '../../planes/plane.js';
 import type { Texture } from '../garment/texture.js';
-import { clamp } from '../geometry.js';
 
 /** Writes the bilinearly interpolated RGBA value of `texture` at (`x`, `y`) into `output`. */
 export function sampleTexture(texture: Texture, x: number, y: number, output: Float32Array): void {

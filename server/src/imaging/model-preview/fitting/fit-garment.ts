@@ -1,10 +1,6 @@
 import type { GarmentType } from '../../../wardrobe/vocabulary.js';
-import {
-  createSkirtPattern,
-  createTrouserPattern,
-  findWaistband,
-  measureInseam,
-} from '../garment/lower-pattern.js';
+import { createSkirtPattern, createTrouserPattern, hasLegGap } from '../garment/lower-pattern.js';
+import type { UpperHints } from '../garment/notch.js';
 import {
   cropRows,
   SILHOUETTE_HEIGHT,
@@ -12,18 +8,23 @@ import {
   type Silhouette,
 } from '../garment/silhouette.js';
 import { measureCoreEdge } from '../garment/torso-outline.js';
-import { createUpperPattern, type UpperHints } from '../garment/upper-pattern.js';
-import { findBest, listRange, mix } from '../geometry.js';
+import { createUpperPattern } from '../garment/upper-pattern.js';
+import { findWaistband } from '../garment/waistband.js';
+import { findBest, listRange } from '../geometry.js';
 import type { PieceKind } from '../piece.js';
-import { hasEnoughFabric } from './fit-check.js';
-import { fitSkirt, fitTrousers } from './fit-lower.js';
+import { isPlausibleFit, isPlausibleSilhouette } from './fit-check.js';
+import { fitSkirt } from './fit-skirt.js';
+import { fitTrousers } from './fit-trousers.js';
 import { fitUpperGarment } from './fit-upper.js';
-import { findCoatHemRow, findDressHemRow, findTopHemRow } from './garment-length.js';
+import {
+  findBottomHemRow,
+  findCoatHemRow,
+  findCuffRow,
+  findDressHemRow,
+  findTopHemRow,
+} from './garment-length.js';
 import type { DressForm, FittedGarment } from './panel.js';
 
-/** A less symmetric garment is crumpled, folded or badly cut out. */
-const MIN_SYMMETRY = 0.8;
-const MIN_INSEAM = 0.05 * SILHOUETTE_HEIGHT;
 /** Length over hip width of a bottom without a gap between legs. */
 const TOUCHING_LEGS_ASPECT = { min: 1.9, max: 3.4 };
 const MIN_UNFOLDED_TROUSERS_ASPECT = 1.3;
@@ -50,7 +51,7 @@ function fitUpper(form: DressForm, halves: HalfSilhouette[], kind: PieceKind): F
   return fitUpperGarment(form, pattern, {
     hemRow: findHemRow(form.mannequin.landmarks, pattern),
     isOpen: isOuterwear && form.isChestCovered,
-    hasLongSleeves: sleeves === 'long',
+    cuffRow: findCuffRow(form.mannequin.landmarks, pattern, sleeves === 'long'),
   });
 }
 
@@ -61,18 +62,24 @@ function fitBottom(
   { garmentType }: PieceKind,
 ): FittedGarment | null {
   const waistband = findWaistband(halves);
-  const aspect =
-    (Math.max(...halves[0].bottomEdge) - waistband.center.y) / (2 * waistband.hipHalfWidth);
-  const hasGap = measureInseam(halves, waistband) >= MIN_INSEAM;
+  const { aspect } = waistband;
+  const { landmarks } = form.mannequin;
+  const hasGap = hasLegGap(halves, waistband);
   const isSkirt =
     garmentType === null ? !hasGap && aspect < TOUCHING_LEGS_ASPECT.min : garmentType === 'skirt';
-  if (isSkirt) return fitSkirt(form, createSkirtPattern(halves, waistband));
+  if (isSkirt)
+    return fitSkirt(
+      form,
+      createSkirtPattern(halves, waistband),
+      findBottomHemRow(landmarks, aspect, 'skirt'),
+    );
 
   const isFullLength = garmentType !== null && garmentType !== 'shorts';
   const isFolded =
     aspect > TOUCHING_LEGS_ASPECT.max || (isFullLength && aspect < MIN_UNFOLDED_TROUSERS_ASPECT);
   if (!hasGap && isFolded) return null;
-  return fitTrousers(form, createTrouserPattern(halves, waistband), isFullLength);
+  const hemRow = findBottomHemRow(landmarks, aspect, isFullLength ? 'trousers' : 'shortsOrUnknown');
+  return fitTrousers(form, createTrouserPattern(halves, waistband), hemRow);
 }
 
 /** A jumpsuit is fitted as trousers and a top that meet at its narrowest row. */
@@ -85,21 +92,16 @@ function fitJumpsuit(form: DressForm, halves: HalfSilhouette[]): FittedGarment {
   );
   const lowerHalves = halves.map((half) => cropRows(half, waistRow, SILHOUETTE_HEIGHT));
   const upperHalves = halves.map((half) => cropRows(half, 0, waistRow));
-  const legs = fitTrousers(
-    form,
-    createTrouserPattern(lowerHalves, findWaistband(lowerHalves)),
-    false,
-  );
-  const { waist, hip } = form.mannequin.landmarks;
-  const bodice = fitUpperGarment(
-    form,
-    createUpperPattern(upperHalves, { sleeves: 'unknown', isDress: true }),
-    {
-      hemRow: mix(waist, hip, 0.45),
-      isOpen: false,
-      hasLongSleeves: false,
-    },
-  );
+  const { landmarks } = form.mannequin;
+  const waistband = findWaistband(lowerHalves);
+  const legHemRow = findBottomHemRow(landmarks, waistband.aspect, 'shortsOrUnknown');
+  const legs = fitTrousers(form, createTrouserPattern(lowerHalves, waistband), legHemRow);
+  const pattern = createUpperPattern(upperHalves, { sleeves: 'unknown', isDress: true });
+  const bodice = fitUpperGarment(form, pattern, {
+    hemRow: (landmarks.waist + landmarks.hip) / 2,
+    cuffRow: findCuffRow(landmarks, pattern, false),
+    isOpen: false,
+  });
   return { ...bodice, bodyPanels: [...legs.bodyPanels, ...bodice.bodyPanels] };
 }
 
@@ -118,7 +120,7 @@ export function fitGarment(
   silhouette: Silhouette,
   kind: PieceKind,
 ): FittedGarment | null {
-  if (silhouette.symmetry < MIN_SYMMETRY) return null;
+  if (!isPlausibleSilhouette(silhouette)) return null;
   const garment = fitByKind(form, silhouette.halves, kind);
-  return garment && hasEnoughFabric(garment) ? garment : null;
+  return garment && isPlausibleFit(garment) ? garment : null;
 }

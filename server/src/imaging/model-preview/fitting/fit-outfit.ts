@@ -47,7 +47,7 @@ function removeHiddenSleeves(pieces: FittedPiece[]): FittedPiece[] {
 
 function fitFirstPiece(form: DressForm, candidates: Piece[]): FittedPiece | null {
   for (const piece of candidates) {
-    const silhouette = createSilhouette(piece.texture.region);
+    const silhouette = createSilhouette(piece.texture);
     const garment = silhouette && fitGarment(form, silhouette, piece);
     if (garment) return { piece, garment };
   }

@@ -1,107 +1,96 @@
-import { measureSleeveLength, type UpperPattern } from '../garment/upper-pattern.js';
-import {
-  clamp,
-  computeMean,
-  interpolateStops,
-  listRange,
-  mix,
-  sampleProfile,
-  SIDES,
-  type Point,
-} from '../geometry.js';
+import { clamp } from '../../planes/plane.js';
+import type { UpperPattern } from '../garment/upper-pattern.js';
+import { computeProgress, listRange, SIDES, type Point } from '../geometry.js';
 import {
   createArc,
   createPatch,
   getLastPoint,
-  measurePatchWidth,
   resampleByLength,
   smoothCurve,
   type Patch,
 } from '../patch.js';
-import { bridgeHollows } from './drape.js';
-import type { DressForm, Panel } from './panel.js';
+import { drapeInnerEdge, drapeOuterEdge, measureFlatWidth } from './drape.js';
+import { SHOULDER_EASE_SHARE, type DressForm, type Panel } from './panel.js';
 
 export interface SleeveOptions {
   shoulder: Point;
   armpit: Point;
-  /** The garment's type has sleeves to the wrist. */
-  isLong: boolean;
+  cuffRow: number;
 }
 
-/** Sleeve length over chest width; a shorter sleeve is short whatever the garment's type says. */
-const MIN_LONG_SLEEVE_RATIO = 0.5;
 /** The sleeve starts this many pixels inside the torso, so that no gap opens at the seam. */
 const SEAM_OVERLAP = 3;
-/** Length over chest width of a flat top. */
-const TYPICAL_ASPECT = 1.4;
-const MAX_HANGER_NARROWING = 1.3;
-const MAX_EXTRA_EASE = 9;
+/** Columns per row by which a roomy sleeve may overlap the torso further below the armpit. */
+const MAX_OVERLAP_SLOPE = 1 / 3;
+/** Pixels that a wide cut may add to each side of the arm, reached this many rows below the shoulder. */
+const EXTRA_EASE = { max: 9, rowCount: 120 };
+/** The arm slants outwards, so a cuff at a right angle to it is this much lower on the inside. */
+const CUFF_SLANT = { upperArm: 16, forearm: 8 };
+const MIN_UNDERARM_LENGTH = 4;
 const CUFF_SAG = 4;
+const SMOOTHING_RADIUS = 2;
 
-function findCuffRow(form: DressForm, pattern: UpperPattern, isLong: boolean): number {
-  const { armpit, elbow, wrist } = form.mannequin.landmarks;
-  const length = measureSleeveLength(pattern);
-  // A garment on a hanger looks narrow, so its length is a second measure of its size.
-  const chestWidth = 2 * pattern.chestHalfWidth;
-  const ratio =
-    length / clamp(pattern.length / TYPICAL_ASPECT, chestWidth, MAX_HANGER_NARROWING * chestWidth);
-  const wristRow = wrist + form.ease / 2;
-  if (isLong && ratio >= MIN_LONG_SLEEVE_RATIO) return wristRow;
-  return interpolateStops(
-    [
-      [0.15, armpit - 25],
-      [0.4, mix(armpit, elbow, 0.35)],
-      [0.75, elbow],
-      [0.95, wristRow],
-    ],
-    ratio,
-  );
-}
-
-/** Returns the outline of the shoulder from `shoulder` outwards, `lift` pixels off the body. */
-function traceShoulderCap(form: DressForm, shoulder: Point, lift: number): Point[] {
-  const { shoulderRows, landmarks } = form.mannequin;
-  const columns = listRange(shoulder.x + 1, shoulderRows.length);
-  return columns
+/** Returns the outline of the shoulder from `shoulder` outwards, lifted off the body. */
+function traceShoulderCap({ mannequin, ease }: DressForm, shoulder: Point): Point[] {
+  const { shoulderRows, landmarks } = mannequin;
+  const lift = SHOULDER_EASE_SHARE * ease;
+  return listRange(shoulder.x + 1, shoulderRows.length)
     .filter((x) => shoulderRows[x] < landmarks.shoulder)
     .map((x) => {
-      const angle = Math.atan((shoulderRows[x + 2] - shoulderRows[x - 2]) / 4);
+      const angle = Math.atan((shoulderRows[x + 1] - shoulderRows[x - 1]) / 2);
       return { x: x + lift * Math.sin(angle), y: shoulderRows[x] - lift * Math.cos(angle) };
     });
+}
+
+/** Returns by row the pixels between the arm and a sleeve that is cut like the flat one. */
+function createEase(
+  form: DressForm,
+  pattern: UpperPattern,
+  options: SleeveOptions,
+): (row: number) => number {
+  const { arm, landmarks } = form.mannequin;
+  const scale = options.armpit.x / pattern.chestHalfWidth;
+  return (row) => {
+    const cutWidth =
+      scale *
+      measureFlatWidth(pattern.sleeves, computeProgress(landmarks.shoulder, options.cuffRow, row));
+    const slack = (cutWidth - arm.outer[row] + arm.inner[row]) / 2 - form.ease;
+    const freedom = computeProgress(
+      landmarks.shoulder,
+      landmarks.shoulder + EXTRA_EASE.rowCount,
+      row,
+    );
+    return SHOULDER_EASE_SHARE * form.ease + freedom * clamp(slack, 0, EXTRA_EASE.max);
+  };
 }
 
 function createTarget(
   form: DressForm,
   options: SleeveOptions,
-  cuffRow: number,
-  getCutWidth: (along: number) => number,
+  getEase: (row: number) => number,
 ): Patch {
   const { arm, landmarks } = form.mannequin;
-  const { shoulder, armpit } = options;
-  const getEase = (row: number): number => {
-    const armWidth = sampleProfile(arm.outer, row) - sampleProfile(arm.inner, row);
-    const progress = clamp((row - landmarks.shoulder) / (cuffRow - landmarks.shoulder), 0, 1);
-    const slack = (getCutWidth(progress) - armWidth) / 2 - form.ease;
-    const reach = clamp((row - landmarks.shoulder) / 120, 0, 1);
-    return 0.7 * form.ease + reach * clamp(slack, 0, MAX_EXTRA_EASE);
-  };
-  const outerEdge = bridgeHollows(arm.outer, landmarks.shoulder, cuffRow).map((x, index) => {
-    const y = landmarks.shoulder + index;
-    return { x: x + getEase(y), y };
+  const { shoulder, armpit, cuffRow } = options;
+  const slant = cuffRow < landmarks.elbow ? CUFF_SLANT.upperArm : CUFF_SLANT.forearm;
+  const innerCuffRow = Math.max(armpit.y + MIN_UNDERARM_LENGTH, cuffRow + slant);
+  const outerEdge = drapeOuterEdge(arm.outer, landmarks.shoulder, cuffRow);
+  const innerEdge = drapeInnerEdge(arm.inner, armpit.y, innerCuffRow);
+
+  const outerPoints = [
+    { x: shoulder.x - SEAM_OVERLAP, y: shoulder.y },
+    ...traceShoulderCap(form, shoulder),
+    ...listRange(landmarks.shoulder, cuffRow).map((y) => ({ x: outerEdge[y] + getEase(y), y })),
+  ];
+  const innerPoints = listRange(armpit.y, innerCuffRow).map((y) => {
+    const minX = armpit.x - SEAM_OVERLAP - MAX_OVERLAP_SLOPE * (y - armpit.y);
+    return { x: y === armpit.y ? minX : Math.max(minX, innerEdge[y] - getEase(y)), y };
   });
-  // The arm slants outwards, so a cuff at a right angle to it is lower on the inside.
-  const innerCuffRow = Math.max(armpit.y + 4, cuffRow + (cuffRow < landmarks.elbow ? 16 : 8));
-  const negatedInner = arm.inner.map((x) => -x);
-  const innerEdge = bridgeHollows(negatedInner, armpit.y + 1, innerCuffRow).map((x, index) => {
-    const y = armpit.y + 1 + index;
-    return { x: Math.max(-x - getEase(y), armpit.x - SEAM_OVERLAP - index / 8), y };
+  const [inner, outer] = [innerPoints, outerPoints].map((points) =>
+    smoothCurve(resampleByLength(points), SMOOTHING_RADIUS),
+  );
+  return createPatch(inner, outer, {
+    bottom: createArc(getLastPoint(inner), getLastPoint(outer), CUFF_SAG),
   });
-  const moveInwards = ({ x, y }: Point): Point => ({ x: x - SEAM_OVERLAP, y: y - 0.5 });
-  const cap = traceShoulderCap(form, shoulder, 0.7 * form.ease);
-  const outer = smoothCurve(resampleByLength([moveInwards(shoulder), ...cap, ...outerEdge]), 2);
-  const inner = smoothCurve(resampleByLength([moveInwards(armpit), ...innerEdge]), 2);
-  const bottom = createArc(getLastPoint(inner), getLastPoint(outer), CUFF_SAG);
-  return createPatch(inner, outer, { bottom });
 }
 
 export function fitSleeves(
@@ -110,16 +99,12 @@ export function fitSleeves(
   options: SleeveOptions,
 ): Panel[] {
   if (pattern.sleeves.length === 0) return [];
-  const cuffRow = findCuffRow(form, pattern, options.isLong);
-  const scale = options.armpit.x / pattern.chestHalfWidth;
-  const getCutWidth = (along: number): number =>
-    scale * computeMean(pattern.sleeves.map(({ patch }) => measurePatchWidth(patch, along)));
-  const target = createTarget(form, options, cuffRow, getCutWidth);
+  const target = createTarget(form, options, createEase(form, pattern, options));
   return pattern.sleeves.map((source, index) => ({
     source,
     side: SIDES[index],
     target,
-    tubeStartRow: options.armpit.y - 20,
+    tubeStartRow: options.armpit.y,
     getSolidity: () => 1,
   }));
 }

@@ -1,28 +1,32 @@
-import type { PatternPiece, UpperPattern } from '../garment/upper-pattern.js';
+import { clamp, interpolate } from '../../planes/plane.js';
+import type { UpperPattern } from '../garment/upper-pattern.js';
 import {
-  clamp,
   computeMean,
+  computeProgress,
   interpolateStops,
-  mix,
   sampleProfile,
   type Point,
   type Stops,
 } from '../geometry.js';
-import {
-  createCurve,
-  createPatch,
-  getLastPoint,
-  samplePatch,
-  type Curve,
-  type Patch,
-} from '../patch.js';
+import { createCurve, createPatch, getLastPoint, type Curve, type Patch } from '../patch.js';
 import { createHem, drapeSideSeam } from './drape.js';
+import { fitCollar } from './fit-collar.js';
 import { fitSleeves } from './fit-sleeves.js';
-import { getHemSolidity, type DressForm, type FittedGarment, type Panel } from './panel.js';
+import {
+  getHemSolidity,
+  SHOULDER_EASE_SHARE,
+  type DressForm,
+  type FittedGarment,
+  type Panel,
+} from './panel.js';
 
 const MAX_COLLAR_HEIGHT = 62;
-/** The collar starts this many pixels below the shoulder line, so that no gap opens between them. */
-const COLLAR_OVERLAP = 3;
+/** Rows below the neck in which the garment may be open. */
+const OPEN_ROW_COUNT = { neck: 60, armhole: 155 };
+/** A fraction of the shoulder line. */
+const NECK_MARGIN = 0.1;
+/** Pixels by which the hem is lower in front than at the sides; a shirttail adds to it. */
+const HEM_SAG = { min: 8, max: 22, perFlatSag: 100 };
 /** The shoulder seam's distance from the axis, relative to the chest's half width. */
 const SHOULDER_OVER_CHEST = 1.08;
 
@@ -39,7 +43,7 @@ function traceShoulderLine(form: DressForm, shoulderX: number): Curve {
   const { shoulderRows } = form.mannequin;
   return createCurve((parameter) => ({
     x: parameter * shoulderX,
-    y: sampleProfile(shoulderRows, parameter * shoulderX) - 0.8 * form.ease,
+    y: sampleProfile(shoulderRows, parameter * shoulderX) - SHOULDER_EASE_SHARE * form.ease,
   }));
 }
 
@@ -53,61 +57,54 @@ function createTorsoTarget(
   const chestHalfWidth = form.mannequin.trunk.outer[armpitRow] + form.ease / 2;
   const top = traceShoulderLine(form, SHOULDER_OVER_CHEST * chestHalfWidth);
   const shoulder = getLastPoint(top);
-  const sources = pattern.torsos.map(({ patch }) => patch);
-  const flatSag = computeMean(sources.map(({ bottom }) => bottom[0].y - getLastPoint(bottom).y));
-  const sag = clamp(8 + (100 * flatSag) / pattern.length, 8, 22);
+  const flatSag = computeMean(
+    pattern.torsos.map(({ patch: { bottom } }) => bottom[0].y - getLastPoint(bottom).y),
+  );
+  const sag = clamp(
+    HEM_SAG.min + (HEM_SAG.perFlatSag * flatSag) / pattern.length,
+    HEM_SAG.min,
+    HEM_SAG.max,
+  );
   const cornerRow = hemRow - sag;
   const seam = drapeSideSeam(form, {
-    sources,
+    pieces: pattern.torsos,
     referenceWidth: pattern.chestHalfWidth,
     firstAlong: (armpitRow - shoulder.y) / (cornerRow - shoulder.y),
     firstRow: armpitRow,
     lastRow: cornerRow,
   });
   const outer = createCurve((along) => {
-    const y = mix(shoulder.y, cornerRow, along);
-    const armholeX = interpolateStops(
-      [
-        [shoulder.y, shoulder.x],
-        [armpitRow, seam[0]],
-      ],
-      y,
+    const y = interpolate(shoulder.y, cornerRow, along);
+    const armholeX = interpolate(
+      shoulder.x,
+      seam[armpitRow],
+      computeProgress(shoulder.y, armpitRow, y),
     );
-    return { x: y < armpitRow ? armholeX : sampleProfile(seam, y - armpitRow), y };
+    return { x: y < armpitRow ? armholeX : sampleProfile(seam, y), y };
   });
   const inner = createCurve((along) => {
-    const y = mix(top[0].y, hemRow, along);
+    const y = interpolate(top[0].y, hemRow, along);
     return { x: isOpen ? interpolateStops(OPEN_FRONT_STOPS, y - top[0].y) : 0, y };
   });
   const bottom = createHem(getLastPoint(outer), sag, getLastPoint(inner).x);
   const target = createPatch(inner, outer, { top, bottom });
-  return { target, armpit: { x: seam[0], y: armpitRow } };
+  return { target, armpit: { x: seam[armpitRow], y: armpitRow } };
 }
 
-/** Returns the band from `height` rows above `edge` to `overlap` rows below it. */
-function createBand(edge: Curve, height: number, overlap: number): Patch {
-  const top = edge.map(({ x, y }) => ({ x, y: y - height }));
-  const bottom = edge.map(({ x, y }) => ({ x, y: y + overlap }));
-  return createPatch([top[0], bottom[0]], [getLastPoint(top), getLastPoint(bottom)], {
-    top,
-    bottom,
-  });
-}
-
-function fitCollar(torso: Panel, flatHeight: number, height: number): Panel {
-  const { half, patch } = torso.source;
-  const flatOverlap = (COLLAR_OVERLAP * flatHeight) / height;
-  const source: PatternPiece = { half, patch: createBand(patch.top, flatHeight, flatOverlap) };
-  const target = createBand(torso.target.top, height, COLLAR_OVERLAP);
-  return { ...torso, source, target, getSolidity: () => 0 };
+/** The cutout's own outline shows at the neck, at sleeveless armholes and at the hem. */
+function createSolidity(pattern: UpperPattern, length: number): Panel['getSolidity'] {
+  const hasSleeves = pattern.sleeves.length > 0;
+  const openRowCount = hasSleeves ? OPEN_ROW_COUNT.neck : OPEN_ROW_COUNT.armhole;
+  const openWidth = hasSleeves ? pattern.neckWidth + NECK_MARGIN : Infinity;
+  return (across, along) =>
+    along * length < openRowCount && across < openWidth ? 0 : getHemSolidity(along);
 }
 
 export interface UpperOptions {
   hemRow: number;
+  cuffRow: number;
   /** The front is unfastened and shows the layer below. */
   isOpen: boolean;
-  /** The garment's type has sleeves to the wrist. */
-  hasLongSleeves: boolean;
 }
 
 export function fitUpperGarment(
@@ -116,17 +113,11 @@ export function fitUpperGarment(
   options: UpperOptions,
 ): FittedGarment {
   const { landmarks } = form.mannequin;
-  const { hemRow, isOpen } = options;
+  const { hemRow, cuffRow, isOpen } = options;
   const { target, armpit } = createTorsoTarget(form, pattern, hemRow, isOpen);
   const length = hemRow - landmarks.neck;
 
-  const hasSleeves = pattern.sleeves.length > 0;
-  const armholeEnd = (armpit.y + 25 - landmarks.neck) / length;
-  const getSolidity = (across: number, along: number): number => {
-    if (isOpen && along > 0.05 && hasSleeves) return getHemSolidity(along);
-    const isOpening = along < armholeEnd && (!hasSleeves || across < pattern.neckWidth + 0.1);
-    return isOpening ? 0 : getHemSolidity(along);
-  };
+  const getSolidity = createSolidity(pattern, length);
   const torsos = pattern.torsos.map((source): Panel => ({
     source,
     side: source.half.side,
@@ -140,9 +131,9 @@ export function fitUpperGarment(
   const shoulder = getLastPoint(target.top);
   return {
     bodyPanels: [...collars, ...torsos],
-    sleevePanels: fitSleeves(form, pattern, { shoulder, armpit, isLong: options.hasLongSleeves }),
+    sleevePanels: fitSleeves(form, pattern, { shoulder, armpit, cuffRow }),
     neckline: {
-      halfWidth: samplePatch(target, pattern.neckWidth, 0).x,
+      halfWidth: pattern.neckWidth * shoulder.x,
       isOpen,
       topRow: target.top[0].y - collarHeight,
     },

@@ -1,8 +1,9 @@
 // A photo has no scale, so a garment's length on the figure comes from its own proportions.
+import { clamp, interpolate } from '../../planes/plane.js';
 import type { Landmarks } from '../figures.js';
 import { measureSleeveLength, type UpperPattern } from '../garment/upper-pattern.js';
-import { clamp, computeMean, findBest, interpolateStops, listRange, mix } from '../geometry.js';
-import { measurePatchWidth } from '../patch.js';
+import { findBest, interpolateStops, listRange } from '../geometry.js';
+import { measureFlatWidth } from './drape.js';
 
 /** Length over chest width of a top that is as long as its full-length sleeves. */
 const SLEEVE_LENGTH_ASPECT = 1.25;
@@ -13,6 +14,16 @@ const SLEEVELESS_NARROWING = 0.82;
 const MIN_HIP_OVER_WAIST = 1.1;
 const WAIST_TO_HIP = 0.2;
 const MAX_WAIST_CORRECTION = 0.22;
+
+/** Length over chest width of a flat top; one on a hanger looks narrower, by at most the factor below. */
+const TYPICAL_ASPECT = 1.4;
+const MAX_HANGER_NARROWING = 1.3;
+/** Sleeve length over chest width; a shorter sleeve is short whatever the garment's type says. */
+const MIN_LONG_SLEEVE_RATIO = 0.5;
+/** Length over hip width at which the hem reaches the ankle. */
+const FULL_LENGTH_ASPECT = { trousers: 1.5, shortsOrUnknown: 1.9, skirt: 2.6 };
+
+export type BottomStyle = keyof typeof FULL_LENGTH_ASPECT;
 
 function measureAspect(pattern: UpperPattern): number {
   return pattern.length / (2 * pattern.chestHalfWidth);
@@ -31,13 +42,13 @@ export function findCoatHemRow(landmarks: Landmarks, pattern: UpperPattern): num
   const { armpit, waist, hip, crotch, knee, ankle } = landmarks;
   return interpolateStops(
     [
-      [0.5, mix(armpit, waist, 0.6)],
+      [0.5, interpolate(armpit, waist, 0.6)],
       [0.75, waist],
-      [0.9, mix(waist, hip, 0.55)],
+      [0.9, interpolate(waist, hip, 0.55)],
       [1.35, hip + 10],
       [1.75, crotch + 10],
       [2.4, knee],
-      [3.3, mix(knee, ankle, 0.7)],
+      [3.3, interpolate(knee, ankle, 0.7)],
     ],
     estimateAspect(pattern),
   );
@@ -49,8 +60,7 @@ export function findTopHemRow(landmarks: Landmarks, pattern: UpperPattern): numb
 
 /** Returns the position of a dress's waist as a fraction of its length, or null if it has none. */
 function findWaist({ torsos }: UpperPattern): number | null {
-  const measureWidth = (along: number): number =>
-    computeMean(torsos.map(({ patch }) => measurePatchWidth(patch, along)));
+  const measureWidth = (along: number): number => measureFlatWidth(torsos, along);
   const positions = listRange(24, 56).map((percent) => percent / 100);
   const waist = findBest(positions, (along) => -measureWidth(along));
   const isNarrowest = waist !== positions[0] && measureWidth(waist) < measureWidth(positions[0]);
@@ -64,7 +74,7 @@ export function findDressHemRow(landmarks: Landmarks, pattern: UpperPattern): nu
   const hemRow = interpolateStops(
     [
       [1.4, minRow],
-      [2.1, mix(crotch, knee, 0.65)],
+      [2.1, interpolate(crotch, knee, 0.65)],
       [2.7, knee + 20],
       [3.8, maxRow],
     ],
@@ -76,4 +86,39 @@ export function findDressHemRow(landmarks: Landmarks, pattern: UpperPattern): nu
   const length =
     (hemRow - neck) * (1 + clamp(correction, -MAX_WAIST_CORRECTION, MAX_WAIST_CORRECTION));
   return clamp(neck + length, minRow, maxRow);
+}
+
+/** `isLong` is true when the garment's type has sleeves to the wrist. */
+export function findCuffRow(landmarks: Landmarks, pattern: UpperPattern, isLong: boolean): number {
+  const { armpit, elbow, wrist } = landmarks;
+  const chestWidth = 2 * pattern.chestHalfWidth;
+  const flatChestWidth = clamp(
+    pattern.length / TYPICAL_ASPECT,
+    chestWidth,
+    MAX_HANGER_NARROWING * chestWidth,
+  );
+  const ratio = measureSleeveLength(pattern) / flatChestWidth;
+  if (isLong && ratio >= MIN_LONG_SLEEVE_RATIO) return wrist + 4;
+  return interpolateStops(
+    [
+      [0.15, armpit - 25],
+      [0.4, interpolate(armpit, elbow, 0.35)],
+      [0.75, elbow],
+      [0.95, wrist + 4],
+    ],
+    ratio,
+  );
+}
+
+export function findBottomHemRow(landmarks: Landmarks, aspect: number, style: BottomStyle): number {
+  const { crotch, knee, ankle } = landmarks;
+  return interpolateStops(
+    [
+      [0.6, crotch + 40],
+      [1, interpolate(crotch, knee, 0.5)],
+      [1.35, knee],
+      [FULL_LENGTH_ASPECT[style], ankle + 10],
+    ],
+    aspect,
+  );
 }

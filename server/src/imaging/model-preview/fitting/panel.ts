@@ -1,4 +1,4 @@
-import type { PatternPiece } from '../garment/upper-pattern.js';
+import type { PatternPiece } from '../garment/silhouette.js';
 import type { Profile, Side } from '../geometry.js';
 import type { Mannequin } from '../mannequin.js';
 import type { Patch } from '../patch.js';
@@ -45,6 +45,9 @@ export interface FittedGarment {
   /** The body's shading shows through the fabric above this row; below it the fabric hangs free. */
   lastContactRow: number;
 }
+
+/** A garment rests on the shoulders, so only this share of its ease remains there. */
+export const SHOULDER_EASE_SHARE = 0.75;
 
 const HEM_START = 0.93;
 

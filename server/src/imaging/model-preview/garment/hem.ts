@@ -10,11 +10,11 @@ import { createCurve, type Curve } from '../patch.js';
 import type { HalfSilhouette } from './silhouette.js';
 
 /** Weight of the distance from the axis against the row when a corner is located. */
-const CORNER_SLOPE = 0.9;
+export const CORNER_SLOPE = 0.9;
 
 /** Returns where the side seam `sideEdge` meets the hem, searching the rows down to `hemRow`. */
 export function findHemCorner(sideEdge: Profile, topRow: number, hemRow: number): Point {
-  const rows = listRange((topRow + hemRow) / 2, hemRow);
+  const rows = listRange(Math.min((topRow + hemRow) / 2, hemRow - 1), hemRow);
   const y = findBest(rows, (row) => row + CORNER_SLOPE * sideEdge[row]);
   return { x: sideEdge[y], y };
 }

@@ -67,13 +67,12 @@ function traceHalf(half: HalfSilhouette, shoulder: Point, hasSleeves: boolean): 
   };
 }
 
-/** Traces the top of each half up to its entry in `shoulders`; the lines meet on the axis. */
+/** Traces the top of each half up to its shoulder; the lines meet on the axis. */
 export function traceShoulderLines(
-  halves: HalfSilhouette[],
-  shoulders: Point[],
+  outlines: { half: HalfSilhouette; shoulder: Point }[],
   hasSleeves: boolean,
 ): ShoulderLine[] {
-  const lines = halves.map((half, index) => traceHalf(half, shoulders[index], hasSleeves));
+  const lines = outlines.map(({ half, shoulder }) => traceHalf(half, shoulder, hasSleeves));
   const axisRow = computeMean(lines.map(({ curve }) => curve[0].y));
   return lines.map((line) => ({
     ...line,

@@ -1,6 +1,9 @@
+import { createPlane, type Plane } from '../../planes/plane.js';
+import { fillRegion, findRegions } from '../../planes/regions.js';
 import { findBest, listRange, SIDES, type Point, type Profile, type Side } from '../geometry.js';
-import { containsPoint, listComponents, type Region } from './regions.js';
-import { findSymmetryAxis, sampleRegion, type SymmetryAxis } from './symmetry.js';
+import type { Patch } from '../patch.js';
+import { findSymmetryAxis, sampleGarment, type SymmetryAxis } from './symmetry.js';
+import { hasFabricAt, type Texture } from './texture.js';
 
 /** Every silhouette is scaled to about this many rows, so thresholds do not depend on the photo. */
 export const SILHOUETTE_HEIGHT = 200;
@@ -14,15 +17,21 @@ export interface Run {
 /** One side of a straightened garment; x is the distance from its axis of symmetry. */
 export interface HalfSilhouette {
   side: Side;
-  region: Region;
+  region: Plane;
   runsByRow: Run[][];
   /** By row: the end of the outermost run, or 0. */
   outerEdge: Profile;
-  /** By column: the first covered row, or the region's height. */
+  /** By column: the first row of fabric, or the region's height. */
   topEdge: Profile;
   /** By column: the row after the last covered one, or 0. */
   bottomEdge: Profile;
   toTexturePoint: (point: Point) => Point;
+}
+
+/** A region of a garment's photo. */
+export interface PatternPiece {
+  half: HalfSilhouette;
+  patch: Patch;
 }
 
 export interface Silhouette {
@@ -34,6 +43,7 @@ export interface Silhouette {
 /** The extent is measured on a sparse sample, which can miss this fraction of it. */
 const EXTENT_MARGIN = 0.04;
 const MAX_PINHOLE_AREA = 12;
+const MAX_HANGER_THICKNESS = 7;
 
 interface Extent {
   top: number;
@@ -55,45 +65,51 @@ function measureExtent(points: Point[], { origin, angle }: SymmetryAxis): Extent
   };
 }
 
-function listRuns({ width, cells }: Region, row: number): Run[] {
+/** Returns the runs among `count` cells that start at `firstIndex` and are `stride` apart. */
+function listRuns(values: Float32Array, firstIndex: number, stride: number, count: number): Run[] {
   const runs: Run[] = [];
-  for (let x = 0; x < width; x++) {
-    if (cells[row * width + x] === 0) continue;
+  for (let position = 0; position < count; position++) {
+    if (values[firstIndex + position * stride] === 0) continue;
     const lastRun = runs.at(-1);
-    if (lastRun?.end === x) lastRun.end++;
-    else runs.push({ start: x, end: x + 1 });
+    if (lastRun?.end === position) lastRun.end++;
+    else runs.push({ start: position, end: position + 1 });
   }
   return runs;
 }
 
-function fillPinholes(region: Region): void {
-  for (const hole of listComponents(region, 0)) {
-    if (hole.length > MAX_PINHOLE_AREA) continue;
-    for (const index of hole) region.cells[index] = 1;
+/** Returns the start of the first run that is thick enough to be fabric. */
+function findTopRow(runs: Run[], height: number): number {
+  const fabric = runs.find(({ start, end }) => end - start > MAX_HANGER_THICKNESS);
+  return (fabric ?? runs.at(0))?.start ?? height;
+}
+
+function fillPinholes(region: Plane): void {
+  for (const hole of findRegions(region, 0)) {
+    if (hole.length <= MAX_PINHOLE_AREA) fillRegion(region, hole, 1);
   }
 }
 
 function describeHalf(
   side: Side,
-  region: Region,
+  region: Plane,
   toTexturePoint: HalfSilhouette['toTexturePoint'],
 ): HalfSilhouette {
-  const rows = listRange(0, region.height);
-  const columns = listRange(0, region.width);
-  const runsByRow = rows.map((row) => listRuns(region, row));
+  const { width, height, values } = region;
+  const runsByRow = listRange(0, height).map((y) => listRuns(values, y * width, 1, width));
+  const runsByColumn = listRange(0, width).map((x) => listRuns(values, x, width, height));
   return {
     side,
     region,
     runsByRow,
     outerEdge: runsByRow.map((runs) => runs.at(-1)?.end ?? 0),
-    topEdge: columns.map((x) => rows.find((y) => containsPoint(region, x, y)) ?? region.height),
-    bottomEdge: columns.map((x) => rows.findLastIndex((y) => containsPoint(region, x, y)) + 1),
+    topEdge: runsByColumn.map((runs) => findTopRow(runs, height)),
+    bottomEdge: runsByColumn.map((runs) => runs.at(-1)?.end ?? 0),
     toTexturePoint,
   };
 }
 
 function createHalf(
-  source: Region,
+  texture: Texture,
   axis: SymmetryAxis,
   extent: Extent,
   side: Side,
@@ -108,28 +124,27 @@ function createHalf(
     };
   };
   const width = Math.ceil(extent.halfWidth / scale);
-  const cells = new Uint8Array(width * SILHOUETTE_HEIGHT).map((_, index) => {
+  const region = createPlane({ width, height: SILHOUETTE_HEIGHT }, (index) => {
     const { x, y } = toTexturePoint({
       x: (index % width) + 0.5,
       y: Math.floor(index / width) + 0.5,
     });
-    return containsPoint(source, x, y) ? 1 : 0;
+    return hasFabricAt(texture, x, y) ? 1 : 0;
   });
-  const region = { width, height: SILHOUETTE_HEIGHT, cells };
   fillPinholes(region);
   return describeHalf(side, region, toTexturePoint);
 }
 
 const MIN_SAMPLE_COUNT = 50;
 
-/** Straightens `region` and splits it along its axis; null when it is too small to analyze. */
-export function createSilhouette(region: Region): Silhouette | null {
-  const points = sampleRegion(region);
+/** Straightens the garment and splits it along its axis; null when it is too small to analyze. */
+export function createSilhouette(texture: Texture): Silhouette | null {
+  const points = sampleGarment(texture);
   if (points.length < MIN_SAMPLE_COUNT) return null;
-  const axis = findSymmetryAxis(region, points);
+  const axis = findSymmetryAxis(texture, points);
   const extent = measureExtent(points, axis);
   return {
-    halves: SIDES.map((side) => createHalf(region, axis, extent, side)),
+    halves: SIDES.map((side) => createHalf(texture, axis, extent, side)),
     symmetry: axis.overlap,
   };
 }
@@ -140,10 +155,10 @@ export function getLongestRun(runs: Run[]): Run {
 
 /** Returns `half` with everything outside the rows from `firstRow` to `endRow` removed. */
 export function cropRows(half: HalfSilhouette, firstRow: number, endRow: number): HalfSilhouette {
-  const { width, cells } = half.region;
-  const cropped = cells
+  const { width, values } = half.region;
+  const cropped = values
     .slice()
     .fill(0, 0, firstRow * width)
     .fill(0, endRow * width);
-  return describeHalf(half.side, { ...half.region, cells: cropped }, half.toTexturePoint);
+  return describeHalf(half.side, { ...half.region, values: cropped }, half.toTexturePoint);
 }

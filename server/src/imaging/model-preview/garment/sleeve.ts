@@ -1,3 +1,5 @@
+import { interpolate, mapPlane } from '../../planes/plane.js';
+import { findRegions } from '../../planes/regions.js';
 import {
   computeDistance,
   computeMean,
@@ -6,11 +8,11 @@ import {
   type Point,
   type Profile,
 } from '../geometry.js';
-import { createPatch, resampleByLength, smoothCurve, type Curve, type Patch } from '../patch.js';
-import { listComponents } from './regions.js';
-import type { HalfSilhouette } from './silhouette.js';
+import { createPatch, resampleByLength, smoothCurve, type Curve } from '../patch.js';
+import { CORNER_SLOPE } from './hem.js';
+import type { HalfSilhouette, PatternPiece } from './silhouette.js';
 
-export interface Armhole {
+interface Armhole {
   shoulder: Point;
   armpit: Point;
 }
@@ -18,7 +20,10 @@ export interface Armhole {
 /** Lengths are fractions of the torso's half width. */
 const MIN_SLEEVE_WIDTH = 0.3;
 const MIN_SLEEVE_AREA = 0.035;
+/** The cuff is the fabric beyond this fraction of the sleeve's reach. */
 const CUFF_START = 0.75;
+/** A fraction of the sleeve's width, where the cutout may have kept floor beside the torso. */
+const INNER_EDGE_INSET = 0.14;
 const SMOOTHING_RADIUS = 4;
 
 /** Coordinates along the sleeve (y) and across it, towards its outer edge (x). */
@@ -29,13 +34,13 @@ interface SleeveFrame {
 
 /** Returns the fabric outside `sideSeam` that is attached to the armhole. */
 function listSleevePoints(half: HalfSilhouette, sideSeam: Profile, armhole: Armhole): Point[] {
-  const { width, height } = half.region;
+  const { width } = half.region;
   const toPoint = (index: number): Point => ({ x: index % width, y: Math.floor(index / width) });
-  const cells = half.region.cells.map((cell, index) => {
+  const outside = mapPlane(half.region, (value, index) => {
     const { x, y } = toPoint(index);
-    return x >= Math.max(sideSeam[y], y <= armhole.armpit.y ? armhole.shoulder.x : 0) ? cell : 0;
+    return x >= Math.max(sideSeam[y], y <= armhole.armpit.y ? armhole.shoulder.x : 0) ? value : 0;
   });
-  const sleeve = listComponents({ width, height, cells }, 1).find((indices) =>
+  const sleeve = findRegions(outside, 1).find((indices) =>
     indices.some((index) => toPoint(index).y <= armhole.armpit.y),
   );
   return (sleeve ?? []).map(toPoint);
@@ -71,7 +76,7 @@ export function findSleeve(
   half: HalfSilhouette,
   sideSeam: Profile,
   armhole: Armhole,
-): Patch | null {
+): PatternPiece | null {
   const torsoHalfWidth = armhole.armpit.x;
   const points = listSleevePoints(half, sideSeam, armhole);
   if (points.length <= MIN_SLEEVE_AREA * torsoHalfWidth ** 2) return null;
@@ -80,8 +85,8 @@ export function findSleeve(
   const localPoints = points.map(frame.toLocal);
   const slices = measureSlices(localPoints);
   const [shoulder, armpit] = [armhole.shoulder, armhole.armpit].map(frame.toLocal);
-  const outerCorner = findBest(localPoints, ({ x, y }) => y + 0.9 * x);
-  const innerCorner = findBest(localPoints, ({ x, y }) => y - 0.9 * x);
+  const outerCorner = findBest(localPoints, ({ x, y }) => y + CORNER_SLOPE * x);
+  const innerCorner = findBest(localPoints, ({ x, y }) => y - CORNER_SLOPE * x);
 
   const traceEdge = (
     start: Point,
@@ -99,8 +104,14 @@ export function findSleeve(
   };
   // Where the torso hides part of the sleeve, the adjoining fabric stands in for it.
   const minWidth = MIN_SLEEVE_WIDTH * torsoHalfWidth;
-  return createPatch(
-    traceEdge(armpit, innerCorner, (min, max) => Math.min(min + 1, max - minWidth)),
-    traceEdge(shoulder, outerCorner, (_, max) => max),
-  );
+  const getInnerX = (min: number, max: number): number =>
+    Math.min(interpolate(min, max, INNER_EDGE_INSET), max - minWidth);
+  const inner = traceEdge(armpit, innerCorner, getInnerX);
+  return {
+    half,
+    patch: createPatch(
+      inner,
+      traceEdge(shoulder, outerCorner, (_, max) => max),
+    ),
+  };
 }
