@@ -1,4 +1,9 @@
-import { focusManager, QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import {
+  focusManager,
+  QueryClient,
+  QueryClientProvider,
+  type QueryFilters,
+} from '@tanstack/react-query';
 import {
   createContext,
   useContext,
@@ -28,11 +33,14 @@ function createQueryClient(): QueryClient {
 }
 
 function invalidateTables(queryClient: QueryClient, writtenTableNames: ReadonlySet<string>): void {
-  void queryClient.invalidateQueries({
+  const filters: QueryFilters = {
     predicate: ({ meta }) =>
       Array.isArray(meta?.tableNames) &&
       meta.tableNames.some((name) => writtenTableNames.has(name)),
-  });
+  };
+  // Invalidation alone does not restart a first read, whose outdated result would then count as fresh.
+  void queryClient.cancelQueries(filters);
+  void queryClient.invalidateQueries(filters);
 }
 
 /** Give it the user id as `key`, so that no cached query outlives its account. */
