@@ -7,7 +7,7 @@ async function launchWithFullFreeCloset(app: AppDriver) {
   const session = await createAccount('free');
   await fillCloset(session, 50);
   await app.launch(session);
-  await expect(app.page.getByRole('button', { name: 'Spare 4' })).toBeVisible();
+  await expect(app.page.getByText('50 of 50 free items')).toBeVisible();
 }
 
 async function subscribeFromSettings(app: AppDriver) {

@@ -42,6 +42,11 @@ describe('SessionManager', () => {
     expect(await listItems()).toHaveLength(1);
   });
 
+  it('deletes a downloaded export when the session ends', async () => {
+    await manager.signOut();
+    expect(services.fileDownloader.deleteDownloads).toHaveBeenCalled();
+  });
+
   it('returns to sign-in on a 401', async () => {
     expect(await receiveUnauthorized('unauthorized')).toEqual({
       status: 'signedOut',

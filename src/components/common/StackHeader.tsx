@@ -29,10 +29,11 @@ export function StackHeader({
   children,
 }: Props): ReactElement {
   const navigation = useNavigation();
+  const sideStyle = [styles.side, !children && styles.narrowSide];
 
   return (
     <View style={styles.header}>
-      <View style={styles.side}>
+      <View style={sideStyle}>
         <IconButton
           {...LEADING_BUTTONS[leading]}
           iconSize={26}
@@ -50,7 +51,7 @@ export function StackHeader({
           {title}
         </Text>
       )}
-      <View style={[styles.side, styles.actions]}>{children}</View>
+      <View style={[sideStyle, styles.actions]}>{children}</View>
     </View>
   );
 }
@@ -70,6 +71,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     minWidth: 2 * sizes.touchTarget,
   },
+  narrowSide: { minWidth: sizes.touchTarget },
   actions: { justifyContent: 'flex-end' },
   title: { flexShrink: 1 },
 });

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
 import { Screen } from '../common/Screen';
 import { Illustration } from '../illustrations/Illustration';
@@ -12,16 +13,15 @@ interface Props {
 
 export function PaywallSuccess({ isPlanChange, onContinue }: Props): ReactElement {
   return (
-    <Screen>
+    <Screen footer={<Button label="Continue" onPress={onContinue} />}>
       <EmptyState
         illustration={<Illustration variant="suggestions" />}
         title="You have Pleat Plus"
         message={
           isPlanChange
             ? 'A change of plan can take until your next renewal to show.'
-            : 'It works on every device you sign in to.'
+            : 'It works on all your devices.'
         }
-        action={{ label: 'Continue', onPress: onContinue }}
       >
         <PaywallBenefits />
       </EmptyState>

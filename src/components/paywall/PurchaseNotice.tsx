@@ -36,7 +36,7 @@ export function PurchaseNotice({ outcome }: Props): ReactElement | null {
       return (
         <Banner
           tone="danger"
-          message={`That didn't go through. Check your connection and your payment method in ${storeName}, then try again.`}
+          message={`That didn't go through. Check your connection and payment method.`}
         />
       );
     case 'refused':

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 import { createTestServices } from '../../../test/createTestServices';
 import { renderScreen } from '../../../test/renderScreen';
@@ -11,7 +11,7 @@ beforeEach(() => {
 
 async function startExport() {
   await renderScreen('Export', { services });
-  fireEvent.press(await screen.findByRole('button', { name: 'Export' }));
+  await fireEventAsync.press(await screen.findByRole('button', { name: 'Export' }));
 }
 
 function stallDownload() {

@@ -46,7 +46,7 @@ export function ExportScreen(): ReactElement {
           {hasFailed && (
             <Banner
               tone="danger"
-              message="The export didn't finish. Check your connection and this device's free space, then try again."
+              message="The export didn't finish. Check your connection and free space."
             />
           )}
           <Button

@@ -179,6 +179,16 @@ describe('restore', () => {
     expect(await screen.findByText(/no active subscription/)).toBeOnTheScreen();
   });
 
+  it("finishes another account's transaction", async () => {
+    api.handle(PURCHASE_ROUTE, () => createProblemResponse(409, 'purchase_in_use'));
+    await openPaywall();
+
+    await pressButton('Restore purchases');
+
+    await screen.findByRole('alert');
+    expect(services.billing.finish).toHaveBeenCalledWith(STORE_PURCHASE);
+  });
+
   it("explains another account's subscription", async () => {
     api.handle(PURCHASE_ROUTE, () => createProblemResponse(409, 'purchase_in_use'));
     await openPaywall();

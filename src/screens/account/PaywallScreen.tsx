@@ -1,18 +1,17 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '../../components/common/Banner';
 import { Button } from '../../components/common/Button';
 import { FormScreen } from '../../components/common/FormScreen';
 import { StackHeader } from '../../components/common/StackHeader';
-import { Text } from '../../components/common/Text';
-import { CutoutComparison } from '../../components/illustrations/CutoutComparison';
 import { describeReason } from '../../components/paywall/describeReason';
-import { PaywallBenefits } from '../../components/paywall/PaywallBenefits';
+import { PaywallPitch } from '../../components/paywall/PaywallPitch';
 import { PaywallSuccess } from '../../components/paywall/PaywallSuccess';
 import { PlanOptions } from '../../components/paywall/PlanOptions';
 import { PurchaseNotice } from '../../components/paywall/PurchaseNotice';
 import { RenewalTerms } from '../../components/paywall/RenewalTerms';
+import { useIsTablet } from '../../hooks/useIsTablet';
 import { usePurchaseFlow } from '../../hooks/usePurchaseFlow';
 import { useStorePlans } from '../../hooks/useStorePlans';
 import { useSubscription } from '../../hooks/useSubscription';
@@ -20,16 +19,13 @@ import type { ScreenProps } from '../../navigation/routes';
 import type { PaidPlan } from '../../services/Billing';
 import { spacing } from '../../styles/layout';
 
-// In a shorter window the picture would push the prices out of view.
-const MIN_HEIGHT_FOR_PICTURE = 740;
-
 export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): ReactElement {
   const { reason } = route.params;
   const { plan, entitlement } = useSubscription() ?? {};
   const { storePlans, reload } = useStorePlans();
   const { outcome, runningRequest, sendRequest } = usePurchaseFlow();
   const [preferredPlan, setPreferredPlan] = useState<PaidPlan>('yearly');
-  const { height, fontScale } = useWindowDimensions();
+  const isTablet = useIsTablet();
 
   const isChangingPlan = reason === 'changePlan';
   // A pending payment can be approved while this screen is open.
@@ -51,8 +47,21 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): Re
     else if (selectedPlan) sendRequest({ kind: 'purchase', plan: selectedPlan });
   }
 
+  const purchaseAction = (
+    <>
+      {outcome && <PurchaseNotice outcome={outcome} />}
+      <Button
+        label={isUnconfirmed ? 'Retry' : purchaseLabel}
+        isLoading={runningRequest === 'purchase' || runningRequest === 'confirm'}
+        isDisabled={runningRequest === 'restore' || (!selectedPlan && !isUnconfirmed)}
+        onPress={submit}
+      />
+    </>
+  );
+
   return (
     <FormScreen
+      isCentered={isTablet}
       header={
         <StackHeader leading="close">
           <Button
@@ -66,30 +75,9 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): Re
           />
         </StackHeader>
       }
-      footer={
-        <>
-          {outcome && <PurchaseNotice outcome={outcome} />}
-          <Button
-            label={isUnconfirmed ? 'Retry' : purchaseLabel}
-            isLoading={runningRequest === 'purchase' || runningRequest === 'confirm'}
-            isDisabled={runningRequest === 'restore' || (!selectedPlan && !isUnconfirmed)}
-            onPress={submit}
-          />
-        </>
-      }
+      footer={!isTablet && purchaseAction}
     >
-      {height / fontScale >= MIN_HEIGHT_FOR_PICTURE && (
-        <View style={styles.picture}>
-          <CutoutComparison />
-        </View>
-      )}
-      <View style={styles.headline}>
-        <Text role="heading" variant="title">
-          Pleat Plus
-        </Text>
-        <Text color="foregroundMuted">{describeReason(reason, entitlement)}</Text>
-      </View>
-      <PaywallBenefits />
+      <PaywallPitch reasonText={describeReason(reason, entitlement)} />
       <View style={styles.offer}>
         {storePlans?.length === 0 ? (
           <Banner
@@ -106,6 +94,7 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): Re
             onSelect={setPreferredPlan}
           />
         )}
+        {isTablet && purchaseAction}
         <RenewalTerms monthlyJobLimit={entitlement?.monthlyJobLimit} />
       </View>
     </FormScreen>
@@ -113,7 +102,5 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): Re
 }
 
 const styles = StyleSheet.create({
-  picture: { alignSelf: 'center', width: 280 },
-  headline: { gap: spacing.xxs },
   offer: { gap: spacing.sm },
 });

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'drizzle-orm';
-import { describe, expect, vi } from 'vitest';
+import { describe, expect } from 'vitest';
 import {
   buildPieces,
   createCatalogRequest,
@@ -11,6 +11,7 @@ import {
 import { it } from '../../../test/fixtures.js';
 import type { TestServer } from '../../../test/test-server.js';
 import { buildMutation, type TestUser } from '../../../test/test-user.js';
+import { waitUntil } from '../../../test/wait-until.js';
 import { startBackgroundTasks } from '../../background-tasks.js';
 import type { Database } from '../../db/database.js';
 import type { MediaStore } from '../media/stores/media-store.js';
@@ -59,9 +60,9 @@ async function fillAccount(server: TestServer, user: TestUser): Promise<void> {
 async function runFinalPurge({ services }: TestServer): Promise<void> {
   services.clock.advance(MEDIA_PURGE_DELAY_MS);
   const tasks = startBackgroundTasks(services, 0);
-  await vi
-    .waitUntil(async () => (await services.database.$count(mediaPurges)) === 0, 10_000)
-    .finally(() => tasks.stop());
+  await waitUntil(async () => (await services.database.$count(mediaPurges)) === 0, 10_000).finally(
+    () => tasks.stop(),
+  );
 }
 
 describe('DELETE /account', () => {

@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { spacing } from '../../styles/layout';
+import { Text } from '../common/Text';
+import { CutoutComparison } from '../illustrations/CutoutComparison';
+import { PaywallBenefits } from './PaywallBenefits';
+
+interface Props {
+  reasonText: string;
+}
+
+// In a shorter window the picture would push the prices out of view.
+const MIN_HEIGHT_FOR_PICTURE = 740;
+
+export function PaywallPitch({ reasonText }: Props): ReactElement {
+  const { height, fontScale } = useWindowDimensions();
+
+  return (
+    <>
+      {height / fontScale >= MIN_HEIGHT_FOR_PICTURE && (
+        <View style={styles.picture}>
+          <CutoutComparison />
+        </View>
+      )}
+      <View style={styles.headline}>
+        <Text role="heading" variant="title">
+          Pleat Plus
+        </Text>
+        <Text color="foregroundMuted">{reasonText}</Text>
+      </View>
+      <PaywallBenefits />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  picture: { alignSelf: 'center', width: 280 },
+  headline: { gap: spacing.xxs },
+});
