@@ -1,8 +1,8 @@
 import type { Session } from '../src/domain/entities';
+import { getButton } from './support/closet';
 import { requestApi } from './support/devApi';
 import { expect, test } from './support/fixtures';
 import {
-  getButton,
   JOB_WAIT,
   launchWithDemoCloset,
   openTripPlan,

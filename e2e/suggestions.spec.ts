@@ -1,7 +1,7 @@
+import { getButton } from './support/closet';
 import { createAccount } from './support/devApi';
 import { expect, test } from './support/fixtures';
 import {
-  getButton,
   JOB_WAIT,
   launchWithDemoCloset,
   openSuggestions,

@@ -1,6 +1,6 @@
+import { getButton } from '../support/closet';
 import { expect } from '../support/fixtures';
 import {
-  getButton,
   launchWithDemoCloset,
   openTripPlan,
   openWeekPlan,
@@ -15,6 +15,7 @@ scene('plan-proposal', async ({ app, page, capture }) => {
   await capture('plan-week-setup');
 
   await requestPlan(page);
+  await expect(page.getByRole('img', { name: /, / }).locator('img').nth(3)).toBeVisible();
   await capture('plan-week');
 
   await getButton(page, /^Change /)

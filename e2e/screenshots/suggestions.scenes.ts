@@ -1,6 +1,6 @@
+import { getButton } from '../support/closet';
 import { expect } from '../support/fixtures';
 import {
-  getButton,
   JOB_WAIT,
   launchWithDemoCloset,
   openSuggestions,
@@ -31,6 +31,7 @@ scene('suggestions', async ({ app, page, capture }) => {
 
   await getButton(page, 'Next outfit').click();
   await page.getByRole('checkbox', { name: /^Keep/ }).first().click();
+  await expect(page.getByText('Keeping 2')).toBeVisible();
   await capture('suggestions-conflict');
   await page.getByRole('checkbox', { name: /^Keep/ }).first().click();
 

@@ -27,7 +27,7 @@ export function getTopPhoto(): string {
   return photoPath;
 }
 
-export function getButton(page: Page, name: string): Locator {
+export function getButton(page: Page, name: string | RegExp): Locator {
   return page.getByRole('button', { name, exact: true });
 }
 

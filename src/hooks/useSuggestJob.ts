@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { getMessageForCode } from '../api/errorMessages';
 import { useAccount } from '../contexts/AccountContext';
+import { listItemViewsByIds } from '../db/itemRepository';
 import { aiJobs } from '../db/schema';
 import {
   findLatestSuggestJob,
@@ -51,7 +52,16 @@ export function useSuggestJob(scope: SuggestScope): SuggestJobController | undef
     read: (sql) => findLatestSuggestJob(sql, scope),
   });
   const request = useAction(async (inputs: SuggestInputs) => {
-    await account.requestAiJob({ kind: 'suggest', ...scope, ...inputs, temperatureUnit: tempUnit });
+    // The server refuses a seed that was deleted since the user chose it.
+    const seeds = await listItemViewsByIds(account.database.reader, inputs.seedItemIds ?? []);
+    const seedItemIds = seeds.map(({ id }) => id);
+    await account.requestAiJob({
+      kind: 'suggest',
+      ...scope,
+      ...inputs,
+      seedItemIds,
+      temperatureUnit: tempUnit,
+    });
     setHasStarted(true);
   });
   if (latestJob === undefined || !plan) return undefined;

@@ -119,12 +119,12 @@ export function planDays(
   }
 
   // Alternatives need the complete schedule, because they have to fit both adjacent days.
-  return request.days.map((day) => {
+  return request.days.map((day, dayIndex) => {
     const outfit = schedule.get(toDayNumber(day.date));
     if (!outfit) return { date: day.date, options: [] };
     const search = createSearch(closet, day, schedule, request);
     const options = addAlternatives(outfit, OPTION_COUNT, search).map((option) =>
-      createSuggestion(option, search.context, request.temperatureUnit),
+      createSuggestion(option, search.context, request.temperatureUnit, dayIndex),
     );
     return { date: day.date, options };
   });

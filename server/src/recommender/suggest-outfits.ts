@@ -45,7 +45,9 @@ export function suggestOutfits(
       context,
       penalties,
     });
-    return outfits.map((outfit) => createSuggestion(outfit, context, request.temperatureUnit));
+    return outfits.map((outfit, index) =>
+      createSuggestion(outfit, context, request.temperatureUnit, index),
+    );
   }
   return [];
 }

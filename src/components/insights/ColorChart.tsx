@@ -55,7 +55,7 @@ export function ColorChart({ segments, onPress }: Props): ReactElement | null {
                 rx={radii.sm}
                 fill={COLOR_SWATCHES[key]}
                 stroke={colors.foreground}
-                strokeOpacity={0.18}
+                strokeOpacity={0.28}
               />
             </Svg>
             <Text

@@ -93,7 +93,7 @@ export function PlanReview({ header, period, proposals, onStartOver }: Props): R
         description={
           period.trip
             ? `${formatCount(itemCount, 'item')} to pack for ${dayCount}. They go on your packing list.`
-            : 'Change or skip any day. Nothing is saved until you add it.'
+            : 'Change or skip any day before you add it.'
         }
       >
         {period.days.map(renderDay)}

@@ -101,6 +101,7 @@ export function PlanSetup({ header, period, controller }: Props): ReactElement {
           <OccasionChip
             isProminent
             title="Occasion for all days"
+            labelPrefix="All days: "
             occasion={commonOccasion}
             onChange={changeAllOccasions}
           />

@@ -12,6 +12,8 @@ interface Props {
   /** The sheet's title, and the chip's name for screen readers. */
   title: string;
   occasion: Occasion;
+  /** Precedes the occasion on the chip. */
+  labelPrefix?: string;
   isProminent?: boolean;
   onChange: (occasion: Occasion) => void;
 }
@@ -26,7 +28,13 @@ const OCCASION_ICONS: Record<Occasion, IconName> = {
   other: 'dots-horizontal',
 };
 
-export function OccasionChip({ title, occasion, isProminent, onChange }: Props): ReactElement {
+export function OccasionChip({
+  title,
+  occasion,
+  labelPrefix = '',
+  isProminent,
+  onChange,
+}: Props): ReactElement {
   const sheet = useSheet();
 
   return (
@@ -34,7 +42,7 @@ export function OccasionChip({ title, occasion, isProminent, onChange }: Props):
       <Chip
         variant={isProminent ? 'action' : 'dropdown'}
         icon={isProminent ? OCCASION_ICONS[occasion] : undefined}
-        label={OCCASION_LABELS[occasion]}
+        label={labelPrefix + OCCASION_LABELS[occasion]}
         accessibilityLabel={`${title}, ${OCCASION_LABELS[occasion]}`}
         isSelected={isProminent}
         onPress={sheet.open}

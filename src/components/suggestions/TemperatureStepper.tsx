@@ -66,5 +66,5 @@ const useStyles = createThemedStyles((colors) => ({
   column: { gap: spacing.lg },
   stepper: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
   stepButton: { borderRadius: radii.full, backgroundColor: colors.surface },
-  value: { minWidth: 140 },
+  value: { minWidth: 140, paddingHorizontal: spacing.md },
 }));

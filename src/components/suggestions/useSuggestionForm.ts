@@ -54,11 +54,9 @@ export function useSuggestionForm({ job, start }: SuggestJobController): Suggest
   const request = job?.request;
   const [occasion, setOccasion] = useState(request?.days[0].occasion ?? 'casual');
   const [chosenC, setChosenC] = useState(getChosenC(request));
-  const [requestedIds, setSeedIds] = useState(request?.seedItemIds ?? []);
-  const [submittedKey, setSubmittedKey] = useState(getInputKey(occasion, chosenC, requestedIds));
-  // Reading the items drops the ids of deleted ones.
-  const seeds = (useItemsByIds(requestedIds) ?? []).filter(({ id }) => requestedIds.includes(id));
-  const seedIds = seeds.map(({ id }) => id);
+  const [seedIds, setSeedIds] = useState(request?.seedItemIds ?? []);
+  const [submittedKey, setSubmittedKey] = useState(getInputKey(occasion, chosenC, seedIds));
+  const seeds = (useItemsByIds(seedIds) ?? []).filter(({ id }) => seedIds.includes(id));
   const forecast = getWeather(today);
   const getInputWeather = (temperatureC: number | null): DayWeather | null =>
     temperatureC === null ? forecast : createSteadyWeather(temperatureC);
@@ -74,14 +72,13 @@ export function useSuggestionForm({ job, start }: SuggestJobController): Suggest
     seedIds,
     setSeedIds,
     toggleSeed: (itemId) =>
-      setSeedIds(toggleValue(requestedIds, itemId).slice(0, FIELD_LIMITS.seedItemCount)),
+      setSeedIds(toggleValue(seedIds, itemId).slice(0, FIELD_LIMITS.seedItemCount)),
     seedProblem: describeSeedProblem(seeds, ownedCategories),
-    hasChanged: getInputKey(occasion, chosenC, requestedIds) !== submittedKey,
+    hasChanged: getInputKey(occasion, chosenC, seedIds) !== submittedKey,
     submit: (newChosenC = chosenC) => {
       const weather = getInputWeather(newChosenC);
       if (!weather) return;
       setChosenC(newChosenC);
-      setSeedIds(seedIds);
       setSubmittedKey(getInputKey(occasion, newChosenC, seedIds));
       start({ days: [{ date: today, occasion, ...weather }], latitude, seedItemIds: seedIds });
     },

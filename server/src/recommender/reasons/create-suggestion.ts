@@ -23,7 +23,12 @@ function joinSentences(sentences: (string | null)[]): string {
  * One sentence each on style, weather and the user's history. Every sentence reads the function
  * that scored its factor, so it cannot claim what the ranking did not use.
  */
-function createReason(outfit: Outfit, context: ScoringContext, unit: TemperatureUnit): string {
+function createReason(
+  outfit: Outfit,
+  context: ScoringContext,
+  unit: TemperatureUnit,
+  listIndex: number,
+): string {
   const { day } = context;
   const mismatch = describeOccasionMismatch(outfit, day.occasion);
   const style =
@@ -33,23 +38,26 @@ function createReason(outfit: Outfit, context: ScoringContext, unit: Temperature
     describeOccasionFit(outfit, day.occasion) ??
     describeNeutralColors(outfit);
   const weather = describeWeather(outfit, day, unit);
-  const personal = describePairing(outfit, context) ?? describeFreshness(outfit, context);
+  const personal = describeFreshness(outfit, context) ?? describePairing(outfit, context);
 
   const fullReason = joinSentences([style, weather, personal]);
   if (fullReason.length <= MAX_FULL_REASON_LENGTH) return fullReason;
-  return joinSentences([mismatch ?? personal ?? style, weather]);
+  // Alternating keeps the reasons of a list from all starting with the same words.
+  const lead = listIndex % 2 === 0 ? (personal ?? style) : (style ?? personal);
+  return joinSentences([mismatch ?? lead, weather]);
 }
 
 export function createSuggestion(
   outfit: Outfit,
   context: ScoringContext,
   unit: TemperatureUnit,
+  listIndex: number,
 ): Suggestion {
   const sortedOutfit = outfit.toSorted(
     (first, second) => CATEGORIES.indexOf(first.category) - CATEGORIES.indexOf(second.category),
   );
   return {
     itemIds: sortedOutfit.map(({ id }) => id),
-    reason: createReason(sortedOutfit, context, unit),
+    reason: createReason(sortedOutfit, context, unit, listIndex),
   };
 }
