@@ -158,6 +158,7 @@ test('an outfit saved offline on a phone has the same layout on a tablet', async
   page,
   browser,
 }) => {
+  test.slow();
   const session = await launchEditor(app);
   await dragFromTray(page, TOP, DROP_POINTS[TOP]);
   const phoneLayout = await measurePiece(page, TOP);

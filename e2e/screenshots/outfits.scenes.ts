@@ -7,6 +7,7 @@ import { expect } from '../support/fixtures';
 import { getPoint } from '../support/touch';
 import { scene } from './scene';
 
+const THUMBNAIL_TIMEOUT_MS = 90_000;
 const PHOTO_PATH = path.join(ROOT_DIRECTORY, 'assets/icon.png');
 
 scene('outfits-empty', async ({ app, page, capture }) => {
@@ -23,10 +24,16 @@ scene('outfits-list', async ({ app, page, capture }) => {
   await app.launch(await createSession(DEMO_EMAIL));
   await app.openTab('Outfits');
   const card = page.getByRole('button', { name: /^Monday office/ });
-  await expect(card).toBeVisible();
+  // A card shows one image once its pieces are downloaded and flattened.
+  await expect(page.getByRole('button', { name: /^Birthday dinner/ }).locator('img')).toHaveCount(
+    1,
+    { timeout: THUMBNAIL_TIMEOUT_MS },
+  );
   await capture('outfits');
 
   await card.click();
+  await expect(page.getByRole('heading', { name: '5 pieces' })).toBeVisible();
+  await expect.poll(() => page.locator('img:visible').count()).toBeGreaterThanOrEqual(10);
   await capture('outfit');
   await page
     .getByRole('heading', { name: 'Wear history' })
@@ -43,10 +50,10 @@ scene('outfits-editor', async ({ app, page, capture }) => {
   await app.openTab('Outfits');
   await page.getByRole('button', { name: /^Monday office/ }).click();
   await pressButton('Edit outfit');
-  await expect(getCanvas(page)).toBeVisible();
+  await expect(getCanvas(page).locator('img')).toHaveCount(5);
 
   await pressButton('Background');
-  await page.getByRole('radio', { name: 'Sunrise' }).click();
+  await page.getByRole('radio', { name: 'Dusk' }).click();
   await capture('editor-background');
   await pressButton('Done');
   await expect(page.getByRole('dialog')).toBeHidden();
@@ -57,6 +64,7 @@ scene('outfits-editor', async ({ app, page, capture }) => {
   await pressButton('Move, resize or rotate in steps');
   await capture('editor-steps');
   await pressButton('Swap for another item');
+  await expect(page.getByRole('dialog').locator('img')).toHaveCount(6);
   await capture('editor-swap');
   await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
 
@@ -76,6 +84,7 @@ scene('outfits-editor', async ({ app, page, capture }) => {
   await capture('editor-link-error');
   await page.getByLabel('Web address').fill('shop.example/coat');
   await pressButton('Add link');
+  await expect(page.getByText('2 of 6')).toBeVisible();
   await capture('editor-inspiration');
   await pressButton('View inspiration image 2');
   await capture('editor-image-viewer');
@@ -86,6 +95,7 @@ scene('outfits-draft', async ({ app, page, capture }) => {
   await requestApi('/dev/demo-closet', { email: session.user.email });
   await app.launch(session);
   await openNewOutfit(app);
+  await expect(page.getByTestId('item-tray').locator('img').nth(3)).toBeVisible();
   await capture('editor-new');
 
   await page.getByTestId('item-tray').getByRole('checkbox').first().click();
@@ -94,5 +104,32 @@ scene('outfits-draft', async ({ app, page, capture }) => {
   await page.reload();
   await app.openTab('Outfits');
   await expect(page.getByText('You have an unsaved outfit.')).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Monday office/ }).locator('img')).toHaveCount(1, {
+    timeout: THUMBNAIL_TIMEOUT_MS,
+  });
   await capture('outfits-free-draft');
+});
+
+scene('outfits-missing-piece', async ({ app, page, capture }) => {
+  const session = await createAccount('yearly');
+  await requestApi('/dev/demo-closet', { email: session.user.email });
+  await app.launch(session);
+  await app.openTab('Outfits');
+  await page.getByRole('button', { name: /^Monday office/ }).click();
+  await page.getByRole('button', { name: 'Top-handle bag' }).click();
+  await page.getByRole('button', { name: 'More actions' }).last().click();
+  await page.getByRole('button', { name: /^Delete/ }).click();
+  await app.answerDialog('Delete');
+
+  await page
+    .getByRole('button', { name: 'Replace' })
+    .evaluate((button) => button.scrollIntoView({ block: 'center' }));
+  await capture('outfit-missing-piece');
+  await page.getByRole('button', { name: 'Back' }).click();
+  await capture('outfits-missing-piece');
+
+  await page.getByRole('radio', { name: /^Formal/ }).click();
+  await page.getByRole('button', { name: /^Filter by collection/ }).click();
+  await page.getByRole('radio', { name: 'Summer favorites' }).click();
+  await capture('outfits-no-results');
 });

@@ -16,7 +16,7 @@ export async function openNewOutfit(app: AppDriver): Promise<void> {
 }
 
 /** Searches the tray for the item and returns its tile. */
-export async function findTrayTile(page: Page, itemName: string): Promise<Locator> {
+async function findTrayTile(page: Page, itemName: string): Promise<Locator> {
   const searchField = page.getByRole('searchbox', { name: 'Search your closet' });
   if (!(await searchField.isVisible()))
     await page.getByRole('button', { name: 'Search your closet' }).click();

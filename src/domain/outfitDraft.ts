@@ -1,6 +1,7 @@
 import { arrangePieces } from './canvas/arrange';
 import type { CanvasItem } from './canvas/geometry';
 import { sortByLayer } from './canvas/pieces';
+import { getChangedFields } from './changedFields';
 import type { Background, Outfit } from './entities';
 import type { MutationInput } from './mutations/mutation';
 import { createCopyName, createDefaultOutfitName } from './outfitName';
@@ -8,18 +9,17 @@ import { createCopyName, createDefaultOutfitName } from './outfitName';
 /** The `tile` color of the light theme. A background is stored, so it ignores the color scheme. */
 export const DEFAULT_BACKGROUND: Background = { type: 'color', value: '#f2f0e8' };
 
-const DETAIL_FIELD_NAMES = [
-  'name',
-  'occasion',
-  'tempMinC',
-  'tempMaxC',
-  'inspirationImages',
-  'shoppingLinks',
-  'modelPreviewKey',
-  'modelPreviewItemIds',
-] as const;
-
-export type OutfitDetails = Pick<Outfit, (typeof DETAIL_FIELD_NAMES)[number]>;
+export type OutfitDetails = Pick<
+  Outfit,
+  | 'name'
+  | 'occasion'
+  | 'tempMinC'
+  | 'tempMaxC'
+  | 'inspirationImages'
+  | 'shoppingLinks'
+  | 'modelPreviewKey'
+  | 'modelPreviewItemIds'
+>;
 export type ModelPreviewFields = Pick<Outfit, 'modelPreviewKey' | 'modelPreviewItemIds'>;
 export type Canvas = Pick<Outfit, 'background' | 'pieces'>;
 
@@ -135,11 +135,7 @@ function hasCanvasChanged(draft: OutfitDraft): boolean {
 }
 
 function getChangedDetails(draft: OutfitDraft): Partial<OutfitDetails> {
-  const baseDetails = getBaseContent(draft).details;
-  const changedNames = DETAIL_FIELD_NAMES.filter(
-    (name) => JSON.stringify(draft.details[name]) !== JSON.stringify(baseDetails[name]),
-  );
-  return Object.fromEntries(changedNames.map((name) => [name, draft.details[name]]));
+  return getChangedFields(getBaseContent(draft).details, draft.details);
 }
 
 export function hasUnsavedChanges(draft: OutfitDraft): boolean {

@@ -6,7 +6,7 @@ const MINUS_SIGN = '\u2212';
 const WHOLE_NUMBER = /^-?\d{1,3}$/;
 
 /** Returns `celsius` in whole degrees of `unit`. */
-export function convertFromCelsius(celsius: number, unit: TemperatureUnit): number {
+function convertFromCelsius(celsius: number, unit: TemperatureUnit): number {
   // Adding 0 turns the -0 that rounding can produce into 0.
   return Math.round(unit === 'F' ? (celsius * 9) / 5 + 32 : celsius) + 0;
 }

@@ -61,11 +61,17 @@ export function useDraftPersistence({ draft, items }: DraftState): DraftPersiste
     if (!isAllowed) return;
 
     const stamp = { canvasRevision: account.createId(), createdAt: clock.now().toISOString() };
-    await account.edit(async ({ mutate, transaction }) => {
-      await mutate(...createSaveMutations(savedDraft, items, stamp));
-      await deleteDraft(transaction, draft.outfitId);
-    });
+    // Set first, so that no draft is queued behind the transaction that deletes it.
     isClosing.current = true;
+    try {
+      await account.edit(async ({ mutate, transaction }) => {
+        await mutate(...createSaveMutations(savedDraft, items, stamp));
+        await deleteDraft(transaction, draft.outfitId);
+      });
+    } catch (error) {
+      isClosing.current = false;
+      throw error;
+    }
     haptics.play('success');
     showToast({ message: 'Outfit saved' });
     allowLeaving();

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import {
   GRADIENT_BACKGROUNDS,
@@ -28,7 +28,8 @@ interface Props {
   onPickPhoto: () => void;
 }
 
-const PREVIEW_WIDTH = 150;
+/** The height of the preview as a share of the window's. */
+const PREVIEW_SHARE = 0.2;
 const SWATCH_COLUMN_COUNT = 6;
 
 export function BackgroundSheet({
@@ -39,6 +40,7 @@ export function BackgroundSheet({
   onPickPhoto,
 }: Props): ReactElement {
   const styles = useStyles();
+  const previewHeight = useWindowDimensions().height * PREVIEW_SHARE;
 
   function renderSwatches(title: string, options: BackgroundOption[]): ReactElement {
     return (
@@ -74,7 +76,12 @@ export function BackgroundSheet({
       title="Background"
       footer={<Button label="Done" onPress={controller.close} />}
     >
-      <OutfitDrawing {...canvas} items={items} photoSize="thumbnail" style={styles.preview} />
+      <OutfitDrawing
+        {...canvas}
+        items={items}
+        photoSize="thumbnail"
+        style={[styles.preview, { height: previewHeight }]}
+      />
       {renderSwatches('Color', SOLID_BACKGROUNDS)}
       {renderSwatches('Gradient', GRADIENT_BACKGROUNDS)}
       <Button
@@ -88,7 +95,7 @@ export function BackgroundSheet({
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  preview: { alignSelf: 'center', width: PREVIEW_WIDTH, borderRadius: radii.md },
+  preview: { alignSelf: 'center', borderRadius: radii.md },
   swatches: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.xs },
   cell: { alignItems: 'center', width: `${Math.floor(100 / SWATCH_COLUMN_COUNT)}%`, flexGrow: 1 },
   ring: {

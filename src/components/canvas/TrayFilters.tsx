@@ -72,5 +72,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: GUTTER,
   },
   search: { flex: 1 },
-  searchButton: { marginLeft: -spacing.sm, marginRight: -spacing.xs },
+  searchButton: { alignSelf: 'center', marginLeft: -spacing.sm, marginRight: -spacing.xs },
 });

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { sql } from 'drizzle-orm';
 
 import { createTestServices } from '../../../test/createTestServices';
 import {
@@ -125,6 +126,33 @@ describe('saving', () => {
       type: 'outfit.create',
       rowId: expect.not.stringMatching(outfit.id),
     });
+  });
+
+  it('omits the piece of an item that was deleted during the edit', async () => {
+    const { account } = await renderEditor({ itemIds: [shirt.id, jeans.id] }, { data: { items } });
+    await act(() => account.mutate({ type: 'item.delete', rowId: jeans.id, args: {} }));
+    await waitFor(() =>
+      expect(screen.queryByRole('button', { name: 'Jeans on canvas' })).toBeNull(),
+    );
+
+    await saveOutfit();
+
+    const [, creation] = await listOutboxMutations(account);
+    expect(creation.args).toMatchObject({ pieces: [{ itemId: shirt.id }] });
+  });
+
+  it('keeps the editor open and reports a failed write', async () => {
+    const { account } = await renderEditor({ itemIds: [shirt.id] }, { data: { items } });
+    await account.database.write((transaction) =>
+      transaction.run(
+        sql`create trigger full_disk before insert on outbox begin select raise(abort, 'database or disk is full'); end`,
+      ),
+    );
+
+    await pressButton('Save');
+
+    expect(await screen.findByText(/out of storage/)).toBeOnTheScreen();
+    expect(await findPiece('Shirt')).toBeOnTheScreen();
   });
 
   it('opens the Paywall when the free outfits are used up', async () => {

@@ -15,6 +15,7 @@ import { OutfitGrid } from '../../components/outfits/OutfitGrid';
 import type { Occasion } from '../../domain/entities';
 import { useAction } from '../../hooks/useAction';
 import { useCollections } from '../../hooks/useCollections';
+import { useIsTablet } from '../../hooks/useIsTablet';
 import { useOutfits } from '../../hooks/useOutfits';
 import { usePlan } from '../../hooks/usePlan';
 import { usePlanGate } from '../../hooks/usePlanGate';
@@ -22,9 +23,12 @@ import { useConnectionStatus, useHasSyncedOnce } from '../../hooks/useSyncStatus
 import type { ScreenProps } from '../../navigation/routes';
 import { FLOATING_BUTTON_CLEARANCE, GUTTER, spacing } from '../../styles/layout';
 
+const TABLET_CARD_WIDTH = 200;
+
 export function OutfitsScreen({ navigation }: ScreenProps<'Outfits'>): ReactElement {
   const gate = usePlanGate();
   const plan = usePlan();
+  const isTablet = useIsTablet();
   const hasSyncedOnce = useHasSyncedOnce();
   const { isOffline } = useConnectionStatus();
   const [occasion, setOccasion] = useState<Occasion>();
@@ -57,6 +61,7 @@ export function OutfitsScreen({ navigation }: ScreenProps<'Outfits'>): ReactElem
       return (
         <OutfitGrid
           outfits={isLoading ? undefined : outfits}
+          minCardWidth={isTablet ? TABLET_CARD_WIDTH : undefined}
           paddingBottom={FLOATING_BUTTON_CLEARANCE}
           onPress={(outfitId) => navigation.navigate('Outfit', { outfitId })}
         />
@@ -81,8 +86,9 @@ export function OutfitsScreen({ navigation }: ScreenProps<'Outfits'>): ReactElem
   return (
     <Screen
       floatingAction={
-        !isLoading &&
-        !isEmpty && <FloatingButton label="New outfit" onPress={() => createOutfit.run()} />
+        Boolean(outfits?.length) && (
+          <FloatingButton label="New outfit" onPress={() => createOutfit.run()} />
+        )
       }
     >
       <TabHeader title="Outfits">
@@ -116,6 +122,6 @@ export function OutfitsScreen({ navigation }: ScreenProps<'Outfits'>): ReactElem
 }
 
 const styles = StyleSheet.create({
-  headerAction: { flexShrink: 1, marginRight: spacing.sm },
+  headerAction: { maxWidth: '56%', marginRight: spacing.sm },
   banner: { marginHorizontal: GUTTER, marginBottom: spacing.sm },
 });

@@ -78,6 +78,16 @@ describe('outfit.update', () => {
 });
 
 describe('outfit.setThumbnail', () => {
+  it('is ignored without a rejection when the outfit is deleted', async ({ user }) => {
+    const outfitId = await createOutfit(user);
+    await user.mutate('outfit.delete', outfitId, {});
+    const args = { thumbnailKey: null, thumbnailSignature: 'signature' };
+
+    expect(await user.mutate('outfit.setThumbnail', outfitId, args)).toMatchObject({
+      status: 'applied',
+    });
+  });
+
   it('rejects an unknown media key', async ({ user }) => {
     const args = { thumbnailKey: UNKNOWN_KEY, thumbnailSignature: 'signature' };
 

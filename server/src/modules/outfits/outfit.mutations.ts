@@ -2,7 +2,12 @@ import { matchRow } from '../../db/owned-rows.js';
 import { assertCanCreate, assertCanEdit } from '../billing/plan-limits.js';
 import { items } from '../items/item.table.js';
 import { MutationRejection, type MutationHandlers } from '../sync/mutation-handler.js';
-import { assertMediaExists, filterLiveReferences, isAlreadyCreated } from '../sync/row-checks.js';
+import {
+  assertMediaExists,
+  filterLiveReferences,
+  isAlreadyCreated,
+  isRowDeleted,
+} from '../sync/row-checks.js';
 import type { UserTransaction } from '../sync/user-transaction.js';
 import { writeCanvas } from './outfit-canvas.js';
 import { deleteOutfit, getOutfit } from './outfit.repository.js';
@@ -62,6 +67,8 @@ export const outfitMutationHandlers: MutationHandlers<'outfit'> = {
 
   // A thumbnail is not an edit, so a read-only outfit accepts it.
   async 'outfit.setThumbnail'(context, { rowId, args }) {
+    // The app renders thumbnails by itself, and the user could do nothing about a rejected one.
+    if (await isRowDeleted(context, 'outfit', outfits, rowId)) return;
     await getOutfit(context, rowId);
     await assertMediaExists(context, [args.thumbnailKey]);
     await context.transaction

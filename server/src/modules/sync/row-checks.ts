@@ -39,6 +39,16 @@ async function findExistingIds(
   return rows.map((row) => row.id);
 }
 
+export async function isRowDeleted(
+  context: UserTransaction,
+  entity: Entity,
+  table: OwnedTable,
+  id: string,
+): Promise<boolean> {
+  if ((await findExistingIds(context, table, [id])).length > 0) return false;
+  return (await findDeletedIds(context, entity, [id])).length > 0;
+}
+
 async function assertNotDeleted(
   context: UserTransaction,
   entity: Entity,
