@@ -139,6 +139,8 @@ test.describe('in Pacific/Honolulu', () => {
   test.use({ timezoneId: 'Pacific/Honolulu' });
 
   test('the purchase date 2027-03-01 shows as 1 March', async ({ app, page }) => {
+    // A purchase date cannot lie in the future.
+    await page.clock.install({ time: '2027-03-10T12:00:00Z' });
     await launchWithTwoOutfits(app);
     await editItem(page, 'Boots');
 

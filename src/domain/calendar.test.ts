@@ -27,8 +27,8 @@ it('shifts January back into the previous year', () => {
 });
 
 it.each([
-  ['2027-05-01', 'May'],
-  ['2028-05-01', 'May 2028'],
+  ['2027-08-01', 'August'],
+  ['2028-08-01', 'Aug 2028'],
 ])('titles %s "%s" in 2027', (monthStart, title) => {
   expect(formatMonthTitle(monthStart, '2027-01-10', 'en-GB')).toBe(title);
 });

@@ -41,11 +41,8 @@ export function buildMonthWeeks(monthStart: string, firstWeekday: number): (stri
   );
 }
 
-/** Formats `January`, and `January 2028` outside the year of `today`. */
+/** Formats `January`, and `Jan 2028` outside the year of `today`. */
 export function formatMonthTitle(monthStart: string, today: string, languageTag: string): string {
-  return formatCalendarDate(
-    monthStart,
-    { month: 'long', ...getYearOption(monthStart, today) },
-    languageTag,
-  );
+  const { year } = getYearOption(monthStart, today);
+  return formatCalendarDate(monthStart, { month: year ? 'short' : 'long', year }, languageTag);
 }

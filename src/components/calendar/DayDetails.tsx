@@ -28,13 +28,15 @@ export function DayDetails({ day, weather, onChooseOutfit, onOpenOutfit }: Props
   return (
     <View style={styles.details}>
       {weather && (
-        <View style={styles.weather}>
-          <WeatherChip day={weather} unit={tempUnit} />
-          {weather.destinationName && (
-            <Text variant="detail" color="foregroundMuted">
-              in {weather.destinationName}
-            </Text>
-          )}
+        <View>
+          <View style={styles.weather}>
+            <WeatherChip day={weather} unit={tempUnit} />
+            {weather.destinationName && (
+              <Text variant="detail" color="foregroundMuted">
+                in {weather.destinationName}
+              </Text>
+            )}
+          </View>
           {weather.staleSince && <UpdatedMarker fetchedAt={weather.staleSince} />}
         </View>
       )}

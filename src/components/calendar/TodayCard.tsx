@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { isDayWorn, type CalendarDay } from '../../db/calendarRepository';
 import { formatCount } from '../../domain/text';
@@ -23,14 +23,19 @@ interface Props {
   onChooseOutfit: () => void;
 }
 
+/** On a narrower window the outfit's name needs the room. */
+const MIN_WIDTH_FOR_PICTURE = 360;
+
 export function TodayCard({ day, weather, onOpen, onChooseOutfit }: Props): ReactElement {
   const styles = useStyles();
+  const { width } = useWindowDimensions();
   const { tempUnit } = useProfile();
   const { markWorn } = useDayActions();
   const { date, outfit, wornItemIds } = day;
   const isWorn = isDayWorn(day);
   const caption = weather ? `Today · ${describeWeather(weather, tempUnit)}` : 'Today';
-  const title = outfit?.name ?? (isWorn ? formatCount(wornItemIds.length, 'item') : 'Nothing planned');
+  const title =
+    outfit?.name ?? (isWorn ? formatCount(wornItemIds.length, 'item') : 'Nothing planned');
 
   function renderAction(): ReactElement {
     if (isWorn) return <WornBadge style={styles.badge} />;
@@ -58,7 +63,9 @@ export function TodayCard({ day, weather, onOpen, onChooseOutfit }: Props): Reac
   return (
     <View style={styles.card}>
       <FadingPressable aria-label={`${caption}, ${title}`} onPress={onOpen} style={styles.summary}>
-        {outfit && <OutfitImage outfit={outfit} style={styles.picture} />}
+        {outfit && width >= MIN_WIDTH_FOR_PICTURE && (
+          <OutfitImage outfit={outfit} style={styles.picture} />
+        )}
         <View style={styles.texts}>
           <Text
             variant="caption"

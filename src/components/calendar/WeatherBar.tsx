@@ -13,7 +13,7 @@ import { UpdatedMarker } from '../weather/UpdatedMarker';
 
 interface Props {
   weather: CalendarWeather;
-  /** The actions at the end of the row. */
+  /** The action at the end of the row. */
   children: ReactNode;
 }
 

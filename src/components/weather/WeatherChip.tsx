@@ -54,7 +54,9 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'center',
-    columnGap: spacing.xxs,
+    columnGap: 1,
+    // Reaches over the day's border, so that `20/14` stays on one line at 320 pt.
+    marginHorizontal: -spacing.xxs,
   },
   compactText: { fontSize: 11, lineHeight: 14, letterSpacing: -0.3 },
   fullChip: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },

@@ -93,20 +93,22 @@ export function CalendarScreen({ navigation }: ScreenProps<'Calendar'>): ReactEl
           </TabHeader>
           <ScrollView>
             <WeatherBar weather={weather}>
-              {monthStart !== currentMonth && (
+              {monthStart === currentMonth ? (
                 <Chip
                   variant="action"
+                  icon="creation"
+                  label="Plan my week"
+                  onPress={() => navigation.navigate('PlanProposal')}
+                />
+              ) : (
+                <Chip
+                  variant="action"
+                  icon="calendar-today"
                   label="Today"
                   accessibilityLabel="Go to today"
                   onPress={returnToToday}
                 />
               )}
-              <Chip
-                variant="action"
-                icon="creation"
-                label="Plan my week"
-                onPress={() => navigation.navigate('PlanProposal')}
-              />
             </WeatherBar>
             <MonthSwiper onSwipe={changeMonth}>
               <MonthGrid
