@@ -1,6 +1,6 @@
 import { count, eq, max, sql as fragment } from 'drizzle-orm';
 import { computeInsights, type InsightItem, type Insights } from '../domain/insights';
-import { listItemViewsByIds, NEWEST_ITEMS_FIRST, type ItemView } from './itemRepository';
+import { listItemViewsByIds, type ItemView } from './itemRepository';
 import type { Sql } from './LocalDatabase';
 import { items, wearRecords } from './schema';
 
@@ -11,8 +11,8 @@ export interface InsightsView extends Insights {
   worstValue: ItemView[];
 }
 
-/** Reads only the columns that the statistics use, because it reads every item. */
-function listInsightItems(sql: Sql): Promise<InsightItem[]> {
+/** Reads one JSON text, which SQLite builds off the JavaScript thread, not thousands of rows. */
+async function listInsightItems(sql: Sql): Promise<InsightItem[]> {
   const wear = sql
     .select({
       itemId: wearRecords.itemId,
@@ -22,20 +22,23 @@ function listInsightItems(sql: Sql): Promise<InsightItem[]> {
     .from(wearRecords)
     .groupBy(wearRecords.itemId)
     .as('wear');
-  return sql
+  const itemJson = fragment`json_object(
+    'id', ${items.id},
+    'category', ${items.category},
+    'colorNames', json(${items.colorNames}),
+    'seasons', json(${items.seasons}),
+    'price', ${items.price},
+    'currency', ${items.currency},
+    'wearCount', coalesce(${wear.wearCount}, 0),
+    'lastWornDate', ${wear.lastWornDate}
+  )`;
+  const [{ json }] = await sql
     .select({
-      id: items.id,
-      category: items.category,
-      colorNames: items.colorNames,
-      seasons: items.seasons,
-      price: items.price,
-      currency: items.currency,
-      wearCount: fragment<number>`coalesce(${wear.wearCount}, 0)`,
-      lastWornDate: wear.lastWornDate,
+      json: fragment<string>`json_group_array(${itemJson} order by ${items.createdAt} desc)`,
     })
     .from(items)
-    .leftJoin(wear, eq(wear.itemId, items.id))
-    .orderBy(...NEWEST_ITEMS_FIRST);
+    .leftJoin(wear, eq(wear.itemId, items.id));
+  return JSON.parse(json);
 }
 
 export async function readInsights(
@@ -44,11 +47,19 @@ export async function readInsights(
   today: string,
 ): Promise<InsightsView> {
   const insights = computeInsights(await listInsightItems(sql), mainCurrency, today);
+  const { wearCountRanking, costPerWearRanking } = insights;
+  const rankedIds = [wearCountRanking, costPerWearRanking].flatMap(({ highest, lowest }) => [
+    ...highest,
+    ...lowest,
+  ]);
+  const rankedItems = await listItemViewsByIds(sql, rankedIds);
+  const getItems = (itemIds: string[]): ItemView[] =>
+    itemIds.flatMap((itemId) => rankedItems.find(({ id }) => id === itemId) ?? []);
   return {
     ...insights,
-    mostWorn: await listItemViewsByIds(sql, insights.wearCountRanking.highest),
-    leastWorn: await listItemViewsByIds(sql, insights.wearCountRanking.lowest),
-    bestValue: await listItemViewsByIds(sql, insights.costPerWearRanking.lowest),
-    worstValue: await listItemViewsByIds(sql, insights.costPerWearRanking.highest),
+    mostWorn: getItems(wearCountRanking.highest),
+    leastWorn: getItems(wearCountRanking.lowest),
+    bestValue: getItems(costPerWearRanking.lowest),
+    worstValue: getItems(costPerWearRanking.highest),
   };
 }

@@ -45,28 +45,22 @@ const MAIN_CURRENCY_BANDS = ['under25', 'from25', 'from100', 'from250'] as const
 /** Prices have at most three decimals, so their sum in thousandths is an exact integer. */
 const PRICE_SCALE = 1000;
 
-/** An item counts once for each distinct key that `getKeys` returns. */
 function countByKey<Key>(
   items: readonly InsightItem[],
   keys: readonly Key[],
-  getKeys: (item: InsightItem) => readonly Key[],
+  hasKey: (item: InsightItem, key: Key) => boolean,
 ): Segment<Key>[] {
-  const counts = new Map<Key, number>();
-  for (const item of items) {
-    for (const key of new Set(getKeys(item))) counts.set(key, (counts.get(key) ?? 0) + 1);
-  }
-  return keys.map((key) => ({ key, count: counts.get(key) ?? 0 }));
+  return keys.map((key) => ({ key, count: items.filter((item) => hasKey(item, key)).length }));
 }
 
 function sortByCount<Key>(segments: Segment<Key>[]): Segment<Key>[] {
   return segments.filter(({ count }) => count > 0).sort((a, b) => b.count - a.count);
 }
 
-function findPriceBands({ price }: InsightItem): PriceBand[] {
-  return MAIN_CURRENCY_BANDS.filter((band) => {
-    const { min, max } = PRICE_BAND_RANGES[band];
-    return Number(price) >= min && Number(price) < max;
-  });
+function isInPriceBand({ price }: InsightItem, band: keyof typeof PRICE_BAND_RANGES): boolean {
+  const { min, max } = PRICE_BAND_RANGES[band];
+  const amount = Number(price);
+  return amount >= min && amount < max;
 }
 
 function rankByWearCount(items: readonly InsightItem[]): Ranking {
@@ -111,11 +105,17 @@ export function computeInsights(
     recentlyWornCount: items.filter(
       ({ lastWornDate }) => lastWornDate !== null && lastWornDate >= firstRecentDate,
     ).length,
-    categories: sortByCount(countByKey(items, CATEGORIES, ({ category }) => [category])),
-    colors: sortByCount(countByKey(items, COLOR_NAMES, ({ colorNames }) => colorNames)),
-    seasons: countByKey(items, SEASONS, ({ seasons }) => (seasons.length > 0 ? seasons : SEASONS)),
+    categories: sortByCount(countByKey(items, CATEGORIES, ({ category }, key) => category === key)),
+    colors: sortByCount(
+      countByKey(items, COLOR_NAMES, ({ colorNames }, key) => colorNames.includes(key)),
+    ),
+    seasons: countByKey(
+      items,
+      SEASONS,
+      ({ seasons }, key) => seasons.length === 0 || seasons.includes(key),
+    ),
     priceBands: [
-      ...countByKey(valuedItems, MAIN_CURRENCY_BANDS, findPriceBands),
+      ...countByKey(valuedItems, MAIN_CURRENCY_BANDS, isInPriceBand),
       ...sortByCount([{ key: 'otherCurrency' as const, count: otherCurrencyCount }]),
     ],
     wearCountRanking: rankByWearCount(items),
