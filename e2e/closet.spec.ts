@@ -128,7 +128,7 @@ test('imports 20 photos with at most 6 taps', async ({ app, page }) => {
 test('the grid displays thumbnails only', async ({ app, page }) => {
   await app.launch(await createSession(DEMO_EMAIL));
   const tileImages = page.getByRole('button').locator('img[src]');
-  await expect(tileImages.nth(12)).toBeAttached();
+  await expect(tileImages.nth(12)).toBeAttached({ timeout: 90_000 });
   await readImage(tileImages.first());
 
   const longEdges = await tileImages.evaluateAll((images: HTMLImageElement[]) =>

@@ -1,6 +1,10 @@
-// react-native-web ignores `thumbColor` while a switch is on, and paints the thumb teal.
-const PREVIEW_CSS = 'div:has(+ input[role="switch"]) { background-color: white !important; }';
+const PREVIEW_RULES = [
+  // react-native-web ignores `thumbColor` while a switch is on, and paints the thumb teal.
+  'div:has(+ input[role="switch"]) { background-color: white !important; }',
+  // A covered screen keeps its layout on a phone. Without one, its lists lose their scroll position.
+  '[aria-hidden="true"][style*="display: none"] { display: flex !important; visibility: hidden; }',
+];
 
 export function applyPreviewStyles(): void {
-  document.head.appendChild(document.createElement('style')).textContent = PREVIEW_CSS;
+  document.head.appendChild(document.createElement('style')).textContent = PREVIEW_RULES.join('\n');
 }

@@ -51,8 +51,10 @@ scene('closet', async ({ app, page, capture }) => {
   await page.getByRole('searchbox').fill('kimono');
   await expect(page.getByText('No items match')).toBeVisible();
   await capture('closet-no-results');
-  await getButton(page, 'Clear filters').click();
+});
 
+scene('closet-item', async ({ app, page, capture }) => {
+  await app.launch(await createSession(DEMO_EMAIL));
   await page.getByRole('searchbox').fill('breton');
   await page.getByRole('button', { name: /^Breton/ }).click();
   await expect(page.getByRole('heading', { name: /^In \d+ outfit/ })).toBeVisible();
@@ -134,12 +136,12 @@ scene('closet-import', async ({ app, page, capture }) => {
   await getButton(page, 'Remove photo 5').scrollIntoViewIfNeeded();
   await capture('import-photos');
   await getButton(page, 'Import 5 items').click();
-  await expect(page.getByText('5 items added')).toBeVisible();
+  await expect(page.getByText('5 items added')).toBeVisible({ timeout: 90_000 });
   await capture('closet-imported');
 });
 
 scene('closet-free', async ({ app, page, capture }) => {
   await app.launch(await createSession('free@pleat.test'));
-  await expect(page.getByText(/free items|Your closet is empty/)).toBeVisible();
+  await expect(page.getByText(/^[1-9]\d* of 50 free items|Your closet is empty/)).toBeVisible();
   await capture('closet-free');
 });

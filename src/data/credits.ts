@@ -21,6 +21,16 @@ export const CREDIT_SECTIONS: { title: string; credits: Credit[] }[] = [
     ],
   },
   {
+    title: 'Currencies',
+    credits: [
+      {
+        title: 'Unicode CLDR',
+        description: 'Currency names, under the Unicode License.',
+        url: 'https://cldr.unicode.org/',
+      },
+    ],
+  },
+  {
     title: 'AI features',
     credits: [
       {

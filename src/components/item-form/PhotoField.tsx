@@ -52,7 +52,7 @@ export function PhotoField({ draft, savedPhotoKey }: Props): ReactElement {
       )}
       {!draft.error && !savedPhotoKey && (
         <Text variant="caption" color="foregroundMuted" align="center">
-          Tip: lay it flat in daylight, on a plain, contrasting surface.
+          Tip: lay it flat on a plain, contrasting surface.
         </Text>
       )}
     </View>

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
 import { useServices } from '../../contexts/ServicesContext';
 import { FULL_CROP, type Crop } from '../../domain/crop';
@@ -8,8 +8,7 @@ import type { PhotoDraft, PhotoSource } from '../../hooks/usePhotoDraft';
 import { usePhotoPermission } from '../../hooks/usePhotoPermission';
 import { useSheet } from '../../hooks/useSheet';
 import type { EncodedPhoto } from '../../services/PhotoProcessor';
-import { spacing } from '../../styles/layout';
-import { Chip } from '../common/Chip';
+import { CanvasActionBar } from '../canvas/CanvasActionBar';
 import { OptionSheet } from '../common/OptionSheet';
 import { Sheet } from '../common/Sheet';
 import { PhotoPermissionSheet } from '../items/PhotoPermissionSheet';
@@ -56,27 +55,28 @@ export function PhotoTools({ draft }: { draft: PhotoDraft }): ReactElement {
   }
 
   return (
-    <View style={styles.tools}>
-      <Chip
-        variant="action"
-        icon="camera-retake-outline"
-        label="Replace"
-        accessibilityLabel="Replace photo"
-        onPress={replaceSheet.open}
-      />
-      <Chip
-        variant="action"
-        icon="rotate-right"
-        label="Rotate"
-        isDisabled={isUnreadable}
-        onPress={draft.rotate}
-      />
-      <Chip
-        variant="action"
-        icon="crop"
-        label="Crop"
-        isDisabled={isUnreadable}
-        onPress={() => openCropSheet.run()}
+    <View>
+      <CanvasActionBar
+        actions={[
+          {
+            icon: 'camera-retake-outline',
+            label: 'Replace',
+            accessibilityLabel: 'Replace photo',
+            onPress: replaceSheet.open,
+          },
+          {
+            icon: 'rotate-right',
+            label: 'Rotate',
+            isDisabled: isUnreadable,
+            onPress: draft.rotate,
+          },
+          {
+            icon: 'crop',
+            label: 'Crop',
+            isDisabled: isUnreadable,
+            onPress: () => openCropSheet.run(),
+          },
+        ]}
       />
       <OptionSheet
         controller={replaceSheet}
@@ -99,12 +99,3 @@ export function PhotoTools({ draft }: { draft: PhotoDraft }): ReactElement {
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  tools: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'center',
-    columnGap: spacing.sm,
-  },
-});

@@ -22,7 +22,7 @@ import type { ScreenProps } from '../../navigation/routes';
 export function BulkImportScreen({ navigation, route }: ScreenProps<'BulkImport'>): ReactElement {
   const review = useImportReview(route.params.photoUris);
   const { allowLeaving } = useDiscardGuard(Boolean(review?.photos.length));
-  const header = <StackHeader title="Import photos" leading="close" />;
+  const header = <StackHeader title="Import" leading="close" />;
 
   const startImport = useAction(async () => {
     await review?.startImport();

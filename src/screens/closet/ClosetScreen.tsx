@@ -3,11 +3,12 @@ import { StyleSheet } from 'react-native';
 
 import { AddItemButton } from '../../components/closet/AddItemButton';
 import { ADD_SOURCES } from '../../components/closet/addSources';
-import { EmptyCloset, NoMatchingItems } from '../../components/closet/ClosetEmptyState';
 import { ClosetFilterBar } from '../../components/closet/ClosetFilterBar';
 import { ClosetGrid } from '../../components/closet/ClosetGrid';
 import { ClosetHeader } from '../../components/closet/ClosetHeader';
+import { EmptyCloset } from '../../components/closet/EmptyCloset';
 import { FreeAllowance } from '../../components/closet/FreeAllowance';
+import { NoMatchingItems } from '../../components/closet/NoMatchingItems';
 import { SelectionBar } from '../../components/closet/SelectionBar';
 import { SelectionHeader } from '../../components/closet/SelectionHeader';
 import { SyncBanner } from '../../components/closet/SyncBanner';
@@ -46,6 +47,7 @@ export function ClosetScreen({ navigation, route }: ScreenProps<'Closet'>): Reac
   const { cells, setLastVisibleIndex } = useClosetCells(query);
   const hasNoCells = cells?.length === 0;
   const isEmpty = hasNoCells && (plan?.itemCount === 0 || !isNarrowingFilter(filter));
+  const hasNoMatches = hasNoCells && !isEmpty;
   const isAwaitingFirstSync = isEmpty && !hasSyncedOnce && !isOffline;
 
   const openItem = useCallback(
@@ -61,7 +63,7 @@ export function ClosetScreen({ navigation, route }: ScreenProps<'Closet'>): Reac
 
   function renderContent(): ReactElement {
     if (isEmpty && !isAwaitingFirstSync) return <EmptyCloset onAdd={() => openSourceSheet.run()} />;
-    if (hasNoCells && !isEmpty) return <NoMatchingItems onClear={clearFilter} />;
+    if (hasNoMatches) return <NoMatchingItems onClear={clearFilter} />;
     return (
       <ClosetGrid
         cells={isAwaitingFirstSync ? undefined : cells}
@@ -74,7 +76,7 @@ export function ClosetScreen({ navigation, route }: ScreenProps<'Closet'>): Reac
     );
   }
 
-  const addButton = plan && !selectedIds && (
+  const addButton = plan && !selectedIds && !hasNoMatches && (
     <AddItemButton
       hasItemSlot={plan.remainingItemCount > 0}
       onPickSource={pickPhotos}
