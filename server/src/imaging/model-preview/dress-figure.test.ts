@@ -124,6 +124,16 @@ describe('sleeves', () => {
     },
   );
 
+  it('omits floor that the cutout kept beside a sleeve', async () => {
+    const details = `<rect x="25" y="32" width="4" height="22" fill="${GREEN}"/>`;
+    const piece = await createPiece('top', FLAT_OUTLINES.touchingSleeves, { details });
+
+    const { getSurface, mannequin, elbow } = await dress([piece]);
+
+    const row = elbow + 30;
+    expect(getSurface(mannequin.arm.inner[row] + 2, row)).toBe('blue');
+  });
+
   it('leaves the arms bare in a tank top', async () => {
     const { getArmSurface, armpit } = await dress([
       await createPiece('top', FLAT_OUTLINES.tankTop),
@@ -279,6 +289,12 @@ describe('placed pieces', () => {
     const { wornPieces } = await dress([
       await createPiece('shoes', FLAT_OUTLINES.shoePair, { rotationDegrees: 90 }),
     ]);
+
+    expect(wornPieces).toHaveLength(0);
+  });
+
+  it('does not split a single boot between the feet', async () => {
+    const { wornPieces } = await dress([await createPiece('shoes', FLAT_OUTLINES.boot)]);
 
     expect(wornPieces).toHaveLength(0);
   });

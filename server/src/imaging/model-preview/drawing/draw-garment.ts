@@ -15,6 +15,7 @@ import {
 } from './layer.js';
 import { cutNeckOpening } from './neck-opening.js';
 import { drawLayerWithShadow } from './shadow.js';
+import { trimInnerEdge } from './trim-inner-edge.js';
 
 const BODY_SHADING_STRENGTH = 0.75;
 /** The mean of the body's shading, so that the garment keeps its overall color. */
@@ -23,7 +24,7 @@ const CONTACT_FADE_ROWS = 80;
 
 function drawPanels(texture: Texture, panels: Panel[]): Layer {
   const layer = createLayer();
-  for (const panel of panels) drawPanel(layer, texture, panel);
+  for (const panel of panels) drawPanel(layer, texture, trimInnerEdge(texture, panel));
   return layer;
 }
 

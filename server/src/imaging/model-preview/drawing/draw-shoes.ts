@@ -10,8 +10,10 @@ import { createLayer, drawLayer, maskLayer, type Layer } from './layer.js';
 const MIN_PAIR_SYMMETRY = 0.82;
 /** Length over width of one shoe that is seen from above or from the front. */
 const MIN_SHOE_ASPECT = 1.7;
-/** The toes of a pair leave a notch on the axis; its least depth is this fraction of the length. */
-const MIN_TOE_NOTCH = 0.08;
+/** A pair is notched on its axis at both ends, by at least this fraction of its length. */
+const MIN_NOTCH_DEPTH = 0.05;
+/** A narrower silhouette is one tall boot, and not two shoes. */
+const MAX_PAIR_ASPECT = 1.8;
 const SHOE_WIDTH = 76;
 /** Heights in pixels, and the fraction of each that the leg covers where it enters. */
 const SHOE_SHAPE = { height: 150, opening: 0.4 };
@@ -36,8 +38,12 @@ function measureShoe({ runsByRow, outerEdge, topEdge, bottomEdge }: HalfSilhouet
 function isFrontalPair({ halves, symmetry }: Silhouette): boolean {
   const isUprightShoe = (half: HalfSilhouette): boolean => {
     const { left, top, right, bottom } = measureShoe(half);
-    const hasToe = bottom - half.bottomEdge[0] >= MIN_TOE_NOTCH * (bottom - top);
-    return hasToe && bottom - top >= MIN_SHOE_ASPECT * (right - left);
+    const length = bottom - top;
+    const notchDepth = Math.min(bottom - half.bottomEdge[0], half.topEdge[0] - top);
+    const isSlender = length >= MIN_SHOE_ASPECT * (right - left);
+    return (
+      notchDepth >= MIN_NOTCH_DEPTH * length && isSlender && length <= MAX_PAIR_ASPECT * 2 * right
+    );
   };
   return symmetry >= MIN_PAIR_SYMMETRY && halves.every(isUprightShoe);
 }
