@@ -1,7 +1,7 @@
 import { addCalendarDays } from './dates';
 import type { WeatherDay } from './entities';
 
-export const FORECAST_DAY_COUNT = 14;
+const FORECAST_DAY_COUNT = 14;
 /** The server's cache duration. Older data means that a refresh has failed. */
 export const FORECAST_MAX_AGE_MS = 3 * 60 * 60 * 1000;
 

@@ -32,19 +32,24 @@ function isWaitingForRows({ request }: LocalAiJob, unappliedEntries: OutboxEntry
   );
 }
 
-/** Sends the stored job requests. Each has its own id, so a repeated request is not charged twice. */
-export async function sendJobRequests({ api, database }: SyncContext): Promise<void> {
+/**
+ * Sends the stored job requests, and returns their count. Each has its own id, so a repeated request
+ * is not charged twice.
+ */
+export async function sendJobRequests({ api, database }: SyncContext): Promise<number> {
   const unsentJobs = await listAiJobs(database.reader, ['unsent']);
-  if (unsentJobs.length === 0) return;
+  if (unsentJobs.length === 0) return 0;
 
   const unappliedEntries = await listUnappliedEntries(database.reader);
-  for (const job of unsentJobs.filter((job) => !isWaitingForRows(job, unappliedEntries))) {
+  const readyJobs = unsentJobs.filter((job) => !isWaitingForRows(job, unappliedEntries));
+  for (const job of readyJobs) {
     const update = await readJobUpdate(
       job.id,
       api.POST('/ai/jobs', { body: { ...job.request, id: job.id } }),
     );
     await database.write((transaction) => updateAiJob(transaction, job.id, update));
   }
+  return readyJobs.length;
 }
 
 /** Polls the server's jobs. An item's job is skipped when an older one has not started either. */

@@ -18,7 +18,8 @@ export async function runSyncStep(context: SyncContext): Promise<StepOutcome> {
   await storeJobUpdates(context, jobUpdates);
 
   if ((await database.write(retryCreatesWithinLimits)) > 0) await exchangeChanges(context);
-  await sendJobRequests(context);
+  // A new job changes the remaining quota, which arrives with the next exchange.
+  if ((await sendJobRequests(context)) > 0) await exchangeChanges(context);
   await refreshCatalog(context);
   if (await uploadNextMedia(context)) return 'continue';
 
