@@ -4,6 +4,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import type { Services } from '../services/Services';
+import { OpenSheetsProvider } from './OpenSheetsContext';
 import { ServicesContext } from './ServicesContext';
 import { SessionProvider } from './SessionContext';
 import { ThemeProvider } from './ThemeContext';
@@ -23,7 +24,9 @@ export function AppProviders({ services, children }: Props): ReactElement {
           <ServicesContext value={services}>
             <ThemeProvider>
               <ToastProvider>
-                <SessionProvider>{children}</SessionProvider>
+                <OpenSheetsProvider>
+                  <SessionProvider>{children}</SessionProvider>
+                </OpenSheetsProvider>
               </ToastProvider>
             </ThemeProvider>
           </ServicesContext>

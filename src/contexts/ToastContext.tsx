@@ -42,7 +42,7 @@ export function ToastProvider({ children }: PropsWithChildren): ReactElement {
   );
 }
 
-/** The toast appears on the focused screen and stays visible across navigation. */
+/** The toast appears on the focused screen or its open sheet, and stays visible across navigation. */
 export function useShowToast(): ShowToast {
   const showToast = useContext(ShowToastContext);
   if (!showToast) throw new Error('useShowToast must be called below ToastProvider');

@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { usePurchaseUpdates } from '../hooks/usePurchaseUpdates';
 import { CreditsScreen } from '../screens/account/CreditsScreen';
@@ -44,7 +45,11 @@ export function RootNavigator(): ReactElement {
       <Stack.Screen name="Credits" component={CreditsScreen} />
       <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
 
-      <Stack.Group screenOptions={{ presentation: 'fullScreenModal' }}>
+      <Stack.Group
+        screenOptions={{ presentation: 'fullScreenModal' }}
+        // iOS detaches the root view below such a modal, so the root provider misses a rotation.
+        screenLayout={({ children }) => <SafeAreaProvider>{children}</SafeAreaProvider>}
+      >
         <Stack.Screen name="ItemForm" component={ItemFormScreen} />
         <Stack.Screen name="BulkImport" component={BulkImportScreen} />
         <Stack.Screen name="CutoutRepair" component={CutoutRepairScreen} />

@@ -52,7 +52,11 @@ export function FloatingActionMenu({ label, actions }: Props): ReactElement {
   }
 
   return (
-    <View aria-modal={isOpen} onAccessibilityEscape={closeMenu} style={styles.overlay}>
+    <View
+      accessibilityViewIsModal={isOpen}
+      onAccessibilityEscape={closeMenu}
+      style={styles.overlay}
+    >
       {isOpen && (
         <>
           <Animated.View entering={FadeIn.duration(TRANSITION_DURATION_MS)} style={styles.scrim}>

@@ -9,13 +9,18 @@ import type { SheetController } from '../../hooks/useSheet';
 import { createThemedStyles } from '../../styles/createThemedStyles';
 import { spacing } from '../../styles/layout';
 import { SheetPanel, type SheetContent } from './SheetPanel';
+import { SheetToastOverlay } from './ToastOverlay';
 
 interface Props extends SheetContent {
   /** From `useSheet()`. Keep the sheet mounted while it is closed, so that `closeThen` can run. */
   controller: SheetController;
 }
 
-/** A bottom sheet on phones and a centered dialog on tablets. Its children mount when it opens. */
+/**
+ * A bottom sheet on phones and a centered dialog on tablets. Its children mount when it opens.
+ * A scroll view around a sheet with a text field needs `keyboardShouldPersistTaps="handled"`,
+ * or it captures the first tap in the sheet to dismiss the keyboard.
+ */
 export function Sheet({ controller, ...content }: Props): ReactElement {
   const { isOpen, close, handleClosed } = controller;
   const styles = useStyles();
@@ -51,6 +56,7 @@ export function Sheet({ controller, ...content }: Props): ReactElement {
         >
           <SheetPanel {...content} isOpen={isOpen} onClose={close} />
         </KeyboardAvoidingView>
+        {isOpen && <SheetToastOverlay />}
       </GestureHandlerRootView>
     </Modal>
   );

@@ -16,6 +16,7 @@ export function Text({
   color = 'foreground',
   align,
   style,
+  'aria-live': liveRegion,
   ...textProps
 }: Props): ReactElement {
   const { colors } = useTheme();
@@ -23,6 +24,8 @@ export function Text({
   return (
     <NativeText
       maxFontSizeMultiplier={fontScaleLimits.default}
+      // Unlike `View`, the native text ignores `aria-live`.
+      accessibilityLiveRegion={liveRegion === 'off' ? 'none' : liveRegion}
       {...textProps}
       style={[typography[variant], { color: colors[color], textAlign: align }, style]}
     />

@@ -1,56 +1,46 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useShowToast, useVisibleToast } from '../../contexts/ToastContext';
+import { useHasOpenSheet, useIsTopSheet } from '../../contexts/OpenSheetsContext';
+import { useVisibleToast } from '../../contexts/ToastContext';
 import { useIsInsideTabs } from '../../hooks/useScreenInsets';
-import { createThemedStyles } from '../../styles/createThemedStyles';
-import {
-  FLOATING_BUTTON_CLEARANCE,
-  FLOATING_SHADOW,
-  GUTTER,
-  radii,
-  sizes,
-  spacing,
-} from '../../styles/layout';
-import { FadingPressable } from './FadingPressable';
-import { Text } from './Text';
+import { FLOATING_BUTTON_CLEARANCE, GUTTER, spacing } from '../../styles/layout';
+import { ToastMessage } from './ToastMessage';
 
 /** Each screen has its own overlay, because iOS presents modal screens above the app's root view. */
 export function ToastOverlay(): ReactElement | null {
-  const styles = useStyles();
   const toast = useVisibleToast();
-  const showToast = useShowToast();
+  const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
+  const hasOpenSheet = useHasOpenSheet();
   const bottom = useIsInsideTabs() ? FLOATING_BUTTON_CLEARANCE : spacing.lg;
 
-  if (!toast || !isFocused) return null;
-  const { message, action } = toast;
-
-  function handleActionPress(): void {
-    showToast(null);
-    action?.onPress();
-  }
-
+  if (!toast || !isFocused || hasOpenSheet) return null;
   return (
-    <View style={[styles.overlay, { bottom }]}>
-      <View role="status" style={styles.toast}>
-        <Text variant="label" color="background" style={styles.message}>
-          {message}
-        </Text>
-        {action && (
-          <FadingPressable onPress={handleActionPress} style={styles.action}>
-            <Text variant="labelStrong" color="background" style={styles.actionLabel}>
-              {action.label}
-            </Text>
-          </FadingPressable>
-        )}
-      </View>
+    <KeyboardStickyView offset={{ opened: insets.bottom }} style={[styles.overlay, { bottom }]}>
+      <ToastMessage {...toast} />
+    </KeyboardStickyView>
+  );
+}
+
+/** Mount it while a sheet is open, because the sheet's modal covers the screen's overlay. */
+export function SheetToastOverlay(): ReactElement | null {
+  const toast = useVisibleToast();
+  const insets = useSafeAreaInsets();
+  const isTopSheet = useIsTopSheet();
+
+  if (!toast || !isTopSheet) return null;
+  return (
+    <View style={[styles.overlay, { top: insets.top + spacing.sm }]}>
+      <ToastMessage {...toast} />
     </View>
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   overlay: {
     position: 'absolute',
     left: GUTTER,
@@ -58,16 +48,4 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
-  toast: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    width: '100%',
-    maxWidth: sizes.formMaxWidth,
-    borderRadius: radii.md,
-    backgroundColor: colors.foreground,
-    boxShadow: FLOATING_SHADOW,
-  },
-  message: { flex: 1, padding: spacing.lg },
-  action: { padding: spacing.lg },
-  actionLabel: { textDecorationLine: 'underline' },
-}));
+});

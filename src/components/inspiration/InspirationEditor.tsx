@@ -61,7 +61,7 @@ export function InspirationEditor({ details, onChange, onPermissionDenied }: Pro
   }
 
   return (
-    <ScrollView contentContainerStyle={styles.content}>
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
       <View style={styles.section}>
         {renderHeading(
           'Images',

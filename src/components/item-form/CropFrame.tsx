@@ -71,7 +71,8 @@ export function CropFrame({ crop, photoSize, onChange }: Props): ReactElement {
       >
         <View
           accessible
-          role="slider"
+          // iOS derives no adjustable trait from role="slider", so VoiceOver would send no actions.
+          accessibilityRole="adjustable"
           aria-label={`Crop corner, ${vertical} ${horizontal}`}
           aria-valuenow={Math.round(100 * crop.width * crop.height)}
           accessibilityActions={ADJUSTMENT_ACTIONS}

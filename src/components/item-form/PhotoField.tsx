@@ -31,7 +31,7 @@ export function PhotoField({ draft, savedPhotoKey }: Props): ReactElement {
       <View style={[styles.preview, { height }]}>
         {draft.error && <Icon name="image-broken-variant" size={48} color="onTile" />}
         {!photoKey && !draft.error && (
-          <ActivityIndicator aria-label="Preparing the photo" color={colors.onTile} />
+          <ActivityIndicator accessibilityLabel="Preparing the photo" color={colors.onTile} />
         )}
         {photoKey && (
           <MediaImage

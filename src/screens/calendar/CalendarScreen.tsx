@@ -91,7 +91,7 @@ export function CalendarScreen({ navigation }: ScreenProps<'Calendar'>): ReactEl
             />
             <IconButton icon="chevron-right" label="Next month" onPress={() => changeMonth(1)} />
           </TabHeader>
-          <ScrollView>
+          <ScrollView keyboardShouldPersistTaps="handled">
             <WeatherBar weather={weather}>
               {monthStart === currentMonth ? (
                 <Chip

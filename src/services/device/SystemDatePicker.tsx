@@ -1,5 +1,5 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
-import type { ReactElement } from 'react';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 
 import { DatePickerSheet } from '../../components/common/DatePickerSheet';
@@ -9,25 +9,56 @@ import type { DatePickerProps } from '../DatePicker';
 
 /** Android's date dialog, or iOS's inline calendar in a sheet. */
 export function SystemDatePicker(props: DatePickerProps): ReactElement {
+  return Platform.OS === 'android' ? <DateDialog {...props} /> : <CalendarSheet {...props} />;
+}
+
+function parseDateRange({ minimumDate, maximumDate }: DatePickerProps): {
+  minimumDate?: Date;
+  maximumDate?: Date;
+} {
+  return {
+    minimumDate: minimumDate ? parseCalendarDate(minimumDate) : undefined,
+    maximumDate: maximumDate ? parseCalendarDate(maximumDate) : undefined,
+  };
+}
+
+// The library's component reopens the dialog whenever a handler changes, which resets the selection.
+function DateDialog(props: DatePickerProps): null {
+  const openDialog = useEffectEvent(() =>
+    DateTimePickerAndroid.open({
+      mode: 'date',
+      value: parseCalendarDate(props.initialDate),
+      ...parseDateRange(props),
+      onValueChange: (_, value) => props.onSelect(toCalendarDate(value)),
+      onDismiss: props.onCancel,
+    }),
+  );
+
+  useEffect(() => {
+    openDialog();
+    return () => void DateTimePickerAndroid.dismiss('date');
+  }, []);
+
+  return null;
+}
+
+function CalendarSheet(props: DatePickerProps): ReactElement {
   const { colors } = useTheme();
 
   function renderCalendar(date: string, onChange: (date: string) => void): ReactElement {
     return (
       <DateTimePicker
         mode="date"
-        display={Platform.OS === 'ios' ? 'inline' : 'default'}
+        display="inline"
         value={parseCalendarDate(date)}
-        minimumDate={props.minimumDate ? parseCalendarDate(props.minimumDate) : undefined}
-        maximumDate={props.maximumDate ? parseCalendarDate(props.maximumDate) : undefined}
+        {...parseDateRange(props)}
         accentColor={colors.foreground}
         onValueChange={(_, value) => onChange(toCalendarDate(value))}
-        onDismiss={props.onCancel}
         style={styles.calendar}
       />
     );
   }
 
-  if (Platform.OS === 'android') return renderCalendar(props.initialDate, props.onSelect);
   return <DatePickerSheet {...props} renderCalendar={renderCalendar} />;
 }
 
