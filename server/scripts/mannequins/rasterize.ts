@@ -9,7 +9,7 @@ import { computeDotProduct, normalizeVector, type Vector } from './vector.js';
 
 export const SUPERSAMPLING = 3;
 export const BUFFER_WIDTH = FRAME_WIDTH * SUPERSAMPLING;
-export const BUFFER_HEIGHT = FRAME_HEIGHT * SUPERSAMPLING;
+const BUFFER_HEIGHT = FRAME_HEIGHT * SUPERSAMPLING;
 
 const CROWN_ROW = 84;
 /** The camera looks slightly down, so that the insteps are visible. */

@@ -73,7 +73,7 @@ export function ModelPreviewPage({
 
   return (
     <Screen footer={renderFooter()}>
-      <StackHeader title="Model preview" leading="close">
+      <StackHeader title="Preview" leading="close">
         {mediaKey !== null && (
           <IconButton
             icon="share-variant-outline"

@@ -35,7 +35,7 @@ export function ModelPreviewScreen({
 
   return (
     <Screen>
-      <StackHeader title="Model preview" leading="close" />
+      <StackHeader title="Preview" leading="close" />
       {items?.length === 0 ? (
         <EmptyState
           illustration={<Illustration variant="mannequin" />}
