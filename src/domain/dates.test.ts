@@ -13,9 +13,7 @@ describe.each([
   beforeEach(() => setTimeZone(timeZone));
 
   it('parses a date as local midnight', () => {
-    expect(parseCalendarDate('2027-03-01').getTime()).toBe(
-      Date.UTC(2027, 2, 1, 0, offsetMinutes),
-    );
+    expect(parseCalendarDate('2027-03-01').getTime()).toBe(Date.UTC(2027, 2, 1, 0, offsetMinutes));
   });
 
   it(`converts 2027-01-10T23:30Z to ${localDate}`, () => {

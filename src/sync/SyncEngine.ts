@@ -42,8 +42,9 @@ export class SyncEngine {
   readonly requestSync = (): void => this.syncLoop.requestRun();
 
   readonly handleConnectivityChange = (isConnected: boolean): void => {
-    if (isConnected) this.requestSync();
-    else this.setStatus({ isOffline: true, error: null });
+    if (!isConnected) this.setStatus({ isOffline: true, error: null });
+    // The outcome of a request decides, also over a step that was already running.
+    this.requestSync();
   };
 
   readonly getStatus = (): ConnectionStatus => this.status;

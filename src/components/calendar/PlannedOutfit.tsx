@@ -54,9 +54,7 @@ export function PlannedOutfit({ day, outfit, weather, onChange, onOpen }: Props)
           <Text variant="detail" color="foregroundMuted">
             {formatOutfitContext(outfit, tempUnit)}
           </Text>
-          {day.isOutfitWorn && (
-            <WornBadge />
-          )}
+          {day.isOutfitWorn && <WornBadge />}
         </View>
       </FadingPressable>
       {warning && <Banner tone="accent" icon="thermometer-alert" message={warning} />}

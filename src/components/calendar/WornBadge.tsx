@@ -8,5 +8,7 @@ interface Props {
 }
 
 export function WornBadge({ style }: Props): ReactElement {
-  return <Badge label="Worn" tone="neutral" icon="check-circle" iconColor="success" style={style} />;
+  return (
+    <Badge label="Worn" tone="neutral" icon="check-circle" iconColor="success" style={style} />
+  );
 }

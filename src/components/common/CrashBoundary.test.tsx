@@ -13,7 +13,11 @@ it('renders its children again after Retry', () => {
     if (shouldThrow) throw new Error('Render failed');
     return <Text>Recovered</Text>;
   }
-  render(<CrashBoundary><Content /></CrashBoundary>);
+  render(
+    <CrashBoundary>
+      <Content />
+    </CrashBoundary>,
+  );
 
   shouldThrow = false;
   fireEvent.press(screen.getByRole('button', { name: 'Retry' }));

@@ -5,7 +5,12 @@ import { FloatingActionMenu } from './FloatingActionMenu';
 
 it('runs the chosen action and collapses', async () => {
   const onPress = jest.fn();
-  await renderComponent(<FloatingActionMenu label="Add item" actions={[{ label: 'Camera', icon: 'camera', onPress }]} />);
+  await renderComponent(
+    <FloatingActionMenu
+      label="Add item"
+      actions={[{ label: 'Camera', icon: 'camera', onPress }]}
+    />,
+  );
 
   fireEvent.press(screen.getByRole('button', { name: 'Add item' }));
   fireEvent.press(screen.getByRole('button', { name: 'Camera' }));

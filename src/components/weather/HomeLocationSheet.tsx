@@ -17,7 +17,8 @@ interface Props {
 
 export function HomeLocationSheet({ controller }: Props): ReactElement {
   const { systemSettings } = useServices();
-  const { location, source, permission, isPositionUnavailable, requestPosition } = useHomeLocation();
+  const { location, source, permission, isPositionUnavailable, requestPosition } =
+    useHomeLocation();
   const updateProfile = useUpdateProfile();
   const openSystemSettings = useAction(() => systemSettings.open());
 
@@ -46,7 +47,11 @@ export function HomeLocationSheet({ controller }: Props): ReactElement {
         <OptionRow
           icon="crosshairs-gps"
           label="Use my current location"
-          description={selectDevice.isRunning ? 'Finding your position…' : 'Only an approximate position leaves this device.'}
+          description={
+            selectDevice.isRunning
+              ? 'Finding your position…'
+              : 'Only an approximate position leaves this device.'
+          }
           isSelected={source === 'device' && Boolean(location)}
           onPress={() => selectDevice.run()}
         />
