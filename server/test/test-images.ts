@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 import { decodePhoto, type Mask, type Photo, type Size } from '../src/imaging/photo.js';
-import { convertMaskToPlane, createPlane, type Plane } from '../src/imaging/planes/plane.js';
+import { convertMaskToPlane, type Plane } from '../src/imaging/planes/plane.js';
 
 const DEFAULT_SIZE = { width: 256, height: 256 };
 
@@ -23,10 +23,6 @@ export async function drawMask(elements: string, size: Size = DEFAULT_SIZE): Pro
 
 export async function drawPlane(elements: string): Promise<Plane> {
   return convertMaskToPlane(await drawMask(elements));
-}
-
-export function fillPlane(value: number): Plane {
-  return createPlane(DEFAULT_SIZE, () => value);
 }
 
 export function drawRectangle(x: number, y: number, width: number, height: number, fill = 'black') {

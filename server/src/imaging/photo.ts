@@ -69,15 +69,6 @@ export function computeCoverage({ alpha }: Mask): number {
   return coveredCount / alpha.length;
 }
 
-/** Scales `size` down, never up, until its longer edge is at most `maxEdge`. */
-export function fitWithin(size: Size, maxEdge: number): Size {
-  const scale = Math.min(1, maxEdge / Math.max(size.width, size.height));
-  return {
-    width: Math.max(1, Math.round(size.width * scale)),
-    height: Math.max(1, Math.round(size.height * scale)),
-  };
-}
-
 export function openPixels(data: Uint8Array, { width, height }: Size, channels: 1 | 3 | 4): Sharp {
   return sharp(data, { raw: { width, height, channels } });
 }
