@@ -11,6 +11,12 @@ describe('readConfig', () => {
     },
   );
 
+  it('treats an empty variable as not set', () => {
+    expect(() => readConfig(apiConfigSchema, { TRUSTED_PROXY_COUNT: '' })).toThrow(
+      'TRUSTED_PROXY_COUNT is not set',
+    );
+  });
+
   it('requires the variables of the selected media store', () => {
     expect(() => readConfig(workerConfigSchema, { DATABASE_URL, MEDIA_STORE: 's3' })).toThrow(
       'S3_BUCKET is not set',

@@ -56,11 +56,13 @@ export function readConfig<Config>(
   schema: z.ZodType<Config>,
   environment: NodeJS.ProcessEnv = process.env,
 ): Config {
-  const result = schema.safeParse({ ...environment });
+  // Coercion would read `NAME=` as the number 0.
+  const values = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
+  const result = schema.safeParse(values);
   if (result.success) return result.data;
   const faults = result.error.issues.map((issue) => {
     const name = String(issue.path[0]);
-    return environment[name] === undefined ? `${name} is not set` : `${name}: ${issue.message}`;
+    return values[name] === undefined ? `${name} is not set` : `${name}: ${issue.message}`;
   });
   throw new StartupError(`Invalid configuration: ${faults.join('; ')}`);
 }

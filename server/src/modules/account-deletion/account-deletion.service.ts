@@ -38,13 +38,19 @@ export async function purgeDeletedMedia({
   database,
   mediaStore,
   clock,
+  logger,
 }: CoreServices): Promise<void> {
   const duePurges = await database
     .select()
     .from(mediaPurges)
     .where(lte(mediaPurges.dueAt, clock.now()));
   for (const { directory } of duePurges) {
-    await mediaStore.deleteDirectory(directory);
-    await database.delete(mediaPurges).where(eq(mediaPurges.directory, directory));
+    try {
+      await mediaStore.deleteDirectory(directory);
+      await database.delete(mediaPurges).where(eq(mediaPurges.directory, directory));
+    } catch (error) {
+      // One directory that cannot be deleted must not block the purges after it.
+      logger.error({ error, directory }, 'media purge failed; the next run repeats it');
+    }
   }
 }

@@ -9,13 +9,14 @@ import {
   createOutfit,
 } from '../../../test/factories.js';
 import { it } from '../../../test/fixtures.js';
+import { InMemoryMediaStore } from '../../../test/in-memory-media-store.js';
 import type { TestServer } from '../../../test/test-server.js';
 import { buildMutation, type TestUser } from '../../../test/test-user.js';
 import { waitUntil } from '../../../test/wait-until.js';
 import { startBackgroundTasks } from '../../background-tasks.js';
 import type { Database } from '../../db/database.js';
 import type { MediaStore } from '../media/stores/media-store.js';
-import { MEDIA_PURGE_DELAY_MS } from './account-deletion.service.js';
+import { MEDIA_PURGE_DELAY_MS, purgeDeletedMedia } from './account-deletion.service.js';
 import { mediaPurges } from './media-purge.table.js';
 
 /** Reads the tables from the database's schema, so that a table added later is covered. */
@@ -125,6 +126,24 @@ describe('DELETE /account', () => {
     const response = await user.post('/sync', { cursor: null, mutations: [] });
 
     expect(response.body).toMatchObject({ status: 401, code: 'account_deleted' });
+  });
+});
+
+describe('purgeDeletedMedia', () => {
+  it('continues after a directory that cannot be deleted', async ({ server }) => {
+    const { database, clock } = server.services;
+    await database.delete(mediaPurges);
+    await database
+      .insert(mediaPurges)
+      .values(['first', 'second'].map((directory) => ({ directory, dueAt: clock.now() })));
+    const mediaStore = new InMemoryMediaStore();
+    mediaStore.deleteDirectory = async (directory) => {
+      if (directory === 'first') throw new Error('EACCES');
+    };
+
+    await purgeDeletedMedia({ ...server.services, mediaStore });
+
+    expect(await database.select().from(mediaPurges)).toMatchObject([{ directory: 'first' }]);
   });
 });
 

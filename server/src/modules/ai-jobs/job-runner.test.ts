@@ -52,6 +52,21 @@ describe('a failed job', () => {
     });
   });
 
+  it('leaves its item done when a queued duplicate succeeds', async ({
+    server,
+    subscriber,
+    queued: { itemId },
+  }) => {
+    await subscriber.startJob({ kind: 'removeBg', itemId });
+
+    await runJobsWithInterruption(server, crash);
+
+    expect(await subscriber.getRow('item', itemId)).toMatchObject({
+      processingState: 'done',
+      isBackgroundRemoved: true,
+    });
+  });
+
   it('is refunded', async ({ server, subscriber, queued }) => {
     await runJobsWithInterruption(server, crash);
 

@@ -3,6 +3,7 @@ import { ApiError } from '../../http/api-error.js';
 import { defineJsonResponse, emptyResponse } from '../../http/responses.js';
 import { definePublicRoute, defineRoute } from '../../http/route.js';
 import type { ApiServices } from '../../services.js';
+import { createTextSchema } from '../../wardrobe/field.schemas.js';
 import { entitlementSchema } from './entitlement.schemas.js';
 import { readEntitlement } from './entitlement.service.js';
 import { recordPurchase } from './purchase.service.js';
@@ -15,11 +16,9 @@ const storeSchema = z.enum(STORES);
 const purchaseProofSchema = z
   .object({
     store: storeSchema,
-    proof: z
-      .string()
-      .min(1)
-      .max(MAX_PROOF_LENGTH)
-      .describe("Apple's signed transaction or Google's purchase token."),
+    proof: createTextSchema(MAX_PROOF_LENGTH).describe(
+      "Apple's signed transaction or Google's purchase token.",
+    ),
   })
   .meta({ id: 'PurchaseProof' });
 

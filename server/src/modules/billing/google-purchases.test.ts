@@ -63,6 +63,10 @@ describe('POST /billing/purchases with a Google Play token', () => {
     expect(response.body).toMatchObject({ code: 'invalid_purchase' });
   });
 
+  it('returns 400 for a token with an unpaired surrogate', async ({ user }) => {
+    await submit(user, '\ud800').expect(400);
+  });
+
   it('returns 503 for a store that is not configured', async ({ user }) => {
     await user.post('/billing/purchases', { store: 'apple', proof: 'a' }).expect(503);
   });

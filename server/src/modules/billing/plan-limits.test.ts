@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { describe, expect } from 'vitest';
 import { createItem, createItems, createOutfit } from '../../../test/factories.js';
 import { it } from '../../../test/fixtures.js';
@@ -65,6 +66,20 @@ describe('an expired plan', () => {
     expect(await subscriber.mutate('outfit.update', id, { name: 'Edited' })).toMatchObject({
       code: 'read_only',
     });
+  });
+
+  it('rejects a canvas save of the 11th outfit', async ({ server, subscriber }) => {
+    const id = await expireWithElevenOutfits(server, subscriber);
+    const { canvasRevision, background } = await subscriber.getRow('outfit', id);
+
+    const result = await subscriber.mutate('outfit.saveCanvas', id, {
+      baseCanvasRevision: canvasRevision,
+      canvasRevision: randomUUID(),
+      background,
+      pieces: [],
+    });
+
+    expect(result).toMatchObject({ code: 'read_only' });
   });
 
   it('lets a read-only outfit get a thumbnail, be planned, worn and deleted', async ({

@@ -1,6 +1,7 @@
 import { describe, expect } from 'vitest';
 import { createItems, createOutfit } from '../../../test/factories.js';
 import { it } from '../../../test/fixtures.js';
+import type { TestUser } from '../../../test/test-user.js';
 
 const DATE = '2027-01-11';
 
@@ -79,5 +80,39 @@ describe('wear days', () => {
     expect(await user.mutate('wearDay.mark', DATE, args)).toMatchObject({
       code: 'reference_not_found',
     });
+  });
+});
+
+// A date is the row id in every account, so only the owner tells two accounts' rows apart.
+describe.each(['planEntry', 'wearDay'] as const)('the %s of another account', (entity) => {
+  async function planAndMarkWorn(user: TestUser): Promise<void> {
+    const [outfitId, itemIds] = [await createOutfit(user), await createItems(user, 1)];
+    await user.mutate('planEntry.assign', DATE, { outfitId });
+    await user.mutate('wearDay.mark', DATE, { outfitId, itemIds });
+  }
+
+  it('is not deleted with the same date', async ({ user, subscriber }) => {
+    await planAndMarkWorn(subscriber);
+
+    await user.mutate(`${entity}.delete`, DATE, {});
+
+    expect(await subscriber.getRow(entity, DATE)).toMatchObject({ date: DATE });
+  });
+
+  it('is not returned for the same date', async ({ user, subscriber }) => {
+    await planAndMarkWorn(subscriber);
+
+    await user.mutate(`${entity}.delete`, DATE, {});
+
+    expect(await user.pull()).toEqual([{ entity, rowId: DATE, row: null }]);
+  });
+
+  it("does not alter the user's own row", async ({ user, subscriber }) => {
+    await planAndMarkWorn(user);
+    const expectedRow = await user.getRow(entity, DATE);
+
+    await planAndMarkWorn(subscriber);
+
+    expect(await user.getRow(entity, DATE)).toEqual(expectedRow);
   });
 });

@@ -4,7 +4,7 @@ import { MutationRejection, type MutationHandlers } from '../sync/mutation-handl
 import { assertMediaExists, isAlreadyCreated, rejectMissingRow } from '../sync/row-checks.js';
 import type { UserTransaction } from '../sync/user-transaction.js';
 import { deleteItem } from './delete-item.js';
-import { startItemProcessing } from './item-processing.js';
+import { retryItemProcessing, startItemProcessing } from './item-processing.js';
 import { assertGarmentTypeFits, resolveItemEdit } from './item-rules.js';
 import { findItem, updateItem, type ItemUpdate } from './item.repository.js';
 import { items, type ItemRow } from './item.table.js';
@@ -57,12 +57,9 @@ export const itemMutationHandlers: MutationHandlers<'item'> = {
   async 'item.replacePhoto'(context, { rowId, args }) {
     const item = await getEditableItem(context, rowId);
     await assertMediaExists(context, [args.originalPhotoKey]);
-    if (args.originalPhotoKey === item.originalPhotoKey) {
-      // The app sends the unchanged key to retry failed processing.
-      await startItemProcessing(context, item, { kind: 'render', input: {} });
-    } else {
-      await updateItem(context, rowId, { ...UNPROCESSED_PHOTO, ...args });
-    }
+    // The app sends the unchanged key to retry failed processing.
+    if (args.originalPhotoKey === item.originalPhotoKey) return retryItemProcessing(context, item);
+    await updateItem(context, rowId, { ...UNPROCESSED_PHOTO, ...args });
     await startItemProcessing(context, { ...item, ...args }, { kind: 'analyze', input: {} });
   },
 

@@ -102,6 +102,15 @@ describe('PlayStoreGateway.verifyNotification', () => {
     },
   );
 
+  it('rejects message data that is not JSON', async () => {
+    const verification = playStore.gateway.verifyNotification({
+      body: { message: { data: Buffer.from('hello').toString('base64') } },
+      authorizationHeader: await playStore.createPushAuthorization(),
+    });
+
+    await expect(verification).rejects.toThrow(InvalidPurchaseError);
+  });
+
   it('returns null for a test notification', async () => {
     await expect(verifyPush({ testNotification: { version: '1.0' } })).resolves.toBeNull();
   });

@@ -56,7 +56,7 @@ export class PlayStoreGateway implements StoreGateway {
     const { message } = parseStorePayload(pushBodySchema, push.body);
     const notification = parseStorePayload(
       developerNotificationSchema,
-      JSON.parse(Buffer.from(message.data, 'base64').toString()),
+      decodePushData(message.data),
     );
     if (notification.packageName !== this.options.packageName) return null;
     const reference =
@@ -72,6 +72,14 @@ export class PlayStoreGateway implements StoreGateway {
     const reportedAt = new Date();
     const subscription = await this.client.getSubscription(purchaseToken);
     return subscription && toVerifiedPurchase(purchaseToken, subscription, reportedAt);
+  }
+}
+
+function decodePushData(base64Json: string): unknown {
+  try {
+    return JSON.parse(Buffer.from(base64Json, 'base64').toString());
+  } catch (error) {
+    throw new InvalidPurchaseError('message.data must be base64-encoded JSON', { cause: error });
   }
 }
 

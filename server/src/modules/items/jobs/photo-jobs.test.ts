@@ -132,6 +132,19 @@ describe('background removal', () => {
   });
 });
 
+describe('photo replacement', () => {
+  it("rejects another account's media key", async ({ user, subscriber }) => {
+    const originalPhotoKey = await subscriber.upload(await createPhoto('blue'));
+
+    const result = await user.mutate('item.replacePhoto', await createItem(user), {
+      originalPhotoKey,
+      originalAspectRatio: 1,
+    });
+
+    expect(result).toMatchObject({ code: 'media_missing' });
+  });
+});
+
 describe('photo options', () => {
   it('returns to the original photo and keeps the mask', async ({ server, subscriber }) => {
     const { id, maskKey } = await createCutoutItem(server, subscriber);
@@ -186,6 +199,22 @@ describe('cutout repair', () => {
       .raw()
       .toBuffer();
     expect(centerPixel[0]).toBe(0);
+  });
+
+  it('applies the strokes of a failed repair on a retry', async ({ server, subscriber }) => {
+    const { id, originalPhotoKey, originalAspectRatio, maskKey } = await createCutoutItem(
+      server,
+      subscriber,
+    );
+    await subscriber.mutate('item.repairCutout', id, { originalPhotoKey, strokes });
+    server.services.mediaStore.writeError = new Error('write failed');
+    await server.runJobs();
+    server.services.mediaStore.writeError = null;
+
+    await subscriber.mutate('item.replacePhoto', id, { originalPhotoKey, originalAspectRatio });
+    await server.runJobs();
+
+    expect((await subscriber.getRow('item', id)).maskKey).not.toBe(maskKey);
   });
 
   it('costs no AI job', async ({ server, subscriber }) => {
