@@ -1,13 +1,12 @@
 import { z } from 'zod';
 import { setSubscription, type Subscription } from '../src/modules/billing/entitlement.service.js';
 import type { CoreServices } from '../src/services.js';
-
-const DAY_MS = 86_400_000;
+import { DAY_MS } from '../src/units.js';
 
 export const devPlanSchema = z.enum(['free', 'monthly', 'yearly', 'expired']);
 export type DevPlan = z.infer<typeof devPlanSchema>;
 
-const PAID_PLANS: Record<
+const SUBSCRIPTION_BY_DEV_PLAN: Record<
   Exclude<DevPlan, 'free'>,
   { plan: Subscription['plan']; remainingDayCount: number }
 > = {
@@ -23,7 +22,7 @@ export function setDevPlan(
   devPlan: DevPlan,
 ): Promise<void> {
   if (devPlan === 'free') return setSubscription(database, userId, null);
-  const { plan, remainingDayCount } = PAID_PLANS[devPlan];
+  const { plan, remainingDayCount } = SUBSCRIPTION_BY_DEV_PLAN[devPlan];
   const expiresAt = new Date(clock.now().getTime() + remainingDayCount * DAY_MS);
   return setSubscription(database, userId, { plan, expiresAt });
 }

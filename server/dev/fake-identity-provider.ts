@@ -4,7 +4,7 @@ import type {
   RevocableIdentityProvider,
 } from '../src/modules/social-auth/identity-provider.js';
 
-/** Believes the tokens of the app's fake sign-in, which are query strings: `email=…&nonce=…`. */
+/** Accepts the tokens of the app's fake sign-in, which are query strings: `email=…&nonce=…`. */
 export class FakeIdentityProvider implements RevocableIdentityProvider {
   readonly revokedTokens: string[] = [];
 

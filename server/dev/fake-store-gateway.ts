@@ -16,7 +16,7 @@ const fakeProofSchema = z.object({
   expiresAt: z.coerce.date(),
 });
 
-/** Believes the proofs of the app's fake store, which are unsigned query strings. */
+/** Accepts the proofs of the app's fake store, which are unsigned query strings. */
 export class FakeStoreGateway implements StoreGateway {
   constructor(private readonly store: Store) {}
 

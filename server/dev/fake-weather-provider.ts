@@ -4,8 +4,8 @@ import {
   type Forecast,
   type WeatherProvider,
 } from '../src/modules/weather/weather-provider.js';
+import { DAY_MS } from '../src/units.js';
 
-const DAY_MS = 86_400_000;
 const CODES = [61, 3, 2, 0, 1, 2, 80, 3, 45, 0, 2, 63, 95, 1];
 const MAX_OFFSETS_C = [0, -1, 1, 3, 2, 1, -2, -3, -2, 1, 2, 0, 3, 4];
 const EQUATOR_MAX_C = 42;

@@ -3,12 +3,13 @@ import { runCleanup } from './cleanup.js';
 import { runNextJob } from './modules/ai-jobs/job-runner.js';
 import { startRepeatedTask, type RepeatedTask } from './process/repeat.js';
 import type { WorkerServices } from './services.js';
+import { HOUR_MS, MINUTE_MS } from './units.js';
 
 const IDLE_POLL_INTERVAL_MS = 250;
 const JOB_ERROR_DELAY_MS = 2000;
-const CLEANUP_DELAY_MS = 10 * 60_000;
-const CLEANUP_INTERVAL_MS = 6 * 3_600_000;
-const MEDIA_PURGE_INTERVAL_MS = 60_000;
+const CLEANUP_DELAY_MS = 10 * MINUTE_MS;
+const CLEANUP_INTERVAL_MS = 6 * HOUR_MS;
+const MEDIA_PURGE_INTERVAL_MS = MINUTE_MS;
 
 function startJobLoop(services: WorkerServices): RepeatedTask {
   return startRepeatedTask(services.logger, {

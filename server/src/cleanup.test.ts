@@ -1,13 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect } from 'vitest';
 import { createItem, createOutfit, createPhoto } from '../test/factories.js';
-import { DAY_MS } from '../test/fake-clock.js';
 import { it } from '../test/fixtures.js';
 import type { TestServer } from '../test/test-server.js';
 import { JOB_RETENTION_MS, runCleanup } from './cleanup.js';
 import { jobs } from './modules/ai-jobs/job.table.js';
 import { signInCodes } from './modules/auth/auth.table.js';
 import { MEDIA_GRACE_PERIOD_MS } from './modules/media/media-cleanup.js';
+import { DAY_MS } from './units.js';
 
 async function runCleanupAfter({ services }: TestServer, delayMs: number): Promise<void> {
   services.clock.advance(delayMs);

@@ -7,9 +7,10 @@ import { signInCodes } from './modules/auth/auth.table.js';
 import { removeUnreferencedMedia } from './modules/media/media-cleanup.js';
 import type { CoreServices } from './services.js';
 import { deleteUnusedWeatherCells } from './modules/weather/weather.service.js';
+import { DAY_MS } from './units.js';
 
 // Well beyond the month in which a job counts toward the quota.
-export const JOB_RETENTION_MS = 90 * 86_400_000;
+export const JOB_RETENTION_MS = 90 * DAY_MS;
 
 /** Deletes what has expired. Several workers may run it at once. */
 export async function runCleanup(services: CoreServices, signal?: AbortSignal): Promise<void> {

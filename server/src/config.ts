@@ -1,16 +1,16 @@
 import { z } from 'zod';
 import { StartupError } from './process/startup-error.js';
+import { GIBIBYTE } from './units.js';
 
-const GIBIBYTE = 1024 ** 3;
 export const DEFAULT_ACCOUNT_STORAGE_LIMIT_BYTES = 20 * GIBIBYTE;
 
-const textSchema = z.string().min(1);
-const countSchema = z.coerce.number().int().positive();
+export const textSchema = z.string().min(1);
+export const positiveIntegerSchema = z.coerce.number().int().positive();
 export const portSchema = z.coerce.number().int().min(0).max(65_535);
 
 export const databaseConfigSchema = z.object({
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
-  DATABASE_POOL_SIZE: countSchema.default(10),
+  DATABASE_POOL_SIZE: positiveIntegerSchema.default(10),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });
 
@@ -40,14 +40,14 @@ export const apiConfigSchema = coreConfigSchema.and(
     SUPPORT_EMAIL: z.email(),
     WEATHER_API_URL: z.url({ protocol: /^https?$/ }),
     WEATHER_API_KEY: textSchema.optional(),
-    ACCOUNT_STORAGE_LIMIT_BYTES: countSchema.default(DEFAULT_ACCOUNT_STORAGE_LIMIT_BYTES),
+    ACCOUNT_STORAGE_LIMIT_BYTES: positiveIntegerSchema.default(DEFAULT_ACCOUNT_STORAGE_LIMIT_BYTES),
   }),
 );
 
 export const workerConfigSchema = coreConfigSchema.and(
   z.object({
-    WORKER_CONCURRENCY: countSchema.default(1),
-    WORKER_THREAD_COUNT: countSchema.default(2),
+    WORKER_CONCURRENCY: positiveIntegerSchema.default(1),
+    WORKER_THREAD_COUNT: positiveIntegerSchema.default(2),
   }),
 );
 
@@ -60,9 +60,9 @@ export function readConfig<Config>(
   const values = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
   const result = schema.safeParse(values);
   if (result.success) return result.data;
-  const faults = result.error.issues.map((issue) => {
+  const issueDescriptions = result.error.issues.map((issue) => {
     const name = String(issue.path[0]);
     return values[name] === undefined ? `${name} is not set` : `${name}: ${issue.message}`;
   });
-  throw new StartupError(`Invalid configuration: ${faults.join('; ')}`);
+  throw new StartupError(`Invalid configuration: ${issueDescriptions.join('; ')}`);
 }

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { readConfig } from './config.js';
+import { positiveIntegerSchema, readConfig, textSchema } from './config.js';
 import { AppStoreGateway } from './modules/billing/apple/app-store-gateway.js';
 import { APPLE_ROOT_CERTIFICATE } from './modules/billing/apple/root-certificate.js';
 import { PLAY_DEVELOPER_API_URL } from './modules/billing/google/play-developer-client.js';
@@ -14,7 +14,6 @@ import type { ApiServices } from './services.js';
 
 const GOOGLE_TOKEN_URL = 'https://oauth2.googleapis.com/token';
 
-const textSchema = z.string().min(1);
 // Many hosts store a variable on one line, with \n for each line break.
 const privateKeySchema = z
   .string()
@@ -23,7 +22,7 @@ const privateKeySchema = z
 
 const appleConfigSchema = z.object({
   APPLE_BUNDLE_ID: textSchema,
-  APPLE_APP_ID: z.coerce.number().int().positive(),
+  APPLE_APP_ID: positiveIntegerSchema,
   APPLE_TEAM_ID: textSchema,
   APPLE_KEY_ID: textSchema,
   APPLE_PRIVATE_KEY: privateKeySchema,

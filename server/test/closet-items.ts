@@ -1,12 +1,8 @@
 import { loadCompatibilityModel } from '../src/recommender/compatibility/model-file.js';
 import type { RecommenderDependencies } from '../src/recommender/closet.js';
 import type { ClosetItem, Day, Wardrobe } from '../src/recommender/types.js';
-import {
-  CATEGORIES,
-  GARMENT_TYPES_BY_CATEGORY,
-  type Category,
-  type GarmentType,
-} from '../src/wardrobe/vocabulary.js';
+import { isInCategory } from '../src/wardrobe/garment-types.js';
+import { CATEGORIES, type Category, type GarmentType } from '../src/wardrobe/vocabulary.js';
 import { createSeededRandom } from './seeded-random.js';
 
 const model = await loadCompatibilityModel();
@@ -16,10 +12,7 @@ export function createRecommenderDependencies(seed = 1): RecommenderDependencies
 }
 
 function getCategory(garmentType: GarmentType): Category {
-  const category = CATEGORIES.find((candidate) =>
-    GARMENT_TYPES_BY_CATEGORY[candidate].some((type) => type === garmentType),
-  );
-  return category ?? 'other';
+  return CATEGORIES.find((category) => isInCategory(garmentType, category)) ?? 'other';
 }
 
 /** The id defaults to the garment type. */

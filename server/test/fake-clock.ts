@@ -1,9 +1,6 @@
 import type { Clock } from '../src/clock.js';
 
-export const MINUTE_MS = 60_000;
-export const DAY_MS = 86_400_000;
-
-/** Stands still until a test moves it. */
+/** Returns a fixed time until a test calls `set` or `advance`. */
 export class FakeClock implements Clock {
   private time = new Date();
 

@@ -1,6 +1,6 @@
 import type { Classification, Classifier } from '../src/imaging/classifier/classifier.js';
 
-/** Sees trousers in every photo. */
+/** Classifies every photo as trousers. */
 export class FixedClassifier implements Classifier {
   isCertain = true;
 

@@ -12,7 +12,7 @@ import {
   INTERMEDIATE_EXTENSION_OID,
   LEAF_EXTENSION_OID,
 } from '../src/modules/billing/apple/signed-data.js';
-import { DAY_MS } from './fake-clock.js';
+import { DAY_MS } from '../src/units.js';
 
 const BUNDLE_ID = 'com.example.pleat';
 const APP_APPLE_ID = 1234567890;

@@ -1,9 +1,9 @@
 import { generateKeyPairSync } from 'node:crypto';
 import { once } from 'node:events';
-import type { AddressInfo } from 'node:net';
 import express, { type Express } from 'express';
 import { SignJWT, type JWTPayload } from 'jose';
 import { onTestFinished } from 'vitest';
+import { getPort } from './network.js';
 
 const KEY_ID = 'test-key';
 const { publicKey, privateKey } = generateKeyPairSync('rsa', { modulusLength: 2048 });
@@ -29,8 +29,7 @@ export async function startTokenIssuer(defaultClaims: JWTPayload): Promise<Local
     server.closeAllConnections();
   });
 
-  // A TCP server's address is never a string or null once it listens.
-  const url = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
+  const url = `http://127.0.0.1:${getPort(server)}`;
   const exp = Math.floor(Date.now() / 1000) + 600;
   return {
     app,

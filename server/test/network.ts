@@ -16,7 +16,7 @@ export interface DatabaseProxy {
   start: () => Promise<void>;
 }
 
-/** Lets a test take the database away without stopping a server that others use. */
+/** Simulates a database outage without stopping the shared PostgreSQL server. */
 export async function startDatabaseProxy(databaseUrl: string): Promise<DatabaseProxy> {
   const target = new URL(databaseUrl);
   const sockets = new Set<Socket>();

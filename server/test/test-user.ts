@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import request, { type Response, type Test } from 'supertest';
 import { z } from 'zod';
 import { setDevPlan, type DevPlan } from '../dev/dev-plans.js';
+import { buildMutation, type SeedMutation } from '../dev/seed-mutations.js';
 import { findOrCreateUser } from '../src/modules/account/user.service.js';
 import {
   aiJobSchema,
@@ -21,15 +22,8 @@ import {
 } from '../src/modules/sync/sync.schemas.js';
 import type { CoreServices } from '../src/services.js';
 
-export type TestMutation = SyncRequest['mutations'][number];
-
-export function buildMutation<Type extends MutationType>(
-  type: Type,
-  rowId: string,
-  args: MutationByType[Type]['args'],
-): TestMutation {
-  return { id: randomUUID(), type, rowId, args };
-}
+export { buildMutation };
+export type TestMutation = SeedMutation;
 
 /** Parsing checks every response that a test reads against its documented schema. */
 function parseBody<Body>(schema: z.ZodType<Body>, response: Response): Body {

@@ -1,16 +1,15 @@
-import { mkdtemp, readdir, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { readdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { afterEach, beforeEach, expect, it } from 'vitest';
+import { beforeEach, expect, it } from 'vitest';
 import { decodeMask, decodePhoto } from '../../src/imaging/photo.js';
+import { createTemporaryDirectory } from '../../test/temporary-directory.js';
 import { createGarmentImageLoader } from './garment-images.js';
 
 let cacheDirectory: string;
 
 beforeEach(async () => {
-  cacheDirectory = await mkdtemp(join(tmpdir(), 'garment-images-'));
+  cacheDirectory = await createTemporaryDirectory();
 });
-afterEach(() => rm(cacheDirectory, { recursive: true }));
 
 it('renders a transparent photo whose alpha channel equals the mask', async () => {
   const { photo, mask } = await createGarmentImageLoader(cacheDirectory)('whiteTee');

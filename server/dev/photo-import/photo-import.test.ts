@@ -1,10 +1,10 @@
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { writeFile } from 'node:fs/promises';
 import { basename, join } from 'node:path';
-import { afterEach, beforeEach, expect } from 'vitest';
+import { beforeEach, expect } from 'vitest';
 import type { Item } from '../../src/modules/items/item.schemas.js';
 import { createPhoto } from '../../test/factories.js';
 import { it } from '../../test/fixtures.js';
+import { createTemporaryDirectory } from '../../test/temporary-directory.js';
 import type { TestServer } from '../../test/test-server.js';
 import type { TestUser } from '../../test/test-user.js';
 import { importPhoto } from './import-photo.js';
@@ -13,11 +13,10 @@ import { listPhotos } from './list-photos.js';
 let directory: string;
 
 beforeEach(async () => {
-  directory = await mkdtemp(join(tmpdir(), 'photo-import-'));
+  directory = await createTemporaryDirectory();
   for (const name of ['a', 'b', 'c', 'd'])
     await writeFile(join(directory, `${name}.jpg`), await createPhoto());
 });
-afterEach(() => rm(directory, { recursive: true }));
 
 /** Returns the account's items after the jobs have run. */
 async function importFirstPhoto(

@@ -19,7 +19,7 @@ async function exhaustCodeLimit(server: TestServer): Promise<void> {
 }
 
 describe('PostgresRateLimiter', () => {
-  it('returns 429 with Retry-After once an address has had its codes', async ({
+  it('returns 429 with Retry-After when an address exceeds its code limit', async ({
     startLimitedServer,
   }) => {
     const server = await startLimitedServer();

@@ -1,8 +1,9 @@
 import type { Request, Response } from 'express';
 import { z } from 'zod';
-import { authenticateToken, readBearerToken } from '../modules/auth/session.service.js';
+import { authenticateToken } from '../modules/auth/session.service.js';
 import type { ApiServices } from '../services.js';
 import type { ErrorCode } from './api-error.js';
+import { readBearerToken } from './bearer-token.js';
 import { getClientAddress } from './client-address.js';
 import type { RateLimitName } from './rate-limiter.js';
 import { createBodyReader, type BodyFormat } from './read-body.js';
@@ -44,7 +45,7 @@ export interface Route extends RouteSpec<RequestSchemas, never> {
 function createServe<Schemas extends RequestSchemas, Caller, Result>(
   spec: RouteSpec<Schemas, Result>,
   handle: Handler<Schemas, Caller, Result>,
-  admitCaller: (request: Request, services: ApiServices) => Promise<Caller>,
+  authorizeCaller: (request: Request, services: ApiServices) => Promise<Caller>,
 ): Route['serve'] {
   const inputSchema = z.object(spec.request);
   const { bodyFormat = 'json', maxBodyBytes = DEFAULT_MAX_BODY_BYTES } = spec;
@@ -52,7 +53,7 @@ function createServe<Schemas extends RequestSchemas, Caller, Result>(
 
   return async (request, response, services) => {
     // The body is read last, so that a refused caller costs no parsing.
-    const caller = await admitCaller(request, services);
+    const caller = await authorizeCaller(request, services);
     const body = spec.request.body && (await readBody(request, response));
     const input = parseInput(inputSchema, { params: request.params, query: request.query, body });
     const result = await handle({ ...input, ...caller, request, response }, services);

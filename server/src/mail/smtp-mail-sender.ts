@@ -1,7 +1,7 @@
 import { createTransport } from 'nodemailer';
 import type { Mail, MailSender } from './mail-sender.js';
 
-// The app gives up on a sign-in request after 15 s, so a stalled server must fail before then.
+// The app times out a sign-in request after 15 s, so a stalled server must fail before then.
 const DEFAULT_TIMEOUT_MS = 6000;
 const TIMEOUT_OPTION_NAMES = [
   'dnsTimeout',

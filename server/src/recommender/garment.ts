@@ -1,10 +1,5 @@
-import {
-  GARMENT_TYPES_BY_CATEGORY,
-  type Category,
-  type ColorName,
-  type GarmentType,
-  type Season,
-} from '../wardrobe/vocabulary.js';
+import { isInCategory } from '../wardrobe/garment-types.js';
+import type { Category, ColorName, GarmentType, Season } from '../wardrobe/vocabulary.js';
 import { TRAITS_BY_CATEGORY, TRAITS_BY_TYPE, type GarmentTraits } from './garment-traits.js';
 import { createKeywordPattern, inferGarmentType, normalizeText } from './infer-garment-type.js';
 import type { ClosetItem } from './types.js';
@@ -77,8 +72,9 @@ function adjustFormality(formality: number, text: string): number {
 
 function resolveType({ garmentType, category, name }: ClosetItem): GarmentType | null {
   // Two devices can change the category and the type concurrently, so they may disagree.
-  const validTypes: readonly (GarmentType | null)[] = GARMENT_TYPES_BY_CATEGORY[category];
-  return validTypes.includes(garmentType) ? garmentType : inferGarmentType(name, category);
+  return garmentType && isInCategory(garmentType, category)
+    ? garmentType
+    : inferGarmentType(name, category);
 }
 
 function getSlot(category: Category, type: GarmentType | null): Slot {

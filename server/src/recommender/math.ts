@@ -1,3 +1,4 @@
+import { DAY_MS } from '../units.js';
 import type { Range } from './types.js';
 
 export function computeSum<Value>(
@@ -40,9 +41,7 @@ export function selectBest<Value>(
     .map(({ value }) => value);
 }
 
-const MILLISECONDS_PER_DAY = 86_400_000;
-
 /** Days since 1970-01-01. A `YYYY-MM-DD` string always parses as UTC, so no time zone applies. */
 export function toDayNumber(date: string): number {
-  return Date.parse(date) / MILLISECONDS_PER_DAY;
+  return Date.parse(date) / DAY_MS;
 }

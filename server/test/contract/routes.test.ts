@@ -144,7 +144,7 @@ describe('authentication', () => {
     },
   );
 
-  it('is waived only for sign-in, store notifications and the health check', () => {
+  it('is optional only for sign-in, store notifications and the health check', () => {
     const publicPaths = OPERATIONS.filter((operation) => operation.security.length === 0).map(
       (operation) => operation.path,
     );

@@ -1,5 +1,6 @@
 import { eq, lte } from 'drizzle-orm';
 import type { ApiServices, CoreServices } from '../../services.js';
+import { MINUTE_MS } from '../../units.js';
 import { users } from '../account/user.table.js';
 import { signInCodes } from '../auth/auth.table.js';
 import { revokeAppleAccess } from '../social-auth/social-auth.service.js';
@@ -7,7 +8,7 @@ import { withUserLock } from '../sync/user-transaction.js';
 import { mediaPurges } from './media-purge.table.js';
 
 // Longer than a job or an upload can run. One that is in progress may still write a file.
-export const MEDIA_PURGE_DELAY_MS = 15 * 60_000;
+export const MEDIA_PURGE_DELAY_MS = 15 * MINUTE_MS;
 
 export interface DeletionResult {
   needsManualAppleRevocation: boolean;

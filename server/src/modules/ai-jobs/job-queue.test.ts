@@ -5,7 +5,7 @@ import { expireLeases } from '../../../test/job-leases.js';
 import { claimNextJob, renewLease } from './job-queue.js';
 
 describe('claimNextJob', () => {
-  it("takes another user's job next during an import of 50 photos", async ({
+  it("claims another user's job next during an import of 50 photos", async ({
     server,
     user,
     subscriber,
@@ -32,7 +32,7 @@ describe('claimNextJob', () => {
     expect(userIds).toEqual([subscriber.id, user.id, subscriber.id, user.id]);
   });
 
-  it("holds an item's job back while its earlier job runs", async ({ server, subscriber }) => {
+  it("does not claim an item's job while its earlier job runs", async ({ server, subscriber }) => {
     await subscriber.startJob({ kind: 'removeBg', itemId: await createItem(subscriber) });
 
     expect(await claimNextJob(server.services.database)).toMatchObject({ kind: 'analyze' });
@@ -49,7 +49,7 @@ describe('claimNextJob', () => {
     expect(claimedJobs.flatMap((job) => job?.itemId ?? []).sort()).toEqual(itemIds.sort());
   });
 
-  it('takes a job again after its lease ends', async ({ server, user }) => {
+  it('claims a job again after its lease expires', async ({ server, user }) => {
     await createItem(user);
     const job = await claimNextJob(server.services.database);
 
@@ -61,7 +61,7 @@ describe('claimNextJob', () => {
     });
   });
 
-  it('leaves a job whose lease was renewed', async ({ server, user }) => {
+  it('does not claim a job whose lease was renewed', async ({ server, user }) => {
     const { database } = server.services;
     await createItem(user);
     const job = await claimNextJob(database);

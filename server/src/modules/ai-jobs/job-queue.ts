@@ -7,7 +7,7 @@ import { jobs, type Job } from './job.table.js';
 
 /** A job whose worker has not renewed its lease for this long is claimed again. */
 export const LEASE_SECONDS = 40;
-// A job that hangs in a living worker loses its lease too.
+// A job that hangs in a running worker process loses its lease too.
 const MAX_RUN_SECONDS = 300;
 
 // Leases use the database's clock, which all workers share.

@@ -35,7 +35,7 @@ function runJobsWithInterruption(
   });
 }
 
-const crash = () => Promise.reject(new Error('crashed'));
+const rejectWithError = () => Promise.reject(new Error('crashed'));
 
 describe('a failed job', () => {
   it('marks the item failed and keeps its original photo', async ({
@@ -43,7 +43,7 @@ describe('a failed job', () => {
     subscriber,
     queued,
   }) => {
-    await runJobsWithInterruption(server, crash);
+    await runJobsWithInterruption(server, rejectWithError);
 
     expect(await subscriber.getRow('item', queued.itemId)).toMatchObject({
       processingState: 'failed',
@@ -59,7 +59,7 @@ describe('a failed job', () => {
   }) => {
     await subscriber.startJob({ kind: 'removeBg', itemId });
 
-    await runJobsWithInterruption(server, crash);
+    await runJobsWithInterruption(server, rejectWithError);
 
     expect(await subscriber.getRow('item', itemId)).toMatchObject({
       processingState: 'done',
@@ -68,7 +68,7 @@ describe('a failed job', () => {
   });
 
   it('is refunded', async ({ server, subscriber, queued }) => {
-    await runJobsWithInterruption(server, crash);
+    await runJobsWithInterruption(server, rejectWithError);
 
     expect(await subscriber.getJob(queued.jobId)).toMatchObject({
       state: 'failed',
@@ -77,7 +77,7 @@ describe('a failed job', () => {
     expect((await subscriber.sync()).entitlement.usedJobCount).toBe(0);
   });
 
-  it('succeeds on a retry once the media disk has room again', async ({
+  it('succeeds on a retry after the media store accepts writes again', async ({
     server,
     subscriber,
     queued: { itemId },

@@ -18,7 +18,7 @@ import {
 import { JOB_HANDLERS } from './job-registry.js';
 import type { Job } from './job.table.js';
 
-// A job that kills its worker must not do so forever. Two leases end within two minutes.
+// Bounds the retries of a job that crashes its worker. Two leases end within two minutes.
 const MAX_ATTEMPT_COUNT = 2;
 const RENEWAL_INTERVAL_MS = (LEASE_SECONDS * 1000) / 4;
 

@@ -1,9 +1,9 @@
 import { eq } from 'drizzle-orm';
 import { describe, expect } from 'vitest';
-import { MINUTE_MS } from '../../../test/fake-clock.js';
 import { it } from '../../../test/fixtures.js';
 import type { TestServer } from '../../../test/test-server.js';
 import { TestUser } from '../../../test/test-user.js';
+import { MINUTE_MS } from '../../units.js';
 import { users } from '../account/user.table.js';
 import { sessions, signInCodes } from './auth.table.js';
 

@@ -1,9 +1,10 @@
 import { z } from 'zod';
+import { readBearerToken } from '../../http/bearer-token.js';
 import { defineJsonResponse, emptyResponse } from '../../http/responses.js';
 import { definePublicRoute, defineRoute } from '../../http/route.js';
 import { findOrCreateUser } from '../account/user.service.js';
 import { emailSchema, newSessionSchema, signInCodeSchema } from './auth.schemas.js';
-import { createSession, readBearerToken, revokeSession } from './session.service.js';
+import { createSession, revokeSession } from './session.service.js';
 import { consumeSignInCode, sendSignInCode } from './sign-in-code.service.js';
 
 const requestCodeRoute = definePublicRoute(

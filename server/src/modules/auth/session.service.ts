@@ -1,6 +1,5 @@
 import { createHash, randomBytes } from 'node:crypto';
 import { eq } from 'drizzle-orm';
-import type { Request } from 'express';
 import type { Executor } from '../../db/database.js';
 import { ApiError } from '../../http/api-error.js';
 import type { CoreServices } from '../../services.js';
@@ -14,11 +13,6 @@ type Session = typeof sessions.$inferSelect;
 
 function hashToken(token: string): string {
   return createHash('sha256').update(token).digest('hex');
-}
-
-/** Returns an empty string, which matches no session, when the request has no bearer token. */
-export function readBearerToken(request: Request): string {
-  return /^Bearer (\S+)$/i.exec(request.get('Authorization') ?? '')?.[1] ?? '';
 }
 
 /** A session does not expire, because the app works offline for any length of time. */

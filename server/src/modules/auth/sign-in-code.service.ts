@@ -3,6 +3,7 @@ import { and, eq, gt, lt, sql } from 'drizzle-orm';
 import { ApiError } from '../../http/api-error.js';
 import type { Mail } from '../../mail/mail-sender.js';
 import type { ApiServices } from '../../services.js';
+import { MINUTE_MS } from '../../units.js';
 import { signInCodes } from './auth.table.js';
 
 const CODE_LENGTH = 6;
@@ -41,7 +42,7 @@ export async function sendSignInCode(
   const values = {
     codeHash: hashCode(settings.secretKey, email, code),
     attemptCount: 0,
-    expiresAt: new Date(clock.now().getTime() + CODE_LIFETIME_MINUTES * 60_000),
+    expiresAt: new Date(clock.now().getTime() + CODE_LIFETIME_MINUTES * MINUTE_MS),
   };
   await database
     .insert(signInCodes)
@@ -57,7 +58,7 @@ export async function sendSignInCode(
   }
 }
 
-/** Uses up the code, or throws `invalid_code` when it is wrong, expired, used or exhausted. */
+/** Deletes the code, or throws `invalid_code` when it is wrong, expired, used or exhausted. */
 export async function consumeSignInCode(
   { database, clock, settings }: CodeServices,
   email: string,

@@ -3,10 +3,10 @@ import type { JWTPayload } from 'jose';
 import type { Response } from 'supertest';
 import { describe, expect } from 'vitest';
 import { it as baseIt } from '../../../test/fixtures.js';
-import { DAY_MS } from '../../../test/fake-clock.js';
 import { LocalAppStore } from '../../../test/local-app-store.js';
 import type { TestServer } from '../../../test/test-server.js';
 import type { TestUser } from '../../../test/test-user.js';
+import { DAY_MS } from '../../units.js';
 
 const appStore = await LocalAppStore.create();
 const NOW = Date.now();
@@ -31,12 +31,12 @@ function buildTransaction(buyer: TestUser, fields: JWTPayload = {}): JWTPayload 
   };
 }
 
-async function submit(user: TestUser, transaction: JWTPayload): Promise<Response> {
+async function submitPurchase(user: TestUser, transaction: JWTPayload): Promise<Response> {
   const proof = await appStore.signTransaction(transaction);
   return user.post('/billing/purchases', { store: 'apple', proof });
 }
 
-async function notify(
+async function sendNotification(
   server: TestServer,
   transaction: JWTPayload,
   renewalInfo: JWTPayload = {},
@@ -48,7 +48,7 @@ async function notify(
   await server.anonymous.post('/billing/notifications/apple').send(body).expect(204);
 }
 
-function refund(transaction: JWTPayload): JWTPayload {
+function buildRefund(transaction: JWTPayload): JWTPayload {
   return { ...transaction, revocationDate: NOW, signedDate: NOW };
 }
 
@@ -58,7 +58,10 @@ async function isActive(user: TestUser): Promise<boolean> {
 
 describe('POST /billing/purchases with an App Store transaction', () => {
   it('returns the entitlement that the transaction grants', async ({ user }) => {
-    const response = await submit(user, buildTransaction(user, { productId: 'pleat.plus.yearly' }));
+    const response = await submitPurchase(
+      user,
+      buildTransaction(user, { productId: 'pleat.plus.yearly' }),
+    );
 
     expect(response.body).toMatchObject({ plan: 'yearly', active: true });
   });
@@ -75,7 +78,7 @@ describe('POST /billing/purchases with an App Store transaction', () => {
   it("rejects another account's purchase", async ({ server, user }) => {
     const buyer = await server.createUser();
 
-    const response = await submit(user, buildTransaction(buyer));
+    const response = await submitPurchase(user, buildTransaction(buyer));
 
     expect(response.body).toMatchObject({ status: 409, code: 'purchase_in_use' });
     expect(await isActive(user)).toBe(false);
@@ -88,27 +91,29 @@ describe('POST /billing/purchases with an App Store transaction', () => {
     const transaction = buildTransaction(user, { appAccountToken: undefined });
     const users = await Promise.all(Array.from({ length: 5 }, () => server.createUser()));
 
-    const responses = await Promise.all(users.map((claimant) => submit(claimant, transaction)));
+    const responses = await Promise.all(
+      users.map((claimant) => submitPurchase(claimant, transaction)),
+    );
 
     expect(responses.map(({ status }) => status).sort()).toEqual([200, 409, 409, 409, 409]);
   });
 
   it("restores a deleted account's purchase on a new account", async ({ server, user }) => {
     const transaction = buildTransaction(user);
-    await submit(user, transaction);
+    await submitPurchase(user, transaction);
     await user.request('delete', '/account').expect(200);
 
-    const response = await submit(await server.createUser(), transaction);
+    const response = await submitPurchase(await server.createUser(), transaction);
 
     expect(response.body).toMatchObject({ active: true });
   });
 
   it('does not undo a refund through a new account', async ({ server, user }) => {
     const transaction = buildTransaction(user);
-    await notify(server, refund(transaction));
+    await sendNotification(server, buildRefund(transaction));
     await user.request('delete', '/account').expect(200);
 
-    const response = await submit(await server.createUser(), transaction);
+    const response = await submitPurchase(await server.createUser(), transaction);
 
     expect(response.body).toMatchObject({ active: false });
   });
@@ -119,9 +124,13 @@ describe('POST /billing/purchases with an App Store transaction', () => {
   }) => {
     const secondUser = await server.createUser();
     const transaction = buildTransaction(user);
-    await submit(user, transaction);
+    await submitPurchase(user, transaction);
 
-    await submit(secondUser, { ...transaction, appAccountToken: secondUser.id, purchaseDate: NOW });
+    await submitPurchase(secondUser, {
+      ...transaction,
+      appAccountToken: secondUser.id,
+      purchaseDate: NOW,
+    });
 
     expect([await isActive(user), await isActive(secondUser)]).toEqual([false, true]);
   });
@@ -129,7 +138,7 @@ describe('POST /billing/purchases with an App Store transaction', () => {
 
 describe('POST /billing/notifications/apple', () => {
   it('grants a purchase that the app never sent', async ({ server, user }) => {
-    await notify(server, buildTransaction(user));
+    await sendNotification(server, buildTransaction(user));
 
     expect(await isActive(user)).toBe(true);
   });
@@ -139,10 +148,10 @@ describe('POST /billing/notifications/apple', () => {
     user,
   }) => {
     const transaction = buildTransaction(user);
-    await notify(server, transaction);
-    await notify(server, refund(transaction));
+    await sendNotification(server, transaction);
+    await sendNotification(server, buildRefund(transaction));
 
-    await notify(server, transaction);
+    await sendNotification(server, transaction);
 
     expect(await isActive(user)).toBe(false);
   });
@@ -150,15 +159,15 @@ describe('POST /billing/notifications/apple', () => {
   it('keeps access during a grace period', async ({ server, user }) => {
     const expiredTransaction = buildTransaction(user, { expiresDate: NOW - 1 });
 
-    await notify(server, expiredTransaction, { gracePeriodExpiresDate: NOW + DAY_MS });
+    await sendNotification(server, expiredTransaction, { gracePeriodExpiresDate: NOW + DAY_MS });
 
     expect(await isActive(user)).toBe(true);
   });
 
   it('keeps the access of a second subscription when one is refunded', async ({ server, user }) => {
-    await notify(server, buildTransaction(user));
+    await sendNotification(server, buildTransaction(user));
 
-    await notify(server, refund(buildTransaction(user)));
+    await sendNotification(server, buildRefund(buildTransaction(user)));
 
     expect(await isActive(user)).toBe(true);
   });

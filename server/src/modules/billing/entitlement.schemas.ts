@@ -1,9 +1,10 @@
 import { z } from 'zod';
 import { timestampSchema } from '../../wardrobe/field.schemas.js';
+import { PAID_PLANS } from './store-gateway.js';
 
 export const entitlementSchema = z
   .object({
-    plan: z.enum(['free', 'monthly', 'yearly']),
+    plan: z.enum(['free', ...PAID_PLANS]),
     active: z.boolean().describe('The plan is paid and has not expired.'),
     expiresAt: timestampSchema.nullable(),
     freeItemLimit: z.int().describe('Applies while active is false.'),

@@ -20,7 +20,7 @@ function buySubscription(buyer: TestUser): string {
   });
 }
 
-function submit(user: TestUser, purchaseToken: string): Test {
+function submitPurchase(user: TestUser, purchaseToken: string): Test {
   return user.post('/billing/purchases', { store: 'google', proof: purchaseToken });
 }
 
@@ -30,14 +30,14 @@ function createPush(server: TestServer, purchaseToken: string): Test {
     .send(playStore.createPushBody({ subscriptionNotification: { purchaseToken } }));
 }
 
-async function notify(server: TestServer, purchaseToken: string): Promise<number> {
+async function sendNotification(server: TestServer, purchaseToken: string): Promise<number> {
   const authorization = await playStore.createPushAuthorization();
   return (await createPush(server, purchaseToken).set('Authorization', authorization)).status;
 }
 
 describe('POST /billing/purchases with a Google Play token', () => {
   it('returns the entitlement that Google reports', async ({ user }) => {
-    const response = await submit(user, buySubscription(user));
+    const response = await submitPurchase(user, buySubscription(user));
 
     expect(response.body).toMatchObject({ plan: 'monthly', active: true });
   });
@@ -45,26 +45,26 @@ describe('POST /billing/purchases with a Google Play token', () => {
   it('acknowledges a purchase once', async ({ user }) => {
     const purchaseToken = buySubscription(user);
 
-    await submit(user, purchaseToken);
-    await submit(user, purchaseToken);
+    await submitPurchase(user, purchaseToken);
+    await submitPurchase(user, purchaseToken);
 
     expect(playStore.acknowledgedTokens).toEqual([purchaseToken]);
   });
 
   it("rejects another account's purchase", async ({ server, user }) => {
-    const response = await submit(user, buySubscription(await server.createUser()));
+    const response = await submitPurchase(user, buySubscription(await server.createUser()));
 
     expect(response.body).toMatchObject({ code: 'purchase_in_use' });
   });
 
   it('rejects a token that Google does not know', async ({ user }) => {
-    const response = await submit(user, 'yearly');
+    const response = await submitPurchase(user, 'yearly');
 
     expect(response.body).toMatchObject({ code: 'invalid_purchase' });
   });
 
   it('returns 400 for a token with an unpaired surrogate', async ({ user }) => {
-    await submit(user, '\ud800').expect(400);
+    await submitPurchase(user, '\ud800').expect(400);
   });
 
   it('returns 503 for a store that is not configured', async ({ user }) => {
@@ -75,25 +75,28 @@ describe('POST /billing/purchases with a Google Play token', () => {
 describe('POST /billing/notifications/google', () => {
   it('ends access when the subscription is revoked', async ({ server, user }) => {
     const purchaseToken = buySubscription(user);
-    await submit(user, purchaseToken);
+    await submitPurchase(user, purchaseToken);
     playStore.updateSubscription(purchaseToken, {
       subscriptionState: 'SUBSCRIPTION_STATE_EXPIRED',
     });
 
-    await notify(server, purchaseToken);
+    await sendNotification(server, purchaseToken);
 
     expect((await user.sync()).entitlement.active).toBe(false);
   });
 
   it('replaces the linked subscription at a change of plan', async ({ server, user }) => {
     const linkedPurchaseToken = buySubscription(user);
-    await submit(user, linkedPurchaseToken);
+    await submitPurchase(user, linkedPurchaseToken);
     const expiryTime = '2090-01-01T00:00:00.000Z';
     const lineItems = [
       { productId: 'pleat.plus', expiryTime, offerDetails: { basePlanId: 'yearly' } },
     ];
 
-    await notify(server, playStore.createSubscription({ linkedPurchaseToken, lineItems }));
+    await sendNotification(
+      server,
+      playStore.createSubscription({ linkedPurchaseToken, lineItems }),
+    );
 
     expect((await user.sync()).entitlement).toMatchObject({
       plan: 'yearly',
@@ -102,7 +105,7 @@ describe('POST /billing/notifications/google', () => {
   });
 
   it('does not acknowledge a purchase that has no account', async ({ server }) => {
-    await notify(server, playStore.createSubscription());
+    await sendNotification(server, playStore.createSubscription());
 
     expect(playStore.acknowledgedTokens).toEqual([]);
   });
@@ -116,6 +119,6 @@ describe('POST /billing/notifications/google', () => {
   it('requests redelivery when the lookup fails', async ({ server, user }) => {
     playStore.errorStatus = 503;
 
-    expect(await notify(server, buySubscription(user))).toBeGreaterThanOrEqual(500);
+    expect(await sendNotification(server, buySubscription(user))).toBeGreaterThanOrEqual(500);
   });
 });

@@ -34,7 +34,7 @@ describe('the free plan', () => {
     expect(results.filter((result) => result.status === 'fulfilled')).toHaveLength(10);
   });
 
-  it('has room again after a delete', async ({ user }) => {
+  it('accepts a new outfit after one of 10 is deleted', async ({ user }) => {
     const [id] = await Promise.all(Array.from({ length: 10 }, () => createOutfit(user)));
 
     await user.mutate('outfit.delete', id, {});

@@ -44,7 +44,7 @@ describe('plan entries', () => {
 });
 
 describe('wear days', () => {
-  it('unites the items of two marks of one date', async ({ user }) => {
+  it('merges the items of two marks of one date', async ({ user }) => {
     const outfitId = await createOutfit(user);
     const itemIds = await createItems(user, 3);
 
@@ -54,7 +54,7 @@ describe('wear days', () => {
     expect(await user.getRow('wearDay', DATE)).toMatchObject({ itemIds });
   });
 
-  it('forgets the items of a day that was unmarked', async ({ user }) => {
+  it('removes the items of a day that was unmarked', async ({ user }) => {
     const outfitId = await createOutfit(user);
     const [oldId, newId] = await createItems(user, 2);
     await user.mutate('wearDay.mark', DATE, { outfitId, itemIds: [oldId] });
@@ -83,7 +83,7 @@ describe('wear days', () => {
   });
 });
 
-// A date is the row id in every account, so only the owner tells two accounts' rows apart.
+// A date is the row id in every account, so only userId distinguishes two accounts' rows.
 describe.each(['planEntry', 'wearDay'] as const)('the %s of another account', (entity) => {
   async function planAndMarkWorn(user: TestUser): Promise<void> {
     const [outfitId, itemIds] = [await createOutfit(user), await createItems(user, 1)];

@@ -1,14 +1,16 @@
 import type { Request, RequestHandler } from 'express';
 import { ApiError } from '../../http/api-error.js';
+import { readBearerToken } from '../../http/bearer-token.js';
 import { readCookie, SESSION_COOKIE_NAME } from '../../pages/cookies.js';
 import type { CoreServices } from '../../services.js';
+import { HOUR_MS } from '../../units.js';
 import { findUserById } from '../account/user.service.js';
 import type { User } from '../account/user.table.js';
-import { findSession, readBearerToken } from '../auth/session.service.js';
+import { findSession } from '../auth/session.service.js';
 
 export const CONSOLE_PATH = '/console';
 export const SIGN_IN_PATH = `${CONSOLE_PATH}/sign-in`;
-export const SESSION_LIFETIME_MS = 12 * 3_600_000;
+export const SESSION_LIFETIME_MS = 12 * HOUR_MS;
 
 export interface ConsoleLocals {
   moderator: User;

@@ -8,7 +8,7 @@ import { listCatalogEntries } from '../catalog/catalog.service.js';
 
 // The catalog is shared by the tests of this file, so each test decides on names of its own.
 
-async function decide(server: TestServer, action: string, name: string, entryName = name) {
+async function submitDecision(server: TestServer, action: string, name: string, entryName = name) {
   const client = await openConsole(server);
   return client.submit('/console/decisions', { action, kind: 'brand', name, entryName });
 }
@@ -62,7 +62,7 @@ describe('approval', () => {
     await createCatalogRequest(subscriber, 'nordhaven');
     const { cursor } = await subscriber.sync();
 
-    await decide(server, 'approve', 'Nordhaven');
+    await submitDecision(server, 'approve', 'Nordhaven');
 
     const approval = { status: 'approved', entryId: (await findEntry(server, 'Nordhaven'))?.id };
     expect(await user.getRow('catalogRequest', requestId)).toMatchObject(approval);
@@ -75,7 +75,7 @@ describe('approval', () => {
     });
     const { cursor } = await user.sync();
 
-    await decide(server, 'approve', 'Saltmarsh');
+    await submitDecision(server, 'approve', 'Saltmarsh');
 
     const brandId = (await findEntry(server, 'Saltmarsh'))?.id;
     expect(await user.pull(cursor)).toContainEqual({
@@ -88,7 +88,7 @@ describe('approval', () => {
   it('lists only the corrected spelling', async ({ server, user }) => {
     await createCatalogRequest(user, 'oakn thread');
 
-    await decide(server, 'approve', 'oakn thread', 'Oak & Thread');
+    await submitDecision(server, 'approve', 'oakn thread', 'Oak & Thread');
 
     expect(await findEntry(server, 'Oak & Thread')).toBeDefined();
     expect(await findEntry(server, 'oakn thread')).toBeUndefined();
@@ -96,9 +96,9 @@ describe('approval', () => {
 
   it('does nothing when another moderator has already decided', async ({ server, user }) => {
     await createCatalogRequest(user, 'Latecomer');
-    await decide(server, 'reject', 'Latecomer');
+    await submitDecision(server, 'reject', 'Latecomer');
 
-    const response = await decide(server, 'approve', 'Latecomer');
+    const response = await submitDecision(server, 'approve', 'Latecomer');
 
     expect(response.get('Location')).toContain('alreadyDecided');
     expect(await findEntry(server, 'Latecomer')).toBeUndefined();
@@ -109,7 +109,7 @@ describe('merge', () => {
   it('approves the request as the existing entry', async ({ server, user }) => {
     const requestId = await createCatalogRequest(user, 'Nike Inc');
 
-    await decide(server, 'merge', 'Nike Inc', 'Nike');
+    await submitDecision(server, 'merge', 'Nike Inc', 'Nike');
 
     expect(await user.getRow('catalogRequest', requestId)).toMatchObject({
       status: 'approved',
@@ -123,7 +123,7 @@ describe('merge', () => {
     subscriber,
   }) => {
     await createCatalogRequest(user, 'Zarra');
-    await decide(server, 'merge', 'Zarra', 'Zara');
+    await submitDecision(server, 'merge', 'Zarra', 'Zara');
 
     const requestId = await createCatalogRequest(subscriber, 'zarra');
 
@@ -138,7 +138,7 @@ describe('merge', () => {
   }) => {
     const requestId = await createCatalogRequest(user, 'Driftline');
 
-    await decide(server, 'merge', 'Driftline', 'No such brand');
+    await submitDecision(server, 'merge', 'Driftline', 'No such brand');
 
     expect(await user.getRow('catalogRequest', requestId)).toMatchObject({ status: 'pending' });
   });
@@ -175,7 +175,7 @@ describe('rejection', () => {
     const requestId = await createCatalogRequest(user, 'Hand-knitted');
     const itemId = await createItem(user, { brandId: requestId });
 
-    await decide(server, 'reject', 'Hand-knitted');
+    await submitDecision(server, 'reject', 'Hand-knitted');
 
     expect(await user.getRow('catalogRequest', requestId)).toMatchObject({ status: 'rejected' });
     expect(await user.getRow('item', itemId)).toMatchObject({ brandId: requestId });
@@ -185,7 +185,7 @@ describe('rejection', () => {
 describe('history', () => {
   it('shows who decided what', async ({ server, user }) => {
     await createCatalogRequest(user, 'Pumma');
-    await decide(server, 'merge', 'Pumma', 'Puma');
+    await submitDecision(server, 'merge', 'Pumma', 'Puma');
 
     const newestRow = /<li>.*?<\/li>/s.exec(await readPage(server, '/console/history'))?.[0];
 

@@ -19,7 +19,7 @@ async function downloadExport(user: TestUser): Promise<Unzipped> {
     .get('/account/export')
     .responseType('blob')
     .expect('Content-Type', 'application/zip');
-  return unzipSync(response.body as Buffer);
+  return unzipSync(response.body);
 }
 
 function readItemRows(files: Unzipped): Record<string, string>[] {

@@ -7,7 +7,7 @@ import { readEntitlement } from '../billing/entitlement.service.js';
 import { listCatalogEntries } from '../catalog/catalog.service.js';
 import { generatePhotoEntries, readPhotoPaths } from './export-photos.js';
 import { formatItemsCsv, type ExportedItem } from './items-csv.js';
-import { readWardrobe, type Wardrobe } from './wardrobe-reader.js';
+import { readAllRows, type Wardrobe } from './wardrobe-reader.js';
 import { createZipStream, type ZipEntry } from './zip-stream.js';
 
 /** Returns the name of every id that can be an item's brand or material. */
@@ -47,7 +47,7 @@ export async function createExportArchive(
   userId: string,
 ): Promise<Readable> {
   const { database, clock } = services;
-  const wardrobe = await readWardrobe(database, userId);
+  const wardrobe = await readAllRows(database, userId);
   const photoPaths = await readPhotoPaths(database, userId, wardrobe);
   const items = listExportedItems(wardrobe, await readCatalogNames(database, wardrobe), photoPaths);
   const [account] = await database

@@ -19,7 +19,7 @@ function applyChange<Target extends Entity>(
 }
 
 /** Reads every row as a new device does, so that the export holds whatever the app holds. */
-export async function readWardrobe(database: Database, userId: string): Promise<Wardrobe> {
+export async function readAllRows(database: Database, userId: string): Promise<Wardrobe> {
   const wardrobe: Wardrobe = {
     profile: new Map(),
     item: new Map(),

@@ -1,21 +1,13 @@
-import {
-  GARMENT_TYPES_BY_CATEGORY,
-  type Category,
-  type GarmentType,
-} from '../../wardrobe/vocabulary.js';
+import { isInCategory } from '../../wardrobe/garment-types.js';
+import type { Category, GarmentType } from '../../wardrobe/vocabulary.js';
 import { MutationRejection, type MutationByType } from '../sync/mutation-handler.js';
 import type { ItemUpdate } from './item.repository.js';
 import type { ItemRow } from './item.table.js';
 
 export type ItemEdit = MutationByType['item.update']['args'];
 
-function isInCategory(garmentType: GarmentType | null, category: Category): boolean {
-  const garmentTypes: readonly GarmentType[] = GARMENT_TYPES_BY_CATEGORY[category];
-  return garmentType === null || garmentTypes.includes(garmentType);
-}
-
 export function assertGarmentTypeFits(garmentType: GarmentType | null, category: Category): void {
-  if (!isInCategory(garmentType, category)) {
+  if (garmentType && !isInCategory(garmentType, category)) {
     throw new MutationRejection(
       'invalid_mutation',
       `garmentType (${garmentType}) must belong to category (${category})`,
@@ -26,7 +18,8 @@ export function assertGarmentTypeFits(garmentType: GarmentType | null, category:
 /** Returns `edit` with its consequences for the other fields of `item`. */
 export function resolveItemEdit(item: ItemRow, edit: ItemEdit): ItemUpdate {
   const category = edit.category ?? item.category;
-  const keptGarmentType = isInCategory(item.garmentType, category) ? item.garmentType : null;
+  const keptGarmentType =
+    item.garmentType && isInCategory(item.garmentType, category) ? item.garmentType : null;
   const garmentType = edit.garmentType === undefined ? keptGarmentType : edit.garmentType;
   assertGarmentTypeFits(garmentType, category);
   const defaultFields = item.defaultFields.filter((field) => edit[field] === undefined);

@@ -1,6 +1,7 @@
 import { Router } from 'express';
 import { renderPage } from '../../pages/render-page.js';
 import type { ApiServices } from '../../services.js';
+import { GIBIBYTE, MINUTE_MS } from '../../units.js';
 import { MEDIA_PURGE_DELAY_MS } from '../account-deletion/account-deletion.service.js';
 import { PLAN_LIMITS } from '../billing/entitlement.service.js';
 
@@ -10,8 +11,8 @@ export function createLegalPages({ settings }: Pick<ApiServices, 'settings'>): R
     ...PLAN_LIMITS,
     operatorName: settings.operatorName,
     supportEmail: settings.supportEmail,
-    storageLimitGigabytes: Math.floor(settings.accountStorageLimitBytes / 1024 ** 3),
-    purgeDelayMinutes: MEDIA_PURGE_DELAY_MS / 60_000,
+    storageLimitGigabytes: Math.floor(settings.accountStorageLimitBytes / GIBIBYTE),
+    purgeDelayMinutes: MEDIA_PURGE_DELAY_MS / MINUTE_MS,
   };
   return Router()
     .get('/terms', (_request, response) => renderPage(response, 'legal/terms', data))

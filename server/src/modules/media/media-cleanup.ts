@@ -1,13 +1,14 @@
 import { and, eq, inArray, isNotNull, isNull, lt, notInArray, sql } from 'drizzle-orm';
 import { runTransaction } from '../../db/transaction.js';
 import type { CoreServices } from '../../services.js';
+import { DAY_MS } from '../../units.js';
 import { items } from '../items/item.table.js';
 import { outfits } from '../outfits/outfit.table.js';
 import { getMediaDirectory } from './media.service.js';
 import { media } from './media.table.js';
 
 // Covers an upload whose mutation comes much later, and the restore of an older database backup.
-export const MEDIA_GRACE_PERIOD_MS = 30 * 86_400_000;
+export const MEDIA_GRACE_PERIOD_MS = 30 * DAY_MS;
 
 type CleanupServices = Pick<CoreServices, 'database' | 'mediaStore' | 'clock'>;
 

@@ -167,7 +167,7 @@ describe('GET /media/{key}', () => {
     },
   );
 
-  it('is cached privately and for good', async ({ user }) => {
+  it('sets Cache-Control to private and immutable', async ({ user }) => {
     const key = await user.upload(await createPhoto());
 
     await user.get(`/media/${key}`).expect('Cache-Control', /^private, .*immutable/);

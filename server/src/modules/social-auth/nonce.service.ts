@@ -1,11 +1,12 @@
 import { randomBytes } from 'node:crypto';
 import { and, eq, gt, lte } from 'drizzle-orm';
 import type { CoreServices } from '../../services.js';
+import { MINUTE_MS } from '../../units.js';
 import { InvalidIdTokenError } from './id-token.js';
 import { signInNonces } from './social-auth.table.js';
 
 const NONCE_BYTE_COUNT = 32;
-const NONCE_LIFETIME_MS = 10 * 60_000;
+const NONCE_LIFETIME_MS = 10 * MINUTE_MS;
 
 type NonceServices = Pick<CoreServices, 'database' | 'clock'>;
 

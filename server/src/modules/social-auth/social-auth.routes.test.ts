@@ -6,6 +6,7 @@ import { it } from '../../../test/fixtures.js';
 import { startTokenIssuer } from '../../../test/local-token-issuer.js';
 import type { ServiceOverrides, TestServer } from '../../../test/test-server.js';
 import { TestUser } from '../../../test/test-user.js';
+import { MINUTE_MS } from '../../units.js';
 import { newSessionSchema } from '../auth/auth.schemas.js';
 import { GoogleIdentityProvider } from './google-identity-provider.js';
 
@@ -94,7 +95,7 @@ describe('POST /auth/apple', () => {
 
   it('rejects a nonce after 10 minutes', async ({ server }) => {
     const nonce = await requestNonce(server);
-    server.services.clock.advance(10 * 60_000);
+    server.services.clock.advance(10 * MINUTE_MS);
 
     expect((await postAppleToken(server, nonce)).body).toMatchObject({ code: 'invalid_identity' });
   });

@@ -7,6 +7,7 @@ import { planDays, type DayProposal } from '../../recommender/plan-days.js';
 import { findSeedConflict, listPossibleForms } from '../../recommender/rules.js';
 import { suggestOutfits } from '../../recommender/suggest-outfits.js';
 import type { ClosetItem } from '../../recommender/types.js';
+import { DAY_MS } from '../../units.js';
 import { defineJobHandler, JobError } from '../ai-jobs/job-handler.js';
 import type { Job } from '../ai-jobs/job.table.js';
 import {
@@ -19,7 +20,7 @@ import {
 import { suggestRequestSchema, type SuggestRequest } from './suggestion.schemas.js';
 
 /** Suggestions of this age still count as seen, so that asking again gives new ones. */
-const PREVIOUS_SUGGESTION_MAX_AGE_MS = 3 * 24 * 60 * 60 * 1000;
+const PREVIOUS_SUGGESTION_MAX_AGE_MS = 3 * DAY_MS;
 
 /** Why `items` yield no outfit around `seedItemIds`. */
 function findRefusal(

@@ -63,7 +63,7 @@ async function applyOrReject(
   envelope: MutationEnvelope,
 ): Promise<MutationResult> {
   try {
-    // A rejection rolls back to this savepoint. That also forgets the id, so a retry is applied.
+    // A rejection rolls back to this savepoint. That also removes the id, so a retry is applied.
     await context.transaction.transaction((savepoint) =>
       applyMutation({ ...context, transaction: savepoint }, envelope),
     );

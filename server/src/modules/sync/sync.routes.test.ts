@@ -227,7 +227,7 @@ describe('between accounts', () => {
     expect(await subscriber.getRow('item', id)).toBeDefined();
   });
 
-  it('keeps rows apart that have the same id', async ({ user, subscriber }) => {
+  it('stores separate rows for the same id', async ({ user, subscriber }) => {
     const id = await createOutfit(subscriber, { name: 'Theirs' });
 
     await user.mutate('outfit.create', id, buildOutfit({ name: 'Mine' }));

@@ -1,8 +1,9 @@
 import { describe, expect } from 'vitest';
-import { FakeClock, MINUTE_MS } from '../../../test/fake-clock.js';
+import { FakeClock } from '../../../test/fake-clock.js';
 import { it as baseIt } from '../../../test/fixtures.js';
 import { LocalOpenMeteo } from '../../../test/local-open-meteo.js';
 import type { TestUser } from '../../../test/test-user.js';
+import { MINUTE_MS } from '../../units.js';
 import { OpenMeteoProvider } from './open-meteo.js';
 import { weatherCells } from './weather.table.js';
 

@@ -2,16 +2,17 @@ import { setTimeout as waitMs } from 'node:timers/promises';
 import { eq, lt } from 'drizzle-orm';
 import { ApiError } from '../../http/api-error.js';
 import type { ApiServices, CoreServices } from '../../services.js';
+import { DAY_MS, HOUR_MS } from '../../units.js';
 import type { Coordinates } from './weather-provider.js';
 import type { WeatherDay } from './weather.schemas.js';
 import { weatherCells, type WeatherCell } from './weather.table.js';
 
-const CACHE_DURATION_MS = 3 * 60 * 60 * 1000;
+const CACHE_DURATION_MS = 3 * HOUR_MS;
 /** The least time between two provider requests for a cell, so that an outage is not amplified. */
 const REQUEST_INTERVAL_MS = 30_000;
 const POLL_INTERVAL_MS = 100;
 const MAX_POLL_COUNT = 60;
-const UNUSED_CELL_RETENTION_MS = 14 * 86_400_000;
+const UNUSED_CELL_RETENTION_MS = 14 * DAY_MS;
 
 type WeatherServices = Pick<ApiServices, 'database' | 'clock' | 'logger' | 'weatherProvider'>;
 

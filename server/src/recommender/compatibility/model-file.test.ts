@@ -1,14 +1,12 @@
-import { mkdtemp, rm, stat } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+import { stat } from 'node:fs/promises';
 import { pathToFileURL } from 'node:url';
-import { describe, expect, it, onTestFinished } from 'vitest';
+import { describe, expect, it } from 'vitest';
+import { createTemporaryDirectory } from '../../../test/temporary-directory.js';
 import { loadCompatibilityModel, saveCompatibilityModel } from './model-file.js';
 
 describe('compatibility model files', () => {
   it('preserves the weights within the quantization error', async () => {
-    const directory = await mkdtemp(join(tmpdir(), 'pleat-model-'));
-    onTestFinished(() => rm(directory, { recursive: true }));
+    const directory = await createTemporaryDirectory();
     const directoryUrl = pathToFileURL(`${directory}/`);
     const model = {
       dimension: 2,

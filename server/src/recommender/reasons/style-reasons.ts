@@ -22,9 +22,11 @@ const MIN_CITED_PAIR_SCORE = 0.5;
 const MAX_CITED_COLOR_COUNT = 3;
 
 export function describeOccasionMismatch(outfit: Outfit, occasion: Occasion): string | null {
-  const misfits = outfit.filter((garment) => !suitsOccasion(garment, occasion));
-  if (misfits.length === 0) return null;
-  const worst = selectBest(misfits, 1, (garment) => getFormalityError(garment, occasion));
+  const unsuitableGarments = outfit.filter((garment) => !suitsOccasion(garment, occasion));
+  if (unsuitableGarments.length === 0) return null;
+  const worst = selectBest(unsuitableGarments, 1, (garment) =>
+    getFormalityError(garment, occasion),
+  );
   return `${formatSubject(worst, 'is', 'are')} a compromise for ${OCCASION_PHRASES[occasion]}.`;
 }
 

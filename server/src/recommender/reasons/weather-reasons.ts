@@ -20,10 +20,13 @@ function describeMismatch(outfit: Outfit, day: Day, unit: TemperatureUnit): stri
   if (requiresLayer(day) && !outfit.some(({ category }) => category === 'outerwear')) {
     return `You'll want a jacket or coat over this at ${low}.`;
   }
-  const misfit = outfit.filter(isMainPiece).find((garment) => !suitsTemperature(garment, day));
-  if (misfit) {
-    const problem = getPerceivedC(day) < misfit.minC ? `light for ${low}` : `warm for ${high}`;
-    return `${formatSubject([misfit], 'is', 'are')} ${problem}.`;
+  const unsuitableGarment = outfit
+    .filter(isMainPiece)
+    .find((garment) => !suitsTemperature(garment, day));
+  if (unsuitableGarment) {
+    const problem =
+      getPerceivedC(day) < unsuitableGarment.minC ? `light for ${low}` : `warm for ${high}`;
+    return `${formatSubject([unsuitableGarment], 'is', 'are')} ${problem}.`;
   }
   const excessClo = getExcessClo(outfit, day);
   if (excessClo < -CLO_TOLERANCE) return `On the light side for ${low}.`;

@@ -1,7 +1,7 @@
 import { X509Certificate } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
-import { DAY_MS } from '../../../../test/fake-clock.js';
 import { LocalAppStore } from '../../../../test/local-app-store.js';
+import { DAY_MS } from '../../../units.js';
 import { InvalidPurchaseError } from '../store-gateway.js';
 import { APPLE_ROOT_CERTIFICATE } from './root-certificate.js';
 import { verifySignedData } from './signed-data.js';

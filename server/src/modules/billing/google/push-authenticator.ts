@@ -1,4 +1,5 @@
 import { createRemoteJWKSet } from 'jose';
+import { parseBearerToken } from '../../../http/bearer-token.js';
 import {
   GOOGLE_ISSUERS,
   InvalidIdTokenError,
@@ -24,7 +25,7 @@ export class PushAuthenticator {
   }
 
   async authenticate(authorizationHeader: string | undefined): Promise<void> {
-    const idToken = authorizationHeader?.match(/^Bearer (.+)$/)?.[1];
+    const idToken = parseBearerToken(authorizationHeader);
     if (!idToken) throw new InvalidPurchaseError('Authorization must hold a bearer token');
     const claims = await this.verifyToken(idToken);
     // Any Google Cloud customer can obtain a token for any audience.
