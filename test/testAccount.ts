@@ -62,6 +62,13 @@ export function seedAccount(account: Account, data: AccountData) {
   });
 }
 
+/** Returns `account` to the state of a device whose first sync has not ended. */
+export function clearLastSyncTime(account: Account) {
+  return account.database.write((transaction) =>
+    writeLocalValue(transaction, LAST_SYNCED_AT, null),
+  );
+}
+
 /** Opens a free account whose sync engine is not started. */
 export async function openTestAccount(
   services: AccountServices,

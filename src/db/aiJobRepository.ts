@@ -5,7 +5,13 @@ import { aiJobs } from './schema';
 /** A job as the phone stores it. `unsent` waits for the network; `refused` is a 4xx, named in `error`. */
 export type LocalAiJob = typeof aiJobs.$inferSelect;
 
-export const isJobActive = inArray(aiJobs.state, ['unsent', 'queued', 'running']);
+export const ACTIVE_JOB_STATES: LocalAiJob['state'][] = ['unsent', 'queued', 'running'];
+
+export const isJobActive = inArray(aiJobs.state, ACTIVE_JOB_STATES);
+
+export function hasJobFailed({ state }: LocalAiJob): boolean {
+  return state === 'failed' || state === 'refused';
+}
 
 export async function insertAiJob(sql: Sql, job: typeof aiJobs.$inferInsert): Promise<void> {
   await sql.insert(aiJobs).values(job);

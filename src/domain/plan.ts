@@ -48,3 +48,8 @@ export function computePlan(entitlement: Entitlement | null, usage: PlanUsage, n
       : 0,
   };
 }
+
+/** False without a subscription, where AI actions are locked instead. */
+export function isJobQuotaExhausted(plan: Plan | undefined): boolean {
+  return plan?.isSubscriber === true && plan.remainingJobCount === 0;
+}

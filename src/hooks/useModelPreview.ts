@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { useAccount } from '../contexts/AccountContext';
-import type { LocalAiJob } from '../db/aiJobRepository';
+import { hasJobFailed, type LocalAiJob } from '../db/aiJobRepository';
 import type { LocalValue } from '../db/localValueRepository';
 import type { ModelChoice, ModelPreviewResult } from '../domain/modelPreview';
 import { useAction } from './useAction';
@@ -23,8 +23,7 @@ export type PreviewStatus =
 function getStatus(job: LocalAiJob | null | undefined): PreviewStatus {
   if (job?.request.kind === 'modelPreview' && job.result?.type === 'modelPreview')
     return { name: 'done', result: job.result, itemIds: job.request.itemIds };
-  if (job?.state === 'failed' || job?.state === 'refused')
-    return { name: 'failed', errorCode: job.error };
+  if (job && hasJobFailed(job)) return { name: 'failed', errorCode: job.error };
   return { name: 'working', progress: job?.progress ?? 0, hasStarted: job?.state === 'running' };
 }
 

@@ -6,6 +6,7 @@ import { useShowToast } from '../contexts/ToastContext';
 import type { ModelPreviewFields } from '../domain/outfitDraft';
 import { useAction } from './useAction';
 import { useDiscardGuard } from './useDiscardGuard';
+import type { PreviewStatus } from './useModelPreview';
 import { usePlanGate } from './usePlanGate';
 
 const SHARED_IMAGE_EDGE_PX = 1440;
@@ -23,18 +24,16 @@ export function useSharePreview(): (mediaKey: string) => void {
 }
 
 /**
- * Returns a function that stores `preview` on the outfit `outfitId`, or without one hands it to the
- * editor's draft, and closes the screen. A preview costs an AI job, so leaving without it asks first.
+ * Returns a function that stores the finished preview on the outfit `outfitId`, or without one on
+ * the editor's draft, and closes the screen. A running or unsaved preview has cost an AI job, so
+ * leaving needs a confirmation.
  */
-export function useSavePreview(
-  preview: ModelPreviewFields | null,
-  outfitId: string | undefined,
-): () => void {
+export function useSavePreview(status: PreviewStatus, outfitId: string | undefined): () => void {
   const account = useAccount();
   const navigation = useNavigation();
   const showToast = useShowToast();
   const gate = usePlanGate();
-  const { allowLeaving } = useDiscardGuard(preview !== null);
+  const { allowLeaving } = useDiscardGuard(status.name === 'working' || status.name === 'done');
 
   function returnToEditor(modelPreview: ModelPreviewFields): void {
     allowLeaving();
@@ -51,7 +50,11 @@ export function useSavePreview(
   }
 
   const save = useAction(async () => {
-    if (preview === null) return;
+    if (status.name !== 'done') return;
+    const preview = {
+      modelPreviewKey: status.result.mediaKey,
+      modelPreviewItemIds: status.itemIds,
+    };
     if (outfitId === undefined) returnToEditor(preview);
     else await updateOutfit(outfitId, preview);
   });

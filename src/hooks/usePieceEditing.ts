@@ -15,13 +15,13 @@ import {
   addPiece,
   hasPiece,
   isCanvasFull,
+  PIECE_LIMIT_MESSAGE,
   removePiece,
   shiftLayer,
   swapPiece,
   transformPiece,
 } from '../domain/canvas/pieces';
 import type { CanvasPiece } from '../domain/entities';
-import { FIELD_LIMITS } from '../generated/vocabulary';
 import type { DraftState } from './useDraftState';
 
 export interface Layer {
@@ -63,8 +63,7 @@ export function usePieceEditing(
 
   function add(item: CanvasItem, center?: Point): void {
     if (hasPiece(pieces, item.id)) return select(item.id);
-    if (isCanvasFull(pieces))
-      return showToast({ message: `An outfit can have up to ${FIELD_LIMITS.pieceCount} pieces.` });
+    if (isCanvasFull(pieces)) return showToast({ message: PIECE_LIMIT_MESSAGE });
     editPieces((current) => addPiece(current, item, center), item);
     setSelectedItemId(item.id);
     haptics.play('impact');

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { getMessageForCode } from '../api/errorMessages';
 import { useAccount } from '../contexts/AccountContext';
+import { hasJobFailed } from '../db/aiJobRepository';
 import { listItemViewsByIds } from '../db/itemRepository';
 import { aiJobs } from '../db/schema';
 import {
@@ -36,8 +37,6 @@ function getProposals({ request, result }: SuggestJob): DayProposal[] | null {
   return request.days.map((day, index) => ({ ...day, options: result.days[index].options }));
 }
 
-const hasFailed = ({ state }: SuggestJob): boolean => state === 'failed' || state === 'refused';
-
 /** Undefined until the stored job is read. */
 export function useSuggestJob(scope: SuggestScope): SuggestJobController | undefined {
   const account = useAccount();
@@ -69,14 +68,15 @@ export function useSuggestJob(scope: SuggestScope): SuggestJobController | undef
   const isCurrent =
     latestJob !== null &&
     (hasStarted ||
-      (!hasFailed(latestJob) && toCalendarDate(new Date(latestJob.createdAt)) === today));
+      (!hasJobFailed(latestJob) && toCalendarDate(new Date(latestJob.createdAt)) === today));
   const job = isCurrent ? latestJob : null;
-  const isPending = request.isRunning || (job !== null && job.state !== 'done' && !hasFailed(job));
+  const isPending =
+    request.isRunning || (job !== null && job.state !== 'done' && !hasJobFailed(job));
   return {
     job,
     isPending,
     proposals: job && getProposals(job),
-    errorMessage: job && hasFailed(job) ? getMessageForCode(job.error) : null,
+    errorMessage: job && hasJobFailed(job) ? getMessageForCode(job.error) : null,
     canStart: !isPending && !isOffline && plan.remainingJobCount > 0,
     start: request.run,
   };

@@ -21,11 +21,11 @@ export function useHasSyncedOnce(): boolean | undefined {
   });
 }
 
-/** True while a screen should show a skeleton in place of its empty state. */
+/** True while a screen should show a skeleton instead of its empty state. A failed sync ends it. */
 export function useIsAwaitingFirstSync(): boolean {
   const hasSyncedOnce = useHasSyncedOnce();
-  const { isOffline } = useConnectionStatus();
-  return !hasSyncedOnce && !isOffline;
+  const { isOffline, error } = useConnectionStatus();
+  return !hasSyncedOnce && !isOffline && !error;
 }
 
 export function usePendingChangeCount(): number | undefined {

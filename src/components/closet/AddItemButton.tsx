@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 
 import type { AddSource } from '../../hooks/useAddItems';
 import { FloatingActionMenu } from '../common/FloatingActionMenu';
-import { FloatingButton } from '../common/FloatingButton';
 import { ADD_SOURCES } from './addSources';
 
 interface Props {
@@ -12,13 +11,18 @@ interface Props {
   onRequestSlot: () => void;
 }
 
+/** One component serves both states, because a sync can change `hasItemSlot` during a press. */
 export function AddItemButton({ hasItemSlot, onPickSource, onRequestSlot }: Props): ReactElement {
-  if (!hasItemSlot) return <FloatingButton label="Add item" onPress={onRequestSlot} />;
-
   const actions = ADD_SOURCES.map(({ source, label, icon }) => ({
     label,
     icon,
     onPress: () => onPickSource(source),
   }));
-  return <FloatingActionMenu label="Add item" actions={actions.reverse()} />;
+  return (
+    <FloatingActionMenu
+      label="Add item"
+      actions={actions.reverse()}
+      onPressLock={hasItemSlot ? undefined : onRequestSlot}
+    />
+  );
 }

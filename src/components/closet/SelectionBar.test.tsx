@@ -8,10 +8,12 @@ import {
   buildOutfit,
   buildPieces,
   buildSubscription,
+  createMediaKey,
 } from '../../../test/factories';
 import { renderScreen } from '../../../test/renderScreen';
 import { listOutboxMutations, type AccountData } from '../../../test/testAccount';
 import { listAiJobs } from '../../db/aiJobRepository';
+import { replaceItemPhoto } from '../../sync/itemEdits';
 
 const SHIRT = buildItem({
   name: 'Linen shirt',
@@ -71,6 +73,61 @@ it('states the cost of background removal and stays within the remaining jobs', 
   await screen.findByLabelText('Select items');
   expect(services.dialogs.confirmations[0].message).toContain('uses 1 AI job of the 1 left');
   expect(await listAiJobs(account.database.reader, ['unsent'])).toHaveLength(1);
+});
+
+it('applies a stored mask without an AI job', async () => {
+  const { account } = await selectBothItems({
+    entitlement: buildSubscription(),
+    items: [SHIRT, { ...JEANS, maskKey: createMediaKey() }],
+  });
+
+  await pressControl('Remove background');
+
+  await screen.findByLabelText('Select items');
+  expect(await listAiJobs(account.database.reader, ['unsent'])).toMatchObject([
+    { itemId: SHIRT.id },
+  ]);
+  expect(await listOutboxMutations(account)).toMatchObject([
+    { type: 'item.setPhotoOptions', rowId: JEANS.id },
+  ]);
+});
+
+it('requests no second job for an item that awaits its upload', async () => {
+  const { account } = await selectBothItems({ entitlement: buildSubscription() });
+  const photo = { photoKey: createMediaKey(), aspectRatio: 1 };
+  await act(() =>
+    account.edit((edit) =>
+      replaceItemPhoto(edit, { itemId: JEANS.id, photo, jobKinds: ['removeBg'] }),
+    ),
+  );
+
+  await pressControl('Remove background');
+
+  await screen.findByLabelText('Select items');
+  expect(await listAiJobs(account.database.reader, ['unsent'])).toMatchObject([
+    { itemId: JEANS.id },
+    { itemId: SHIRT.id },
+  ]);
+});
+
+it('disables background removal when the monthly quota is exhausted', async () => {
+  await selectBothItems({
+    entitlement: buildSubscription({ usedJobCount: 100, usageMonth: '2027-03' }),
+  });
+
+  await screen.findByText(/Limit resets on the 1st/);
+
+  expect(screen.getByLabelText('Remove background')).toBeDisabled();
+});
+
+it('does not count an item that was deleted during the selection as read-only', async () => {
+  const { account } = await selectBothItems();
+  await act(() => account.mutate({ type: 'item.delete', rowId: JEANS.id, args: {} }));
+
+  await pressControl('Set season');
+  await pressControl('Set to all year');
+
+  expect(await screen.findByText('1 item updated')).toBeOnTheScreen();
 });
 
 it('opens the outfit editor with the selected items', async () => {

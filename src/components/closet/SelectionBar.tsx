@@ -1,12 +1,15 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { isJobQuotaExhausted } from '../../domain/plan';
 import { usePlan } from '../../hooks/usePlan';
+import { useRemoveBackgrounds } from '../../hooks/useRemoveBackgrounds';
 import { useSelectionActions } from '../../hooks/useSelectionActions';
 import { useSheet } from '../../hooks/useSheet';
 import { createThemedStyles } from '../../styles/createThemedStyles';
 import { CanvasActionBar } from '../canvas/CanvasActionBar';
 import { Sheet } from '../common/Sheet';
+import { QuotaBanner } from '../paywall/QuotaBanner';
 import { AddLabelForm } from './AddLabelForm';
 import { SetSeasonsForm } from './SetSeasonsForm';
 
@@ -20,12 +23,15 @@ export function SelectionBar({ selectedIds, ...callbacks }: Props): ReactElement
   const styles = useStyles();
   const plan = usePlan();
   const actions = useSelectionActions(selectedIds, callbacks);
+  const removeBackgrounds = useRemoveBackgrounds(selectedIds, callbacks.onFinish);
   const labelSheet = useSheet();
   const seasonSheet = useSheet();
   const isDisabled = selectedIds.length === 0;
+  const isQuotaExhausted = isJobQuotaExhausted(plan);
 
   return (
     <View style={styles.bar}>
+      {isQuotaExhausted && <QuotaBanner />}
       <CanvasActionBar
         actions={[
           {
@@ -53,9 +59,9 @@ export function SelectionBar({ selectedIds, ...callbacks }: Props): ReactElement
             icon: 'content-cut',
             label: 'Cut out',
             accessibilityLabel: 'Remove background',
-            isDisabled,
+            isDisabled: isDisabled || isQuotaExhausted,
             isLocked: plan?.isSubscriber === false,
-            onPress: actions.removeBackgrounds,
+            onPress: removeBackgrounds,
           },
           { icon: 'trash-can-outline', label: 'Delete', isDisabled, onPress: actions.deleteItems },
         ]}

@@ -31,13 +31,15 @@ interface Props {
   label: string;
   /** From top to bottom. */
   actions: MenuAction[];
+  /** When given, a press on the closed button calls it and does not open the menu. */
+  onPressLock?: () => void;
 }
 
 // Centers the action circles above the larger floating button.
 const ACTION_MARGIN = GUTTER + (sizes.floatingButton - sizes.control) / 2;
 
 /** A floating button that expands into actions. Pass it to `Screen` as `floatingAction`. */
-export function FloatingActionMenu({ label, actions }: Props): ReactElement {
+export function FloatingActionMenu({ label, actions, onPressLock }: Props): ReactElement {
   const styles = useStyles();
   const insets = useScreenInsets();
   const [isOpen, setIsOpen] = useState(false);
@@ -96,7 +98,7 @@ export function FloatingActionMenu({ label, actions }: Props): ReactElement {
       <FloatingButton
         label={isOpen ? 'Close menu' : label}
         isExpanded={isOpen}
-        onPress={() => setIsOpen(!isOpen)}
+        onPress={isOpen ? closeMenu : (onPressLock ?? (() => setIsOpen(true)))}
       />
     </View>
   );

@@ -1,27 +1,21 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { formatCount } from '../../domain/text';
 import type { ImportReview } from '../../hooks/useImportReview';
 import { Banner } from '../common/Banner';
+import { PaywallBanner } from '../paywall/PaywallBanner';
 
 /** States what the import uses of the free limit or of the month's AI jobs. */
 export function ImportAllowance({ review }: { review: ImportReview }): ReactElement | null {
-  const navigation = useNavigation();
   const { photos, importCount, remainingItemCount, jobs } = review;
 
   if (Number.isFinite(remainingItemCount)) {
-    const room = `Your free closet has room for ${formatCount(remainingItemCount, 'more item')}`;
-    if (importCount === photos.length) return <Banner message={`${room}.`} />;
+    const allowanceText = `Your free closet has room for ${formatCount(remainingItemCount, 'more item')}`;
+    if (importCount === photos.length) return <Banner message={`${allowanceText}.`} />;
     return (
-      <Banner
-        tone="accent"
-        icon="lock-outline"
-        message={`${room}, so the last ${formatCount(photos.length - importCount, 'photo')} won't be imported.`}
-        action={{
-          label: 'Get Plus',
-          onPress: () => navigation.navigate('Paywall', { reason: 'itemLimit' }),
-        }}
+      <PaywallBanner
+        reason="itemLimit"
+        message={`${allowanceText}, so the last ${formatCount(photos.length - importCount, 'photo')} won't be imported.`}
       />
     );
   }

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { getMessageForCode } from '../../api/errorMessages';
@@ -10,6 +9,7 @@ import { useIsReadOnly } from '../../hooks/usePlan';
 import { usePlanGate } from '../../hooks/usePlanGate';
 import { retryItem } from '../../sync/itemEdits';
 import { Banner } from '../common/Banner';
+import { PaywallBanner } from '../paywall/PaywallBanner';
 
 /** By the kind of the server's job. Any other error is the code of a refused upload or mutation. */
 const JOB_FAILURE_MESSAGES: Record<string, string> = {
@@ -17,13 +17,12 @@ const JOB_FAILURE_MESSAGES: Record<string, string> = {
   enhance: "The photo couldn't be enhanced.",
   analyze: "The photo couldn't be processed.",
   render: "The photo couldn't be updated.",
-  repair: "Your touch-up couldn't be applied.",
+  repair: "The cutout couldn't be fixed.",
 };
 
-/** Explains why an item has failed or cannot be edited, and offers the way out. */
+/** Explains why an item has failed or cannot be edited, and offers Retry or the Paywall. */
 export function ItemStatusBanner({ item }: { item: ItemView }): ReactElement | null {
   const account = useAccount();
-  const navigation = useNavigation();
   const gate = usePlanGate();
   const isReadOnly = useIsReadOnly('item', item.id);
   const { processingError } = item;
@@ -37,20 +36,10 @@ export function ItemStatusBanner({ item }: { item: ItemView }): ReactElement | n
     await account.edit((edit) => retryItem(edit, item));
   });
 
-  if (item.isOverLimit || isReadOnly) {
-    const reason = item.isOverLimit ? 'itemLimit' : 'readOnly';
-    const message = item.isOverLimit
-      ? getMessageForCode('item_limit_reached')
-      : 'This item is read-only without Pleat Plus.';
-    return (
-      <Banner
-        tone="accent"
-        icon="lock-outline"
-        message={message}
-        action={{ label: 'Get Plus', onPress: () => navigation.navigate('Paywall', { reason }) }}
-      />
-    );
-  }
+  if (item.isOverLimit)
+    return <PaywallBanner reason="itemLimit" message={getMessageForCode('item_limit_reached')} />;
+  if (isReadOnly)
+    return <PaywallBanner reason="readOnly" message="This item is read-only without Pleat Plus." />;
   if (item.processingState !== 'failed') return null;
 
   const cause = JOB_FAILURE_MESSAGES[processingError ?? ''] ?? getMessageForCode(processingError);

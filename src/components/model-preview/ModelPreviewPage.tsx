@@ -10,13 +10,13 @@ import { useSavePreview, useSharePreview } from '../../hooks/useModelPreviewActi
 import { useSheet } from '../../hooks/useSheet';
 import { useConnectionStatus } from '../../hooks/useSyncStatus';
 import { GUTTER, sizes, spacing } from '../../styles/layout';
-import { fontScaleLimits } from '../../styles/typography';
 import { Button } from '../common/Button';
 import { Chip } from '../common/Chip';
 import { IconButton } from '../common/IconButton';
 import { Screen } from '../common/Screen';
 import { StackHeader } from '../common/StackHeader';
 import { Text } from '../common/Text';
+import { RemainingJobCount } from '../paywall/RemainingJobCount';
 import { ModelSheet } from './ModelSheet';
 import { PreviewNotice, type PreviewBlocker } from './PreviewNotice';
 import { PreviewStage } from './PreviewStage';
@@ -49,16 +49,12 @@ export function ModelPreviewPage({
   const modelSheet = useSheet();
   const mediaKey = status.name === 'done' ? status.result.mediaKey : null;
   const choiceLabel = `${FIGURE_OPTIONS[choice.figure].label} · ${TONE_LABELS[choice.tone]}`;
-  const share = useSharePreview();
-  const save = useSavePreview(
-    status.name === 'done'
-      ? { modelPreviewKey: mediaKey, modelPreviewItemIds: status.itemIds }
-      : null,
-    outfitId,
-  );
+  const sharePreview = useSharePreview();
+  const savePreview = useSavePreview(status, outfitId);
 
   function renderFooter(): ReactElement {
-    if (mediaKey !== null) return <Button label="Save to outfit" icon="check" onPress={save} />;
+    if (mediaKey !== null)
+      return <Button label="Save to outfit" icon="check" onPress={savePreview} />;
     if (blocker === 'locked')
       return <Button label="Unlock with Pleat Plus" icon="lock-outline" onPress={generate} />;
     return (
@@ -78,7 +74,7 @@ export function ModelPreviewPage({
           <IconButton
             icon="share-variant-outline"
             label="Share the preview"
-            onPress={() => share(mediaKey)}
+            onPress={() => sharePreview(mediaKey)}
           />
         )}
       </StackHeader>
@@ -92,15 +88,7 @@ export function ModelPreviewPage({
             isDisabled={status.name === 'working'}
             onPress={modelSheet.open}
           />
-          {plan.isSubscriber && (
-            <Text
-              variant="caption"
-              color="foregroundMuted"
-              maxFontSizeMultiplier={fontScaleLimits.compact}
-            >
-              {plan.remainingJobCount} left
-            </Text>
-          )}
+          <RemainingJobCount />
         </View>
         <PreviewStage choice={choice} items={items} status={status} />
         <View style={styles.column}>

@@ -4,6 +4,7 @@ import { getMessageForCode } from '../../api/errorMessages';
 import { formatCount } from '../../domain/text';
 import type { PreviewStatus } from '../../hooks/useModelPreview';
 import { Banner } from '../common/Banner';
+import { QuotaBanner } from '../paywall/QuotaBanner';
 
 export type PreviewBlocker = 'locked' | 'quota' | 'offline';
 
@@ -52,8 +53,7 @@ export function PreviewNotice({ status, blocker, isOffline }: Props): ReactEleme
       />
     );
   }
-  if (blocker === 'quota')
-    return <Banner icon="timer-sand" message={getMessageForCode('quota_exhausted')} />;
+  if (blocker === 'quota') return <QuotaBanner />;
   if (blocker === 'offline')
     return <Banner icon="cloud-off-outline" message="You're offline. Connect to make a preview." />;
   if (status.name === 'idle') return null;

@@ -19,6 +19,7 @@ import { Text } from '../common/Text';
 import { InspirationGallery } from '../inspiration/InspirationGallery';
 import { ShoppingLinkRow } from '../inspiration/ShoppingLinkRow';
 import { ModelPreviewCard } from '../model-preview/ModelPreviewCard';
+import { PaywallBanner } from '../paywall/PaywallBanner';
 import { CollectionMembershipSheet } from './CollectionMembershipSheet';
 import { OutfitHistory } from './OutfitHistory';
 import { OutfitPieceList } from './OutfitPieceList';
@@ -51,14 +52,7 @@ export function OutfitSections({ outfit, onEdit }: Props): ReactElement {
         </Text>
       </View>
       {isReadOnly && (
-        <Banner
-          icon="lock-outline"
-          message="This outfit is read-only on the free plan."
-          action={{
-            label: 'Unlock',
-            onPress: () => navigation.navigate('Paywall', { reason: 'readOnly' }),
-          }}
-        />
+        <PaywallBanner reason="readOnly" message="This outfit is read-only without Pleat Plus." />
       )}
       {missingPieceCount > 0 && (
         <Banner

@@ -8,11 +8,9 @@ import {
   waitForNextFrames,
 } from '../../../test/outfitPhotos';
 import { renderComponent } from '../../../test/renderComponent';
-import { listOutboxMutations, seedAccount } from '../../../test/testAccount';
-import { writeLocalValue } from '../../db/localValueRepository';
+import { clearLastSyncTime, listOutboxMutations, seedAccount } from '../../../test/testAccount';
 import { computeThumbnailSignature } from '../../domain/canvas/thumbnailSignature';
 import type { Item, Outfit } from '../../domain/entities';
-import { LAST_SYNCED_AT } from '../../sync/exchangeChanges';
 import { ThumbnailRenderer } from './ThumbnailRenderer';
 
 const items = [buildItem(), buildItem(), buildItem()];
@@ -109,9 +107,7 @@ it('does not render before the first sync has ended', async () => {
   const { account } = await renderThumbnails([outfit]);
   await findCapturedPhotos(3);
 
-  await act(() =>
-    account.database.write((transaction) => writeLocalValue(transaction, LAST_SYNCED_AT, null)),
-  );
+  await act(() => clearLastSyncTime(account));
 
   await expectNoCapture();
 });

@@ -8,7 +8,7 @@ import { Text } from '../common/Text';
 
 const BENEFITS: { icon: IconName; text: string }[] = [
   { icon: 'infinity', text: 'Unlimited items and outfits' },
-  { icon: 'auto-fix', text: 'Clean, bright cut-out photos' },
+  { icon: 'auto-fix', text: 'Clean, bright cutouts' },
   { icon: 'creation', text: "Outfit ideas for the day's weather" },
   { icon: 'human-female', text: 'Preview any look on a model' },
 ];

@@ -3,8 +3,10 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useAccount } from '../../contexts/AccountContext';
+import { ACTIVE_JOB_STATES } from '../../db/aiJobRepository';
 import type { ItemView } from '../../db/itemRepository';
 import { PHOTO_JOB_PAYWALL_REASONS, type PhotoJobKind } from '../../domain/photoJobs';
+import { isJobQuotaExhausted } from '../../domain/plan';
 import { useAction } from '../../hooks/useAction';
 import { useAiJobsOfItem } from '../../hooks/useAiJob';
 import { usePhotoEditing, type PhotoOptions } from '../../hooks/usePhotoEditing';
@@ -26,14 +28,16 @@ export function ItemPhotoActions({ item }: Props): ReactElement {
   const plan = usePlan();
   const jobs = useAiJobsOfItem(item.id) ?? [];
   const editing = usePhotoEditing(item);
-  const comparison = useSheet();
+  const comparisonSheet = useSheet();
+  const isQuotaExhausted = isJobQuotaExhausted(plan);
+  const hasJobAction = !item.maskKey || !item.hasEnhancement;
 
   const startJob = useAction(async (kind: PhotoJobKind) => {
     if (await gate.requireAiJob(PHOTO_JOB_PAYWALL_REASONS[kind])) {
       await account.requestAiJob({ kind, itemId: item.id });
     }
   });
-  const turnOn = useAction(async (options: PhotoOptions) => {
+  const enableOptions = useAction(async (options: PhotoOptions) => {
     if (await gate.requireEditable('item', item.id)) await editing.setOptions(options);
   });
   const openRepair = useAction(async () => {
@@ -47,10 +51,11 @@ export function ItemPhotoActions({ item }: Props): ReactElement {
   ): Pick<CanvasAction, 'isLocked' | 'isDisabled' | 'onPress'> {
     return {
       isLocked: plan?.isSubscriber === false,
-      isDisabled: jobs.some(
-        ({ request, state }) =>
-          request.kind === kind && ['unsent', 'queued', 'running'].includes(state),
-      ),
+      isDisabled:
+        isQuotaExhausted ||
+        jobs.some(
+          ({ request, state }) => request.kind === kind && ACTIVE_JOB_STATES.includes(state),
+        ),
       onPress: () => startJob.run(kind),
     };
   }
@@ -60,24 +65,29 @@ export function ItemPhotoActions({ item }: Props): ReactElement {
   if (item.isBackgroundRemoved) {
     actions.push({ icon: 'eraser', label: 'Fix cutout', onPress: () => openRepair.run() });
   } else {
-    const onPress = (): void => turnOn.run({ isBackgroundRemoved: true });
+    const onPress = (): void => enableOptions.run({ isBackgroundRemoved: true });
     const behavior = item.maskKey ? { onPress } : getJobProps('removeBg');
     actions.push({ icon: 'content-cut', label: 'Remove background', ...behavior });
   }
   if (!item.isEnhanced) {
-    const onPress = (): void => turnOn.run({ isEnhanced: true });
+    const onPress = (): void => enableOptions.run({ isEnhanced: true });
     const behavior = item.hasEnhancement ? { onPress } : getJobProps('enhance');
     actions.push({ icon: 'auto-fix', label: 'Enhance', ...behavior });
   }
   if (item.isBackgroundRemoved || item.isEnhanced) {
-    actions.push({ icon: 'compare', label: 'Before and after', onPress: comparison.open });
+    actions.push({ icon: 'compare', label: 'Before and after', onPress: comparisonSheet.open });
   }
 
   return (
     <View>
       <CanvasActionBar actions={actions} />
-      <PhotoNotice item={item} latestJob={jobs.at(-1)} onCheckCutout={() => openRepair.run()} />
-      <BeforeAfterSheet controller={comparison} item={item} />
+      <PhotoNotice
+        item={item}
+        latestJob={jobs.at(-1)}
+        isBlockedByQuota={isQuotaExhausted && hasJobAction}
+        onCheckCutout={() => openRepair.run()}
+      />
+      <BeforeAfterSheet controller={comparisonSheet} item={item} />
     </View>
   );
 }

@@ -1,24 +1,28 @@
 import type { ReactElement } from 'react';
 
-import { getMessageForCode } from '../../api/errorMessages';
 import type { LocalAiJob } from '../../db/aiJobRepository';
 import type { ItemView } from '../../db/itemRepository';
-import { usePlan } from '../../hooks/usePlan';
 import { Banner } from '../common/Banner';
+import { QuotaBanner } from '../paywall/QuotaBanner';
 
 interface Props {
   item: ItemView;
   latestJob: LocalAiJob | undefined;
+  /** An action is disabled because the monthly job quota is exhausted. */
+  isBlockedByQuota: boolean;
   onCheckCutout: () => void;
 }
 
 const NO_GARMENT_MESSAGE =
   "We couldn't find a garment, so we kept your photo. This didn't use an AI job.";
 
-/** Explains a job that changed nothing, or invites a check of an uncertain cutout. */
-export function PhotoNotice({ item, latestJob, onCheckCutout }: Props): ReactElement | null {
-  const plan = usePlan();
-
+/** Reports a low-confidence cutout, a job that found no garment, or an exhausted quota. */
+export function PhotoNotice({
+  item,
+  latestJob,
+  isBlockedByQuota,
+  onCheckCutout,
+}: Props): ReactElement | null {
   if (item.needsCutoutCheck && item.isBackgroundRemoved) {
     return (
       <Banner
@@ -32,8 +36,5 @@ export function PhotoNotice({ item, latestJob, onCheckCutout }: Props): ReactEle
   if (latestJob?.error === 'no_garment_found' && !item.maskKey) {
     return <Banner icon="image-search-outline" message={NO_GARMENT_MESSAGE} />;
   }
-  if (latestJob?.error === 'quota_exhausted' && plan?.remainingJobCount === 0) {
-    return <Banner icon="clock-outline" message={getMessageForCode(latestJob.error)} />;
-  }
-  return null;
+  return isBlockedByQuota ? <QuotaBanner /> : null;
 }

@@ -6,6 +6,7 @@ import { describeMissingItems } from '../../domain/suggestions';
 import { useOwnedCategories } from '../../hooks/useOwnedCategories';
 import { usePlan } from '../../hooks/usePlan';
 import { useSuggestJob, type SuggestJobController } from '../../hooks/useSuggestJob';
+import { useIsAwaitingFirstSync } from '../../hooks/useSyncStatus';
 import { EmptyState } from '../common/EmptyState';
 import { Screen } from '../common/Screen';
 import { Illustration } from '../illustrations/Illustration';
@@ -19,13 +20,14 @@ interface Props {
   children: (controller: SuggestJobController) => ReactElement;
 }
 
-/** An incomplete closet is reported before the lock, so that nobody subscribes in vain. */
+/** An incomplete closet is reported before the lock, because a subscription alone would not help. */
 export function SuggestionGate({ scope, header, lockedMessage, children }: Props): ReactElement {
   const navigation = useNavigation();
   const plan = usePlan();
   const categories = useOwnedCategories();
   const controller = useSuggestJob(scope);
-  if (!plan || !categories || !controller) return <Screen>{header}</Screen>;
+  const isAwaitingFirstSync = useIsAwaitingFirstSync();
+  if (!plan || !categories || !controller || isAwaitingFirstSync) return <Screen>{header}</Screen>;
 
   const missingItems = describeMissingItems(categories);
   if (!missingItems && plan.isSubscriber) return children(controller);

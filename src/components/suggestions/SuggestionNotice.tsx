@@ -1,12 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { getErrorMessage, getMessageForCode } from '../../api/errorMessages';
+import { getErrorMessage } from '../../api/errorMessages';
+import { isJobQuotaExhausted } from '../../domain/plan';
 import { usePlan } from '../../hooks/usePlan';
 import type { SuggestJobController } from '../../hooks/useSuggestJob';
 import { useConnectionStatus } from '../../hooks/useSyncStatus';
 import { GUTTER, spacing } from '../../styles/layout';
 import { Banner } from '../common/Banner';
+import { QuotaBanner } from '../paywall/QuotaBanner';
 
 interface Props {
   controller: SuggestJobController;
@@ -27,10 +29,7 @@ export function SuggestionNotice({ controller }: Props): ReactElement | null {
   if (isPending) {
     return error ? <Banner message={getErrorMessage(error)} style={styles.banner} /> : null;
   }
-  if (plan?.remainingJobCount === 0) {
-    const message = getMessageForCode('quota_exhausted');
-    return <Banner tone="accent" icon="timer-sand" message={message} style={styles.banner} />;
-  }
+  if (isJobQuotaExhausted(plan)) return <QuotaBanner style={styles.banner} />;
   return errorMessage ? (
     <Banner tone="danger" message={errorMessage} style={styles.banner} />
   ) : null;

@@ -3,6 +3,8 @@ import type { CanvasPiece } from '../entities';
 import { constrainTransform, type CanvasItem, type PieceTransform, type Point } from './geometry';
 import { getNaturalScale, getNaturalTransform } from './naturalPlacement';
 
+export const PIECE_LIMIT_MESSAGE = `An outfit can have up to ${FIELD_LIMITS.pieceCount} pieces.`;
+
 // Each edit returns its `pieces` argument itself when it changes nothing.
 
 export function sortByLayer(pieces: readonly CanvasPiece[]): CanvasPiece[] {

@@ -22,7 +22,7 @@ const DELETED_DATA: InfoEntry[] = [
   {
     icon: 'image-multiple-outline',
     title: 'Every photo',
-    description: 'Originals, cut-outs and previews.',
+    description: 'Originals, cutouts and previews.',
   },
   {
     icon: 'cellphone-link',

@@ -18,7 +18,7 @@ const CONTENTS: InfoEntry[] = [
   {
     icon: 'image-multiple-outline',
     title: 'Photos',
-    description: 'Originals, cut-outs, outfits and inspiration.',
+    description: 'Originals, cutouts, outfits and inspiration.',
   },
   {
     icon: 'table',

@@ -1,19 +1,15 @@
 import type { ReactElement } from 'react';
 
-import { EmptyState } from '../../components/common/EmptyState';
+import { DeletedState } from '../../components/common/DeletedState';
 import { Screen } from '../../components/common/Screen';
 import { StackHeader } from '../../components/common/StackHeader';
-import { Illustration } from '../../components/illustrations/Illustration';
+import { RemainingJobCount } from '../../components/paywall/RemainingJobCount';
 import { PlanWorkspace } from '../../components/plan-proposal/PlanWorkspace';
-import { RemainingJobCount } from '../../components/suggestions/RemainingJobCount';
 import { SuggestionGate } from '../../components/suggestions/SuggestionGate';
 import { useCollections } from '../../hooks/useCollections';
 import type { ScreenProps } from '../../navigation/routes';
 
-export function PlanProposalScreen({
-  route,
-  navigation,
-}: ScreenProps<'PlanProposal'>): ReactElement {
+export function PlanProposalScreen({ route }: ScreenProps<'PlanProposal'>): ReactElement {
   const collectionId = route.params?.collectionId;
   const collections = useCollections();
   const trip = collections?.find(({ id }) => id === collectionId);
@@ -27,13 +23,7 @@ export function PlanProposalScreen({
     return (
       <Screen>
         {header}
-        {collections && (
-          <EmptyState
-            illustration={<Illustration variant="noResults" />}
-            title="This trip was deleted"
-            action={{ label: 'Close', onPress: () => navigation.goBack() }}
-          />
-        )}
+        {collections && <DeletedState entity="trip" />}
       </Screen>
     );
   }

@@ -3,8 +3,9 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { enterText, pressControl } from '../../../test/controls';
 import { createTestServices } from '../../../test/createTestServices';
 import { buildEntitlement, buildItem, buildItemCreate } from '../../../test/factories';
+import { createProblemResponse, FakeApi } from '../../../test/fakes/FakeApi';
 import { renderScreen } from '../../../test/renderScreen';
-import { seedAccount } from '../../../test/testAccount';
+import { clearLastSyncTime, seedAccount } from '../../../test/testAccount';
 
 const SHIRT = buildItem({
   name: 'Linen shirt',
@@ -61,6 +62,22 @@ describe('grid', () => {
     await act(() => seedAccount(account, { items: [SHIRT] }));
 
     await expectTiles(['Linen shirt']);
+  });
+
+  it('ends the loading state when the first sync fails with a server error', async () => {
+    const api = new FakeApi().handle('POST /sync', () =>
+      createProblemResponse(503, 'service_unavailable'),
+    );
+    const { account } = await renderScreen('Closet', {
+      services: createTestServices({ fetch: api.fetch }),
+    });
+    await screen.findByText('Your closet is empty');
+    await act(() => clearLastSyncTime(account));
+    await screen.findByLabelText('Loading your closet');
+
+    act(() => account.syncEngine.start());
+
+    expect(await screen.findByText('Your closet is empty')).toBeOnTheScreen();
   });
 
   it('shows the offline banner after a failed sync', async () => {
@@ -145,6 +162,16 @@ describe('adding', () => {
         params: { reason: 'itemLimit' },
       }),
     );
+  });
+
+  it('keeps the add menu open when a sync fills the closet', async () => {
+    const { account } = await renderScreen('Closet', { data });
+    await pressControl('Add item');
+
+    await act(() => seedAccount(account, { entitlement: buildEntitlement({ freeItemLimit: 2 }) }));
+
+    await screen.findByText('2 of 2 free items', { includeHiddenElements: true });
+    expect(screen.getByLabelText('Camera')).toBeOnTheScreen();
   });
 
   it('offers the system settings when the camera is denied', async () => {

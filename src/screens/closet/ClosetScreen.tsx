@@ -26,7 +26,7 @@ import { usePlan } from '../../hooks/usePlan';
 import { usePlanGate } from '../../hooks/usePlanGate';
 import { useProfile } from '../../hooks/useProfile';
 import { useSheet } from '../../hooks/useSheet';
-import { useConnectionStatus, useHasSyncedOnce } from '../../hooks/useSyncStatus';
+import { useIsAwaitingFirstSync } from '../../hooks/useSyncStatus';
 import { useUndoableDeletion } from '../../hooks/useUndoableDeletion';
 import type { ScreenProps } from '../../navigation/routes';
 import { GUTTER, spacing } from '../../styles/layout';
@@ -34,8 +34,7 @@ import { GUTTER, spacing } from '../../styles/layout';
 export function ClosetScreen({ navigation, route }: ScreenProps<'Closet'>): ReactElement {
   const plan = usePlan();
   const gate = usePlanGate();
-  const hasSyncedOnce = useHasSyncedOnce();
-  const { isOffline } = useConnectionStatus();
+  const isAwaitingFirstSync = useIsAwaitingFirstSync();
   const { mainCurrency } = useProfile();
   const { filter, updateFilter, clearFilter } = useClosetFilter(route.params?.filter);
   const { selectedIds, selectItems, toggleItem, endSelection } = useItemSelection();
@@ -48,7 +47,6 @@ export function ClosetScreen({ navigation, route }: ScreenProps<'Closet'>): Reac
   const hasNoCells = cells?.length === 0;
   const isEmpty = hasNoCells && (plan?.itemCount === 0 || !isNarrowingFilter(filter));
   const hasNoMatches = hasNoCells && !isEmpty;
-  const isAwaitingFirstSync = isEmpty && !hasSyncedOnce && !isOffline;
 
   const openItem = useCallback(
     (itemId: string) => navigation.navigate('Item', { itemId }),
@@ -66,7 +64,7 @@ export function ClosetScreen({ navigation, route }: ScreenProps<'Closet'>): Reac
     if (hasNoMatches) return <NoMatchingItems onClear={clearFilter} />;
     return (
       <ClosetGrid
-        cells={isAwaitingFirstSync ? undefined : cells}
+        cells={isEmpty ? undefined : cells}
         filter={filter}
         selectedIds={selectedIds}
         onPress={selectedIds ? toggleItem : openItem}

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
+import { DeletedState } from '../../components/common/DeletedState';
 import { Screen } from '../../components/common/Screen';
 import { StackHeader } from '../../components/common/StackHeader';
-import { ItemNotFound } from '../../components/item-detail/ItemNotFound';
 import { ItemForm } from '../../components/item-form/ItemForm';
 import { useItem } from '../../hooks/useItems';
 import { useProfile } from '../../hooks/useProfile';
@@ -29,7 +29,7 @@ function EditItemForm({ itemId }: { itemId: string }): ReactElement {
   return (
     <Screen>
       <StackHeader title="Edit item" leading="close" />
-      {item === null && <ItemNotFound />}
+      {item === null && <DeletedState entity="item" />}
     </Screen>
   );
 }

@@ -156,3 +156,14 @@ describe('Retry', () => {
     );
   });
 });
+
+it('disables the AI actions when the monthly quota is exhausted', async () => {
+  await renderItem(
+    {},
+    { entitlement: buildSubscription({ usedJobCount: 100, usageMonth: '2027-03' }) },
+  );
+
+  await screen.findByText(/Limit resets on the 1st/);
+
+  expect(screen.getByLabelText('Enhance')).toBeDisabled();
+});

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
+import { DeletedState } from '../../components/common/DeletedState';
 import { Screen } from '../../components/common/Screen';
 import { StackHeader } from '../../components/common/StackHeader';
-import { ItemNotFound } from '../../components/item-detail/ItemNotFound';
 import { ItemPage } from '../../components/item-detail/ItemPage';
 import { useItem } from '../../hooks/useItems';
 import type { ScreenProps } from '../../navigation/routes';
@@ -14,7 +14,7 @@ export function ItemScreen({ route }: ScreenProps<'Item'>): ReactElement {
   return (
     <Screen>
       <StackHeader />
-      {item === null && <ItemNotFound />}
+      {item === null && <DeletedState entity="item" />}
     </Screen>
   );
 }

@@ -55,7 +55,7 @@ export function LabelsScreen({ navigation }: ScreenProps<'Labels'>): ReactElemen
         <EmptyState
           illustration={<Illustration variant="labels" />}
           title="No labels yet"
-          message="Add labels such as “Work” or “To mend” to your items, then filter by them."
+          message="Add labels such as “Work” or “To repair” to your items, then filter by them."
           action={{
             label: 'Go to your closet',
             onPress: () => navigation.popTo('Tabs', { screen: 'ClosetTab' }),

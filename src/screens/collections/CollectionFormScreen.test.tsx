@@ -73,3 +73,9 @@ it('sends only the changed field', async () => {
     expect(mutations.map(({ args }) => args)).toEqual([{ name: 'Porto' }]);
   });
 });
+
+it('reports that the collection to edit was deleted', async () => {
+  await renderScreen('CollectionForm', { params: { collectionId: trip.id } });
+
+  expect(await screen.findByText('This collection was deleted')).toBeOnTheScreen();
+});

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
 import { CollectionForm } from '../../components/collections/CollectionForm';
+import { DeletedState } from '../../components/common/DeletedState';
 import { Screen } from '../../components/common/Screen';
 import { StackHeader } from '../../components/common/StackHeader';
 import { useAccount } from '../../contexts/AccountContext';
@@ -35,6 +36,7 @@ export function CollectionFormScreen({
     return (
       <Screen>
         <StackHeader title="Edit collection" leading="close" />
+        {storedCollection === null && <DeletedState entity="collection" />}
       </Screen>
     );
   }

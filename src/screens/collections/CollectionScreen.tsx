@@ -1,15 +1,14 @@
 import type { ReactElement } from 'react';
 
 import { CollectionPage } from '../../components/collections/CollectionPage';
-import { EmptyState } from '../../components/common/EmptyState';
+import { DeletedState } from '../../components/common/DeletedState';
 import { Screen } from '../../components/common/Screen';
 import { StackHeader } from '../../components/common/StackHeader';
-import { Illustration } from '../../components/illustrations/Illustration';
 import { useCollection } from '../../hooks/useCollections';
 import { useOutfits } from '../../hooks/useOutfits';
 import type { ScreenProps } from '../../navigation/routes';
 
-export function CollectionScreen({ route, navigation }: ScreenProps<'Collection'>): ReactElement {
+export function CollectionScreen({ route }: ScreenProps<'Collection'>): ReactElement {
   const collection = useCollection(route.params.collectionId);
   const allOutfits = useOutfits();
   if (collection && allOutfits)
@@ -18,13 +17,7 @@ export function CollectionScreen({ route, navigation }: ScreenProps<'Collection'
   return (
     <Screen>
       <StackHeader />
-      {collection === null && (
-        <EmptyState
-          illustration={<Illustration variant="collections" />}
-          title="This collection was deleted"
-          action={{ label: 'Go back', onPress: () => navigation.goBack() }}
-        />
-      )}
+      {collection === null && <DeletedState entity="collection" />}
     </Screen>
   );
 }

@@ -9,13 +9,12 @@ import { InsightsReport } from '../../components/insights/InsightsReport';
 import { InsightsSkeleton } from '../../components/insights/InsightsSkeleton';
 import type { ClosetFilter } from '../../domain/closetFilter';
 import { useInsights } from '../../hooks/useInsights';
-import { useConnectionStatus, useHasSyncedOnce } from '../../hooks/useSyncStatus';
+import { useIsAwaitingFirstSync } from '../../hooks/useSyncStatus';
 
 export function InsightsScreen(): ReactElement {
   const navigation = useNavigation();
   const insights = useInsights();
-  const hasSyncedOnce = useHasSyncedOnce();
-  const { isOffline } = useConnectionStatus();
+  const isAwaitingFirstSync = useIsAwaitingFirstSync();
 
   function openCloset(filter: ClosetFilter): void {
     navigation.navigate(
@@ -29,7 +28,7 @@ export function InsightsScreen(): ReactElement {
     if (insights && insights.itemCount > 0) {
       return <InsightsReport insights={insights} onOpenCloset={openCloset} />;
     }
-    if (!insights || (!hasSyncedOnce && !isOffline)) return <InsightsSkeleton />;
+    if (!insights || isAwaitingFirstSync) return <InsightsSkeleton />;
     return (
       <EmptyState
         illustration={<Illustration variant="insights" />}

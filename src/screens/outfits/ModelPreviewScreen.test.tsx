@@ -115,6 +115,17 @@ describe('ModelPreviewScreen', () => {
     ]);
   });
 
+  it('stays open during a job when the discard prompt is declined', async () => {
+    const { account, navigation, services } = await renderPreview();
+    services.dialogs.shouldConfirm = false;
+    await runJob(account, { state: 'running' });
+
+    await pressButton('Close');
+
+    await waitFor(() => expect(services.dialogs.confirmations).toHaveLength(1));
+    expect(navigation.getCurrentRoute()?.name).toBe('ModelPreview');
+  });
+
   it('shares the result as a JPEG', async () => {
     const { account, services } = await renderPreview();
     await finishJob(account);

@@ -1,9 +1,9 @@
 import { useEffect, type ReactElement } from 'react';
 
 import { OutfitEditor } from '../../components/canvas/OutfitEditor';
+import { DeletedState } from '../../components/common/DeletedState';
 import { Screen } from '../../components/common/Screen';
 import { StackHeader } from '../../components/common/StackHeader';
-import { OutfitNotFound } from '../../components/outfits/OutfitNotFound';
 import { useShowToast } from '../../contexts/ToastContext';
 import { useOpenedDraft } from '../../hooks/useOpenedDraft';
 import { useProfile } from '../../hooks/useProfile';
@@ -33,7 +33,7 @@ export function OutfitEditorScreen({ route }: ScreenProps<'OutfitEditor'>): Reac
   return (
     <Screen>
       <StackHeader leading="close" />
-      {opened === null && <OutfitNotFound />}
+      {opened === null && <DeletedState entity="outfit" />}
     </Screen>
   );
 }

@@ -162,7 +162,7 @@ it('opens the Paywall instead of the editor for a read-only outfit', async () =>
     outfits: [olderOutfit, outfit],
     entitlement: buildEntitlement({ freeOutfitLimit: 1 }),
   });
-  await screen.findByText('This outfit is read-only on the free plan.');
+  await screen.findByText('This outfit is read-only without Pleat Plus.');
 
   await pressButton('Edit outfit');
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
+import { DeletedState } from '../../components/common/DeletedState';
 import { Screen } from '../../components/common/Screen';
 import { StackHeader } from '../../components/common/StackHeader';
-import { OutfitNotFound } from '../../components/outfits/OutfitNotFound';
 import { OutfitPage } from '../../components/outfits/OutfitPage';
 import { useOutfit } from '../../hooks/useOutfits';
 import type { ScreenProps } from '../../navigation/routes';
@@ -14,7 +14,7 @@ export function OutfitScreen({ route }: ScreenProps<'Outfit'>): ReactElement {
   return (
     <Screen>
       <StackHeader />
-      {outfit === null && <OutfitNotFound />}
+      {outfit === null && <DeletedState entity="outfit" />}
     </Screen>
   );
 }

@@ -19,7 +19,7 @@ import { useIsTablet } from '../../hooks/useIsTablet';
 import { useOutfits } from '../../hooks/useOutfits';
 import { usePlan } from '../../hooks/usePlan';
 import { usePlanGate } from '../../hooks/usePlanGate';
-import { useConnectionStatus, useHasSyncedOnce } from '../../hooks/useSyncStatus';
+import { useIsAwaitingFirstSync } from '../../hooks/useSyncStatus';
 import type { ScreenProps } from '../../navigation/routes';
 import { FLOATING_BUTTON_CLEARANCE, GUTTER, spacing } from '../../styles/layout';
 
@@ -29,8 +29,7 @@ export function OutfitsScreen({ navigation }: ScreenProps<'Outfits'>): ReactElem
   const gate = usePlanGate();
   const plan = usePlan();
   const isTablet = useIsTablet();
-  const hasSyncedOnce = useHasSyncedOnce();
-  const { isOffline } = useConnectionStatus();
+  const isAwaitingFirstSync = useIsAwaitingFirstSync();
   const [occasion, setOccasion] = useState<Occasion>();
   const [collectionId, setCollectionId] = useState<string>();
   const collections = useCollections() ?? [];
@@ -42,7 +41,7 @@ export function OutfitsScreen({ navigation }: ScreenProps<'Outfits'>): ReactElem
   const outfits = collectionOutfits?.filter((outfit) => !occasion || outfit.occasion === occasion);
 
   const isEmpty = allOutfits?.length === 0;
-  const isLoading = !outfits || (isEmpty && !hasSyncedOnce && !isOffline);
+  const isLoading = !outfits || (isEmpty && isAwaitingFirstSync);
 
   function clearFilters(): void {
     setOccasion(undefined);

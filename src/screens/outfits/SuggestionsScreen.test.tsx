@@ -10,7 +10,11 @@ import {
 import { FakeApi } from '../../../test/fakes/FakeApi';
 import { renderScreen } from '../../../test/renderScreen';
 import { finishSuggestJob, updateSuggestJob, waitForSuggestJob } from '../../../test/suggestJobs';
-import { listOutboxMutations, type AccountData } from '../../../test/testAccount';
+import {
+  clearLastSyncTime,
+  listOutboxMutations,
+  type AccountData,
+} from '../../../test/testAccount';
 import type { Services } from '../../services/Services';
 
 const shirt = buildItem({ name: 'Shirt' });
@@ -57,6 +61,15 @@ describe('SuggestionsScreen before a request', () => {
 
     expect(await screen.findByText('Add more items to get suggestions')).toBeOnTheScreen();
     expect(screen.getByText(/a bottom or a dress, and a pair of shoes/)).toBeOnTheScreen();
+  });
+
+  it('reports no missing items before the first sync has ended', async () => {
+    const { account } = await renderSuggestions({ items: [] });
+    await screen.findByText('Add more items to get suggestions');
+
+    await act(() => clearLastSyncTime(account));
+
+    await waitFor(() => expect(screen.queryByText('Add more items to get suggestions')).toBeNull());
   });
 
   it('opens the Paywall from the locked state', async () => {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { StackHeader } from '../../components/common/StackHeader';
-import { RemainingJobCount } from '../../components/suggestions/RemainingJobCount';
+import { RemainingJobCount } from '../../components/paywall/RemainingJobCount';
 import { SuggestionGate } from '../../components/suggestions/SuggestionGate';
 import { SuggestionWorkspace } from '../../components/suggestions/SuggestionWorkspace';
 

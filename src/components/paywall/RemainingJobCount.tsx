@@ -7,7 +7,7 @@ import { spacing } from '../../styles/layout';
 import { fontScaleLimits } from '../../styles/typography';
 import { Text } from '../common/Text';
 
-/** For a header. Renders nothing without a subscription. */
+/** Renders nothing without a subscription. */
 export function RemainingJobCount(): ReactElement | null {
   const plan = usePlan();
   if (!plan?.isSubscriber) return null;
