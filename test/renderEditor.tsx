@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import type { RootRouteParams } from '../src/navigation/routes';
+import { pressButton } from './controls';
 import type { RenderOptions } from './renderComponent';
 import { renderScreen } from './renderScreen';
 
@@ -19,11 +20,6 @@ export async function renderEditor(
   const result = await renderScreen('OutfitEditor', { ...options, params });
   await layOutCanvas();
   return result;
-}
-
-export async function pressButton(name: string | RegExp) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
 }
 
 export async function saveOutfit() {

@@ -4,7 +4,7 @@ import type { Category, Item } from './entities';
 import type { PhotoJobKind } from './photoJobs';
 
 export const MAX_IMPORT_PHOTO_COUNT = 50;
-/** Leaves room for the number that follows a shared name. */
+/** The name length limit minus the numeric suffix of a shared name. */
 export const SHARED_NAME_LENGTH = FIELD_LIMITS.nameLength - ` ${MAX_IMPORT_PHOTO_COUNT}`.length;
 
 /** What the user has set for one photo or for all. A blank name and a null category are unset. */
@@ -19,7 +19,7 @@ export interface ReviewedPhoto extends ImportValues {
 
 export type ImportFields = Pick<Item, 'name' | 'category' | 'defaultFields'>;
 
-/** A photo that waits to become an item. */
+/** A queued photo with the fields of the item to create from it. */
 export interface ImportEntry {
   itemId: string;
   uri: string;

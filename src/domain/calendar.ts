@@ -46,3 +46,6 @@ export function formatMonthTitle(monthStart: string, today: string, languageTag:
   const { year } = getYearOption(monthStart, today);
   return formatCalendarDate(monthStart, { month: year ? 'short' : 'long', year }, languageTag);
 }
+
+export const UNMARK_WORN_WARNING =
+  'This day will no longer count as worn, and the wear counts of its items go down.';

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { COLLECTION_TYPES, FIELD_LIMITS } from '../generated/vocabulary';
 import type { City } from './entities';
+import { formatLengthLimit } from './text';
 
 const { nameLength } = FIELD_LIMITS;
 
@@ -11,7 +12,7 @@ export const collectionFormSchema = z
       .string()
       .trim()
       .min(1, 'Give the collection a name.')
-      .max(nameLength, `Use at most ${nameLength} characters.`),
+      .max(nameLength, formatLengthLimit(nameLength)),
     type: z.enum(COLLECTION_TYPES),
     startDate: z.string().nullable(),
     endDate: z.string().nullable(),

@@ -15,7 +15,7 @@ it.each<[Category[], number]>([
   );
 });
 
-it('does not count a packed item that has left the trip', () => {
+it('does not count a packed item that is in none of the trip outfits', () => {
   const item = buildItem();
   const trip = buildCollection({ packedItemIds: [item.id, 'removed'] });
 

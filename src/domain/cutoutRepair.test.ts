@@ -58,11 +58,11 @@ describe('normalizeStroke', () => {
     expect(stroke?.points[1]).toEqual({ x: 1, y: 0 });
   });
 
-  it('drops a stroke that lies wholly beside the photo', () => {
+  it('drops a stroke that lies entirely outside the photo', () => {
     expect(normalizeStroke(createStroke([{ x: 1.2, y: 0.5 }]))).toBeNull();
   });
 
-  it('thins a long stroke to the point limit and keeps its end', () => {
+  it('resamples a long stroke to the point limit and keeps its end', () => {
     const points = Array.from({ length: 2001 }, (_, index) => ({ x: index / 2000, y: 0.5 }));
 
     const stroke = normalizeStroke(createStroke(points));

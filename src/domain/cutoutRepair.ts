@@ -80,9 +80,9 @@ export function formatStrokePath(points: readonly Point[], photo: Size): string 
 }
 
 export function clampToPhoto({ x, y }: Point): Point {
-  const round = (value: number): number =>
+  const roundFraction = (value: number): number =>
     Math.round(clamp(value, 0, 1) * COORDINATE_PRECISION) / COORDINATE_PRECISION;
-  return { x: round(x), y: round(y) };
+  return { x: roundFraction(x), y: roundFraction(y) };
 }
 
 /** Fits a drawn stroke to the API's limits. Returns null when it never touched the photo. */

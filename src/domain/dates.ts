@@ -56,6 +56,15 @@ export function formatCalendarDate(
   return getFormatter(languageTag, options).format(new Date(`${date}T00:00:00Z`));
 }
 
+/** Formats `09:41` for a time on `today`, and `4 Jan, 09:41` for any other. */
+export function formatRecentTime(time: Date, today: string, languageTag: string): string {
+  const date = toCalendarDate(time);
+  const timeText = time.toLocaleTimeString(languageTag, { hour: '2-digit', minute: '2-digit' });
+  return date === today
+    ? timeText
+    : `${formatCalendarDate(date, 'short', languageTag)}, ${timeText}`;
+}
+
 /** Adds the year to a date format unless `date` is in the year of `today`. */
 export function getYearOption(date: string, today: string): Intl.DateTimeFormatOptions {
   return date.startsWith(today.slice(0, 'YYYY'.length)) ? {} : { year: 'numeric' };

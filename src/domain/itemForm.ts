@@ -4,6 +4,7 @@ import { CATEGORIES, FIELD_LIMITS, GARMENT_TYPES, SEASONS } from '../generated/v
 import type { Category, Item, ItemFields } from './entities';
 import { findSameLabel, labelSchema } from './labels';
 import { parsePrice } from './price';
+import { formatLengthLimit } from './text';
 
 export interface ItemFormValues extends Omit<ItemFields, 'category' | 'price'> {
   category: Category | null;
@@ -97,7 +98,7 @@ export function createItemFormSchema(
         .string()
         .trim()
         .min(1, 'Give this item a name.')
-        .max(FIELD_LIMITS.nameLength, `Use at most ${FIELD_LIMITS.nameLength} characters.`),
+        .max(FIELD_LIMITS.nameLength, formatLengthLimit(FIELD_LIMITS.nameLength)),
       category: z
         .enum(CATEGORIES)
         .nullable()

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { FIELD_LIMITS } from '../generated/vocabulary';
+import { formatLengthLimit } from './text';
 
 export const labelSchema = z
   .string()
@@ -9,7 +10,7 @@ export const labelSchema = z
     z
       .string()
       .min(1, 'Enter a label.')
-      .max(FIELD_LIMITS.labelLength, `Use at most ${FIELD_LIMITS.labelLength} characters.`),
+      .max(FIELD_LIMITS.labelLength, formatLengthLimit(FIELD_LIMITS.labelLength)),
   );
 
 /** Finds the label that differs from `name` at most in case, so that "work" joins "Work". */

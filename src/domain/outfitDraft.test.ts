@@ -6,7 +6,7 @@ import {
   hasUnsavedChanges,
 } from './outfitDraft';
 
-const STAMP = { canvasRevision: 'next-revision', createdAt: '2027-01-02T00:00:00.000Z' };
+const METADATA = { canvasRevision: 'next-revision', createdAt: '2027-01-02T00:00:00.000Z' };
 const outfit = buildOutfit({ pieces: buildPieces(['shirt', 'jeans']) });
 const draft = createDraftFromOutfit(outfit);
 
@@ -33,13 +33,13 @@ describe('hasUnsavedChanges', () => {
 
 describe('createSaveMutations', () => {
   it('returns no mutation for an unchanged outfit', () => {
-    expect(createSaveMutations(draft, [], STAMP)).toEqual([]);
+    expect(createSaveMutations(draft, [], METADATA)).toEqual([]);
   });
 
   it('saves an unchanged canvas that has a missing piece', () => {
     const incompleteDraft = createDraftFromOutfit({ ...outfit, missingPieceCount: 1 });
 
-    expect(createSaveMutations(incompleteDraft, [], STAMP)).toMatchObject([
+    expect(createSaveMutations(incompleteDraft, [], METADATA)).toMatchObject([
       { type: 'outfit.saveCanvas' },
     ]);
   });

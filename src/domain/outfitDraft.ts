@@ -142,7 +142,7 @@ export function hasUnsavedChanges(draft: OutfitDraft): boolean {
   return hasCanvasChanged(draft) || Object.keys(getChangedDetails(draft)).length > 0;
 }
 
-interface SaveStamp {
+interface SaveMetadata {
   canvasRevision: string;
   createdAt: string;
 }
@@ -154,7 +154,7 @@ interface SaveStamp {
 export function createSaveMutations(
   draft: OutfitDraft,
   items: readonly CanvasItem[],
-  { canvasRevision, createdAt }: SaveStamp,
+  { canvasRevision, createdAt }: SaveMetadata,
 ): MutationInput[] {
   const { outfitId: rowId, base, canvas, source } = draft;
   const details = { ...draft.details, name: draft.details.name || createDefaultOutfitName(items) };

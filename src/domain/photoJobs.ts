@@ -1,6 +1,6 @@
 export type PhotoJobKind = 'removeBg' | 'enhance';
 
-/** Which AI jobs the user wants for a new photo. */
+/** Which AI jobs are enabled for a new photo. */
 export type PhotoJobChoice = Record<PhotoJobKind, boolean>;
 
 const PHOTO_JOB_KINDS: PhotoJobKind[] = ['removeBg', 'enhance'];

@@ -20,7 +20,7 @@ export function listWeekDates(today: string): string[] {
   return listRemainingDates(today, addCalendarDays(today, WEEK_DAY_COUNT - 1), today);
 }
 
-export function getChosenOption(
+export function getSelectedOption(
   proposal: DayProposal,
   optionIndexes: OptionIndexes,
 ): Suggestion | undefined {
@@ -37,7 +37,7 @@ export function listAllowedOptions(
   const adjacentDates = [addCalendarDays(proposal.date, -1), addCalendarDays(proposal.date, 1)];
   const adjacentItemIds = proposals
     .filter(({ date }) => adjacentDates.includes(date))
-    .flatMap((adjacent) => getChosenOption(adjacent, optionIndexes)?.itemIds ?? []);
+    .flatMap((adjacent) => getSelectedOption(adjacent, optionIndexes)?.itemIds ?? []);
   const adjacentTops = items.filter(
     ({ id, category }) =>
       (category === 'top' || category === 'dress') && adjacentItemIds.includes(id),

@@ -1,8 +1,7 @@
 import type { components } from '../generated/api';
-import { FIELD_LIMITS } from '../generated/vocabulary';
-import { clamp } from './clamp';
 import type { AiJobRequest, Category, Item } from './entities';
 import type { OutfitSeed } from './outfitDraft';
+import { clampTemperature } from './temperature';
 
 export type SuggestRequest = Extract<AiJobRequest, { kind: 'suggest' }>;
 export type Suggestion = components['schemas']['Suggestion'];
@@ -24,14 +23,16 @@ const SINGLE_PIECE_CATEGORIES: readonly Category[] = ['top', 'bottom', 'dress', 
 
 /** For example "a bottom or a dress, and shoes". Null when the categories make an outfit. */
 export function describeMissingItems(categories: readonly Category[]): string | null {
-  const missingHalves = (['top', 'bottom'] as const).filter((half) => !categories.includes(half));
-  const needsClothes = missingHalves.length > 0 && !categories.includes('dress');
+  const missingCategories = (['top', 'bottom'] as const).filter(
+    (category) => !categories.includes(category),
+  );
+  const needsClothes = missingCategories.length > 0 && !categories.includes('dress');
   const needsShoes = !categories.includes('shoes');
   if (!needsClothes) return needsShoes ? 'a pair of shoes' : null;
   const clothes =
-    missingHalves.length > 1
+    missingCategories.length > 1
       ? 'a top and a bottom (or a dress)'
-      : `a ${missingHalves[0]} or a dress`;
+      : `a ${missingCategories[0]} or a dress`;
   return needsShoes ? `${clothes}, and a pair of shoes` : clothes;
 }
 
@@ -42,8 +43,8 @@ function describeConflict(first: Seed, second: Seed): string | null {
     const piece = first.category === 'shoes' ? 'pair of shoes' : first.category;
     return `${names}: an outfit has one ${piece}.`;
   }
-  const hasHalf = categories.includes('top') || categories.includes('bottom');
-  return categories.includes('dress') && hasHalf
+  const hasTopOrBottom = categories.includes('top') || categories.includes('bottom');
+  return categories.includes('dress') && hasTopOrBottom
     ? `${names}: a dress takes the place of a top and a bottom.`
     : null;
 }
@@ -60,19 +61,14 @@ export function describeSeedProblem(
     .find((text) => text !== null);
   if (conflict) return conflict;
 
-  const half = seeds.find(({ category }) => category === 'top' || category === 'bottom');
-  const otherHalf = half?.category === 'top' ? 'bottom' : 'top';
-  if (!half || ownedCategories.includes(otherHalf)) return null;
-  return `Add a ${otherHalf} to your closet to wear with “${half.name}”.`;
+  const topOrBottom = seeds.find(({ category }) => category === 'top' || category === 'bottom');
+  const complementCategory = topOrBottom?.category === 'top' ? 'bottom' : 'top';
+  if (!topOrBottom || ownedCategories.includes(complementCategory)) return null;
+  return `Add a ${complementCategory} to your closet to wear with “${topOrBottom.name}”.`;
 }
 
 export function createSteadyWeather(temperatureC: number): DayWeather {
   return { minC: temperatureC, maxC: temperatureC, isRainy: false };
-}
-
-export function clampTemperature(temperatureC: number): number {
-  const { min, max } = FIELD_LIMITS.temperatureC;
-  return clamp(Math.round(temperatureC), min, max);
 }
 
 /** The fields of an outfit that was suggested for `day`. */

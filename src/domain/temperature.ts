@@ -1,4 +1,5 @@
 import { FIELD_LIMITS } from '../generated/vocabulary';
+import { clamp } from './clamp';
 
 export type TemperatureUnit = 'C' | 'F';
 
@@ -34,10 +35,15 @@ export function formatTemperatureRange(
   return `${formatDegrees(minC, unit)}${separator}${formatTemperature(maxC, unit)}`;
 }
 
+/** Rounds `celsius` to a whole degree within the limits of an outfit's range. */
+export function clampTemperature(celsius: number): number {
+  const { min, max } = FIELD_LIMITS.temperatureC;
+  return clamp(Math.round(celsius), min, max);
+}
+
 /** Steps by one stored degree, 1 °C in either unit, so that a °F value reads back as it was shown. */
 export function stepTemperature(celsius: number, direction: 1 | -1): number {
-  const { min, max } = FIELD_LIMITS.temperatureC;
-  return Math.min(max, Math.max(min, celsius + direction));
+  return clampTemperature(celsius + direction);
 }
 
 /** Parses whole degrees of `unit` into whole °C. Returns null for any other `text`. */

@@ -14,3 +14,7 @@ export function normalizeSearchText(text: string): string {
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
   return `${count} ${count === 1 ? singular : plural}`;
 }
+
+export function formatLengthLimit(maxLength: number): string {
+  return `Use at most ${maxLength} characters.`;
+}

@@ -36,7 +36,7 @@ export function useAccountDeletion(): AccountDeletion {
       await endSession('account_deleted');
       if (needsManualAppleRevocation) await offerAppleRevocation();
     },
-    // The deletion may have succeeded although its response was lost. A sync finds that out.
+    // The deletion may have succeeded although its response was lost. A sync detects that.
     onError: () => syncEngine.requestSync(),
   });
 

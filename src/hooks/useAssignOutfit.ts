@@ -1,6 +1,7 @@
 import { useAccount } from '../contexts/AccountContext';
 import { useServices } from '../contexts/ServicesContext';
 import { readEntityRow } from '../db/entityTables';
+import { UNMARK_WORN_WARNING } from '../domain/calendar';
 
 /**
  * The returned function plans an outfit for a date. Replacing a worn outfit removes that day's wear
@@ -20,7 +21,7 @@ export function useAssignOutfit(): (date: string, outfitId: string) => Promise<b
 
     const isConfirmed = await dialogs.confirm({
       title: 'Replace the worn outfit?',
-      message: 'This day will no longer count as worn, and the wear counts of its items go down.',
+      message: UNMARK_WORN_WARNING,
       confirmLabel: 'Replace',
       isDestructive: true,
     });

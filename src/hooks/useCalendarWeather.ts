@@ -6,7 +6,7 @@ import { useForecast, useForecasts, type Forecast } from './useForecasts';
 import { useHomeLocation, type HomeLocation } from './useHomeLocation';
 import { useToday } from './useToday';
 
-export interface DayWeather extends WeatherDay {
+export interface CalendarDayWeather extends WeatherDay {
   /** The destination of the trip that the day belongs to. */
   destinationName: string | null;
   staleSince: Date | null;
@@ -17,7 +17,7 @@ export interface CalendarWeather {
   homeForecast: Forecast | undefined;
   hasForecast: boolean;
   /** Undefined outside the forecast and without a location. */
-  getDayWeather(date: string): DayWeather | undefined;
+  getDayWeather(date: string): CalendarDayWeather | undefined;
 }
 
 /** The weather at home, and at the destination for the days of a trip. */
@@ -30,7 +30,7 @@ export function useCalendarWeather(): CalendarWeather {
     .filter((trip) => isTripBetween(trip, today, getLastForecastDate(today)));
   const tripForecasts = useForecasts(trips.map((trip) => trip.destination));
 
-  function getDayWeather(date: string): DayWeather | undefined {
+  function getDayWeather(date: string): CalendarDayWeather | undefined {
     const tripIndex = trips.findIndex((trip) => isTripBetween(trip, date, date));
     const forecast = tripIndex >= 0 ? tripForecasts[tripIndex] : homeForecast;
     const day = forecast?.daysByDate.get(date);

@@ -10,6 +10,8 @@ interface Catalog {
   options: CatalogOption[];
   /** Resolves the aliases of merged entries and approved requests. */
   findOption(id: string): CatalogOption | undefined;
+  /** Formats `Wool, Nettle fiber (pending)`, and omits unknown ids. */
+  formatNames(ids: string[]): string;
 }
 
 export function useCatalog(): Catalog {
@@ -18,13 +20,16 @@ export function useCatalog(): Catalog {
     tables: CATALOG_TABLES,
     read: listCatalogOptions,
   });
-  return useMemo(
-    () => ({
-      options: options ?? [],
-      findOption: (id) => options?.find((option) => option.equivalentIds.includes(id)),
-    }),
-    [options],
-  );
+  return useMemo(() => {
+    const findOption: Catalog['findOption'] = (id) =>
+      options?.find((option) => option.equivalentIds.includes(id));
+    const formatNames: Catalog['formatNames'] = (ids) =>
+      ids
+        .flatMap((id) => findOption(id) ?? [])
+        .map(({ name, status }) => (status === 'pending' ? `${name} (pending)` : name))
+        .join(', ');
+    return { options: options ?? [], findOption, formatNames };
+  }, [options]);
 }
 
 export function useCatalogRequests(): CatalogRequest[] | undefined {

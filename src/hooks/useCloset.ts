@@ -1,3 +1,4 @@
+import type { FlashListProps } from '@shopify/flash-list';
 import { useState } from 'react';
 
 import { CATALOG_TABLES } from '../db/catalogRepository';
@@ -15,11 +16,19 @@ import type { CatalogOption } from '../domain/catalog';
 import { computeCellLimit } from '../domain/closetPaging';
 import { useLocalQuery } from './useLocalQuery';
 
+/** The props that make a FlashList read the next page as it scrolls. */
+export type PagingProps = Pick<
+  FlashListProps<ClosetCell>,
+  'keyExtractor' | 'viewabilityConfig' | 'onViewableItemsChanged'
+>;
+
 interface ClosetCells {
   cells: ClosetCell[] | undefined;
-  setLastVisibleIndex: (index: number) => void;
+  pagingProps: PagingProps;
 }
 
+// By default a cell counts as visible only after 250 ms, which a fast scroll never reaches.
+const VIEWABILITY = { minimumViewTime: 0 };
 const ITEM_AND_CATALOG_TABLES = [items, ...CATALOG_TABLES];
 
 export function useClosetCells(query: ClosetQuery): ClosetCells {
@@ -30,7 +39,15 @@ export function useClosetCells(query: ClosetQuery): ClosetCells {
     read: (sql) => listClosetCells(sql, query, limit),
     keepsPreviousData: true,
   });
-  return { cells, setLastVisibleIndex: (index) => setLimit(computeCellLimit(index)) };
+  const pagingProps: PagingProps = {
+    keyExtractor: (cell) => cell.id,
+    viewabilityConfig: VIEWABILITY,
+    onViewableItemsChanged: ({ viewableItems }) => {
+      if (viewableItems.length === 0) return;
+      setLimit(computeCellLimit(Math.max(...viewableItems.map(({ index }) => index ?? 0))));
+    },
+  };
+  return { cells, pagingProps };
 }
 
 export function useCategoryCounts(query: ClosetQuery): CategoryCountMap | undefined {

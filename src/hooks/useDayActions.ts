@@ -2,6 +2,7 @@ import { useAccount } from '../contexts/AccountContext';
 import { useServices } from '../contexts/ServicesContext';
 import type { CalendarDay } from '../db/calendarRepository';
 import type { OutfitView } from '../db/outfitRepository';
+import { UNMARK_WORN_WARNING } from '../domain/calendar';
 import { useAction } from './useAction';
 
 interface DayActions {
@@ -30,7 +31,7 @@ export function useDayActions(): DayActions {
 
     const isConfirmed = await dialogs.confirm({
       title: 'Remove the worn outfit?',
-      message: 'This day will no longer count as worn, and the wear counts of its items go down.',
+      message: UNMARK_WORN_WARNING,
       confirmLabel: 'Remove',
       isDestructive: true,
     });

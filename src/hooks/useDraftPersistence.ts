@@ -60,12 +60,12 @@ export function useDraftPersistence({ draft, items }: DraftState): DraftPersiste
       : await gate.requireOutfitSlot();
     if (!isAllowed) return;
 
-    const stamp = { canvasRevision: account.createId(), createdAt: clock.now().toISOString() };
+    const metadata = { canvasRevision: account.createId(), createdAt: clock.now().toISOString() };
     // Set first, so that no draft is queued behind the transaction that deletes it.
     isClosing.current = true;
     try {
       await account.edit(async ({ mutate, transaction }) => {
-        await mutate(...createSaveMutations(savedDraft, items, stamp));
+        await mutate(...createSaveMutations(savedDraft, items, metadata));
         await deleteDraft(transaction, draft.outfitId);
       });
     } catch (error) {

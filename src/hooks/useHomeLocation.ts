@@ -26,7 +26,7 @@ const LAST_POSITION: LocalValue<Coordinates | null> = {
   defaultValue: null,
 };
 
-/** The place whose weather the app shows: the chosen city, or else the device's position. */
+/** The location of the home forecast: the profile's city, or else the device's position. */
 export function useHomeLocation(): HomeLocation {
   const { location: deviceLocation } = useServices();
   const { database } = useAccount();

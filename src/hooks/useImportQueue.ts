@@ -7,7 +7,7 @@ import { IMPORT_QUEUE, importEntry, type ImportQueue } from '../sync/importQueue
 import { useAction } from './useAction';
 import { useLocalValue } from './useLocalValue';
 
-/** Follows the import queue and works through it one photo at a time, which bounds the memory in use. */
+/** Observes the import queue and processes one entry at a time, which bounds memory use. */
 export function useImportQueue(): ImportQueue | undefined {
   const account = useAccount();
   const { clock } = useServices();

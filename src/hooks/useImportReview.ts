@@ -45,7 +45,7 @@ export function useImportReview(photoUris: string[]): ImportReview | undefined {
   const [shared, setShared] = useState(UNSET_VALUES);
   if (!plan || !jobs || !queue) return undefined;
 
-  // An earlier import that is still running has a claim on slots and jobs.
+  // The pending entries of an earlier import reserve item slots and jobs.
   const remainingItemCount = Math.max(0, plan.remainingItemCount - queue.pending.length);
   const remainingJobCount = Math.max(
     0,

@@ -12,6 +12,11 @@ export function useLabels(): LabelCount[] | undefined {
   return useLocalQuery({ key: ['labels'], tables: [items], read: listLabels });
 }
 
+/** Sorted by name. Empty until the first read ends. */
+export function useLabelNames(): string[] {
+  return (useLabels() ?? []).map(({ name }) => name);
+}
+
 /** Returns a function that renames, merges or, with null, deletes a label on every editable item. */
 export function useReplaceLabel(): (label: string, replacement: string | null) => Promise<void> {
   const account = useAccount();

@@ -8,7 +8,7 @@ interface LocalQuery<Data> {
   /** A write to any of these tables runs `read` again. */
   tables: readonly Table[];
   read(sql: Sql): Promise<Data>;
-  /** False pauses the query, for example while its tab is not focused. It catches up afterwards. */
+  /** False pauses the query, for example while its tab is not focused. It reads again once enabled. */
   isEnabled?: boolean;
   /** Returns the result of the previous key until the new one is read, as a search field needs. */
   keepsPreviousData?: boolean;

@@ -57,9 +57,9 @@ export function usePlanGate(): PlanGate {
     async requireAiJob(reason) {
       if (!(await requireAllowed(reason, async () => (await readCurrentPlan()).isSubscriber)))
         return false;
-      const hasJobLeft = (await readCurrentPlan()).remainingJobCount > 0;
-      if (!hasJobLeft) showToast({ message: getMessageForCode('quota_exhausted') });
-      return hasJobLeft;
+      const hasRemainingJob = (await readCurrentPlan()).remainingJobCount > 0;
+      if (!hasRemainingJob) showToast({ message: getMessageForCode('quota_exhausted') });
+      return hasRemainingJob;
     },
   };
 }

@@ -3,10 +3,11 @@ import { readEntityRow } from '../db/entityTables';
 import { profiles } from '../db/schema';
 import type { Profile } from '../domain/entities';
 import { EMPTY_PROFILE, PROFILE_ROW_ID } from '../domain/mutations/profileRules';
+import type { TemperatureUnit } from '../domain/temperature';
 import { useLocalQuery } from './useLocalQuery';
 
 export interface ResolvedProfile extends Profile {
-  tempUnit: 'C' | 'F';
+  tempUnit: TemperatureUnit;
   mainCurrency: string;
   isLoaded: boolean;
 }

@@ -37,8 +37,8 @@ export function useSaveSuggestions(): SuggestionSaver {
     if (savedOutfit) return savedOutfit.id;
 
     const draft = createArrangedDraft(account.createId(), items, createOutfitSeed(day));
-    const stamp = { canvasRevision: account.createId(), createdAt: clock.now().toISOString() };
-    await edit.mutate(...createSaveMutations(draft, items, stamp));
+    const metadata = { canvasRevision: account.createId(), createdAt: clock.now().toISOString() };
+    await edit.mutate(...createSaveMutations(draft, items, metadata));
     return draft.outfitId;
   }
 

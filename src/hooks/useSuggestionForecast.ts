@@ -1,5 +1,6 @@
 import type { Collection, WeatherDay } from '../domain/entities';
-import { clampTemperature, type DayWeather } from '../domain/suggestions';
+import type { DayWeather } from '../domain/suggestions';
+import { clampTemperature } from '../domain/temperature';
 import { isRainy, roundCoordinate } from '../domain/weather';
 import { useCalendarWeather } from './useCalendarWeather';
 import { useForecast } from './useForecasts';

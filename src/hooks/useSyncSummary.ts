@@ -13,7 +13,7 @@ export interface SyncSummary {
   message: string;
 }
 
-/** Describes the most pressing part of the sync state. */
+/** Describes the highest-priority part of the sync state. */
 export function useSyncSummary(): SyncSummary {
   const { isOffline, error } = useConnectionStatus();
   const hasSyncedOnce = useHasSyncedOnce();

@@ -6,7 +6,7 @@ import { isDayWorn, type CalendarDay } from '../../db/calendarRepository';
 import { CANVAS_ASPECT_RATIO } from '../../domain/canvas/geometry';
 import { formatCalendarDate, parseCalendarDate } from '../../domain/dates';
 import type { TemperatureUnit } from '../../domain/temperature';
-import type { DayWeather } from '../../hooks/useCalendarWeather';
+import type { CalendarDayWeather } from '../../hooks/useCalendarWeather';
 import { createThemedStyles } from '../../styles/createThemedStyles';
 import { radii, spacing } from '../../styles/layout';
 import { fontScaleLimits } from '../../styles/typography';
@@ -19,7 +19,7 @@ import { describeWeather, WeatherChip } from '../weather/WeatherChip';
 interface Props {
   date: string;
   day: CalendarDay | undefined;
-  weather: DayWeather | undefined;
+  weather: CalendarDayWeather | undefined;
   unit: TemperatureUnit;
   isToday: boolean;
   isSelected: boolean;

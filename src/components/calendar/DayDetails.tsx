@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { CalendarDay } from '../../db/calendarRepository';
-import type { DayWeather } from '../../hooks/useCalendarWeather';
+import type { CalendarDayWeather } from '../../hooks/useCalendarWeather';
 import { useProfile } from '../../hooks/useProfile';
 import { spacing } from '../../styles/layout';
 import { Button } from '../common/Button';
@@ -15,7 +15,7 @@ import { WornItems } from './WornItems';
 
 interface Props {
   day: CalendarDay;
-  weather: DayWeather | undefined;
+  weather: CalendarDayWeather | undefined;
   onChooseOutfit: () => void;
   onOpenOutfit: (outfitId: string) => void;
 }

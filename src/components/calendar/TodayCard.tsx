@@ -3,7 +3,7 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { isDayWorn, type CalendarDay } from '../../db/calendarRepository';
 import { formatCount } from '../../domain/text';
-import type { DayWeather } from '../../hooks/useCalendarWeather';
+import type { CalendarDayWeather } from '../../hooks/useCalendarWeather';
 import { useDayActions } from '../../hooks/useDayActions';
 import { useProfile } from '../../hooks/useProfile';
 import { createThemedStyles } from '../../styles/createThemedStyles';
@@ -18,12 +18,12 @@ import { WornBadge } from './WornBadge';
 
 interface Props {
   day: CalendarDay;
-  weather: DayWeather | undefined;
+  weather: CalendarDayWeather | undefined;
   onOpen: () => void;
   onChooseOutfit: () => void;
 }
 
-/** On a narrower window the outfit's name needs the room. */
+/** Below this window width the picture would truncate the outfit's name. */
 const MIN_WIDTH_FOR_PICTURE = 360;
 
 export function TodayCard({ day, weather, onOpen, onChooseOutfit }: Props): ReactElement {

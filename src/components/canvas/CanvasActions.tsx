@@ -7,8 +7,8 @@ import type { DraftState } from '../../hooks/useDraftState';
 import { useLibraryImport } from '../../hooks/useLibraryImport';
 import { usePlan } from '../../hooks/usePlan';
 import { useSheet } from '../../hooks/useSheet';
+import { ActionBar } from '../common/ActionBar';
 import { BackgroundSheet } from './BackgroundSheet';
-import { CanvasActionBar } from './CanvasActionBar';
 
 interface Props {
   state: DraftState;
@@ -37,7 +37,7 @@ export function CanvasActions({
 
   return (
     <>
-      <CanvasActionBar
+      <ActionBar
         actions={[
           {
             icon: 'palette-outline',

@@ -40,7 +40,7 @@ export function TemperatureField({
   const celsius = parseTemperature(text, unit);
   const name = `${label.toLowerCase()} temperature`;
 
-  function step(direction: 1 | -1): void {
+  function stepValue(direction: 1 | -1): void {
     onChangeText(
       formatDegrees(celsius === null ? initialCelsius : stepTemperature(celsius, direction), unit),
     );
@@ -63,7 +63,7 @@ export function TemperatureField({
           icon="minus"
           iconSize={20}
           label={`Decrease the ${name}`}
-          onPress={() => step(-1)}
+          onPress={() => stepValue(-1)}
         />
         <TextInput
           aria-label={`${label} temperature`}
@@ -81,7 +81,7 @@ export function TemperatureField({
           icon="plus"
           iconSize={20}
           label={`Increase the ${name}`}
-          onPress={() => step(1)}
+          onPress={() => stepValue(1)}
         />
       </View>
     </View>

@@ -29,9 +29,6 @@ export function CatalogField({ kind, selectedIds, onChange }: Props): ReactEleme
   const [requestName, setRequestName] = useState<string | null>(null);
   const options = catalog.options.filter((option) => option.kind === kind);
   const resolvedIds = selectedIds.map((id) => catalog.findOption(id)?.id ?? id);
-  const selectedNames = resolvedIds
-    .flatMap((id) => catalog.findOption(id) ?? [])
-    .map(({ name, status }) => (status === 'pending' ? `${name} (pending)` : name));
 
   function openSheet(): void {
     setRequestName(null);
@@ -58,7 +55,7 @@ export function CatalogField({ kind, selectedIds, onChange }: Props): ReactEleme
     <>
       <SelectField
         {...FIELD_TEXTS[kind]}
-        value={selectedNames.join(', ') || null}
+        value={catalog.formatNames(selectedIds) || null}
         onPress={openSheet}
         onClear={() => onChange([])}
       />

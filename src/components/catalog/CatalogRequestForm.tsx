@@ -7,6 +7,7 @@ import { getErrorMessage, getMessageForCode } from '../../api/errorMessages';
 import { useAccount } from '../../contexts/AccountContext';
 import { useServices } from '../../contexts/ServicesContext';
 import { findOptionByName, type CatalogKind, type CatalogOption } from '../../domain/catalog';
+import { formatLengthLimit } from '../../domain/text';
 import { FIELD_LIMITS } from '../../generated/vocabulary';
 import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
@@ -25,12 +26,8 @@ interface Props {
 const { nameLength, noteLength } = FIELD_LIMITS;
 
 const requestFormSchema = z.object({
-  name: z
-    .string()
-    .trim()
-    .min(1, 'Enter a name.')
-    .max(nameLength, `Use at most ${nameLength} characters.`),
-  note: z.string().trim().max(noteLength, `Use at most ${noteLength} characters.`),
+  name: z.string().trim().min(1, 'Enter a name.').max(nameLength, formatLengthLimit(nameLength)),
+  note: z.string().trim().max(noteLength, formatLengthLimit(noteLength)),
 });
 
 export function CatalogRequestForm({

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 
 import { resolveLabel } from '../../domain/itemForm';
 import { FIELD_LIMITS } from '../../generated/vocabulary';
-import { useLabels } from '../../hooks/useLabels';
+import { useLabelNames } from '../../hooks/useLabels';
 import { Button } from '../common/Button';
 import { TextField } from '../common/TextField';
 import { LabelSuggestions } from '../items/LabelSuggestions';
@@ -13,10 +13,7 @@ interface Props {
 
 export function AddLabelForm({ onSubmit }: Props): ReactElement {
   const [text, setText] = useState('');
-  const label = resolveLabel(
-    text,
-    (useLabels() ?? []).map(({ name }) => name),
-  );
+  const label = resolveLabel(text, useLabelNames());
 
   function submitLabel(): void {
     if (label) onSubmit(label);

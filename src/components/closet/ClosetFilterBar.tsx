@@ -9,7 +9,7 @@ import type { ClosetFilter } from '../../domain/closetFilter';
 import { formatMoney, formatPriceBand } from '../../domain/money';
 import { COLOR_NAMES, COLOR_SWATCHES, SEASONS } from '../../generated/vocabulary';
 import { useCategoryCounts, useOwnedBrands } from '../../hooks/useCloset';
-import { useLabels } from '../../hooks/useLabels';
+import { useLabelNames } from '../../hooks/useLabels';
 import { GUTTER, spacing } from '../../styles/layout';
 import { Chip } from '../common/Chip';
 import { ChipRow } from '../common/ChipRow';
@@ -36,7 +36,7 @@ export function ClosetFilterBar({ query, onChange }: Props): ReactElement {
   const counts = useCategoryCounts(query);
   const brands = useOwnedBrands() ?? [];
   // A selected label stays listed after it has left the last item, so that it can be deselected.
-  const labels = new Set([...(useLabels() ?? []).map(({ name }) => name), ...(query.labels ?? [])]);
+  const labels = new Set([...useLabelNames(), ...(query.labels ?? [])]);
   const priceLabel =
     query.priceBand &&
     formatPriceBand(query.priceBand, (amount) =>

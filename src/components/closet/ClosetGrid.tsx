@@ -1,9 +1,10 @@
-import { FlashList, type FlashListRef, type ViewToken } from '@shopify/flash-list';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { ClosetCell } from '../../db/closetRepository';
 import type { ClosetFilter } from '../../domain/closetFilter';
+import type { PagingProps } from '../../hooks/useCloset';
 import { useGridColumns } from '../../hooks/useGridColumns';
 import { useIsTablet } from '../../hooks/useIsTablet';
 import { createThemedStyles } from '../../styles/createThemedStyles';
@@ -21,14 +22,12 @@ interface Props {
   selectedIds: string[] | null;
   onPress: (itemId: string) => void;
   onLongPress: (itemId: string) => void;
-  onChangeLastVisibleIndex: (index: number) => void;
+  pagingProps: PagingProps;
 }
 
 const MIN_TILE_WIDTHS = { phone: 104, tablet: 144 };
 const CELL_PADDING = spacing.xs;
 const SKELETON_ROW_COUNT = 4;
-// By default a cell counts as visible only after 250 ms, which a fast scroll never reaches.
-const VIEWABILITY = { minimumViewTime: 0 };
 
 export function ClosetGrid({
   cells,
@@ -36,7 +35,7 @@ export function ClosetGrid({
   selectedIds,
   onPress,
   onLongPress,
-  onChangeLastVisibleIndex,
+  pagingProps,
 }: Props): ReactElement {
   const styles = useStyles();
   const listRef = useRef<FlashListRef<ClosetCell>>(null);
@@ -49,15 +48,6 @@ export function ClosetGrid({
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [filter]);
-
-  function reportLastVisibleIndex({
-    viewableItems,
-  }: {
-    viewableItems: ViewToken<ClosetCell>[];
-  }): void {
-    if (viewableItems.length > 0)
-      onChangeLastVisibleIndex(Math.max(...viewableItems.map(({ index }) => index ?? 0)));
-  }
 
   function renderCell({ id, item }: ClosetCell): ReactElement {
     if (!item) return <View style={[styles.tile, styles.placeholder]} />;
@@ -80,10 +70,8 @@ export function ClosetGrid({
           ref={listRef}
           data={cells}
           numColumns={columnCount}
-          keyExtractor={(cell) => cell.id}
           renderItem={({ item: cell }) => renderCell(cell)}
-          viewabilityConfig={VIEWABILITY}
-          onViewableItemsChanged={reportLastVisibleIndex}
+          {...pagingProps}
           // The list ends one page below the visible rows, so an indicator would misstate the position.
           showsVerticalScrollIndicator={false}
           keyboardShouldPersistTaps="handled"

@@ -7,7 +7,7 @@ import { useRemoveBackgrounds } from '../../hooks/useRemoveBackgrounds';
 import { useSelectionActions } from '../../hooks/useSelectionActions';
 import { useSheet } from '../../hooks/useSheet';
 import { createThemedStyles } from '../../styles/createThemedStyles';
-import { CanvasActionBar } from '../canvas/CanvasActionBar';
+import { ActionBar } from '../common/ActionBar';
 import { Sheet } from '../common/Sheet';
 import { QuotaBanner } from '../paywall/QuotaBanner';
 import { AddLabelForm } from './AddLabelForm';
@@ -32,7 +32,7 @@ export function SelectionBar({ selectedIds, ...callbacks }: Props): ReactElement
   return (
     <View style={styles.bar}>
       {isQuotaExhausted && <QuotaBanner />}
-      <CanvasActionBar
+      <ActionBar
         actions={[
           {
             icon: 'tshirt-crew-outline',

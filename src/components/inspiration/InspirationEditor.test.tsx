@@ -1,9 +1,9 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { pressButton } from '../../../test/controls';
 import { createTestServices } from '../../../test/createTestServices';
 import { buildOutfit, createMediaKey } from '../../../test/factories';
 import { renderComponent } from '../../../test/renderComponent';
-import { pressButton } from '../../../test/renderEditor';
 import type { OutfitDetails } from '../../domain/outfitDraft';
 import { InspirationEditor } from './InspirationEditor';
 

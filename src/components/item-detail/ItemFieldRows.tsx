@@ -16,13 +16,6 @@ export function ItemFieldRows({ item }: { item: ItemView }): ReactElement {
   const { languageTag } = useServices().locale;
   const catalog = useCatalog();
 
-  function formatCatalogNames(ids: string[]): string {
-    return ids
-      .flatMap((id) => catalog.findOption(id) ?? [])
-      .map(({ name, status }) => (status === 'pending' ? `${name} (pending)` : name))
-      .join(', ');
-  }
-
   const swatches = (
     <View style={styles.swatches}>
       {item.colors.map((hex) => (
@@ -41,8 +34,8 @@ export function ItemFieldRows({ item }: { item: ItemView }): ReactElement {
       value: item.seasons.map((season) => SEASON_LABELS[season]).join(', ') || 'All year',
     },
     { label: 'Type', value: item.garmentType ? GARMENT_TYPE_LABELS[item.garmentType] : '' },
-    { label: 'Brand', value: formatCatalogNames(item.brandId ? [item.brandId] : []) },
-    { label: 'Materials', value: formatCatalogNames(item.materialIds) },
+    { label: 'Brand', value: catalog.formatNames(item.brandId ? [item.brandId] : []) },
+    { label: 'Materials', value: catalog.formatNames(item.materialIds) },
     {
       label: 'Price',
       value: item.price === null ? '' : formatMoney(Number(item.price), item.currency, languageTag),

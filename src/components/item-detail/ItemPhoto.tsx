@@ -19,7 +19,7 @@ export function ItemPhoto({ item, style }: Props): ReactElement {
   const styles = useStyles();
   const badge = getStatusBadge(item);
   const isCutout = useIsCutout(item);
-  // Every device has the thumbnail, so it stands in while the large photo downloads, and offline.
+  // Every device has the thumbnail, so it is the fallback while the large photo downloads, and offline.
   const hasLargePhoto = useMediaUri(item.photoKey, 'canvas').uri !== undefined;
 
   return (

@@ -14,7 +14,7 @@ import {
 } from '../../domain/itemForm';
 import { useAction } from '../../hooks/useAction';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
-import { useLabels } from '../../hooks/useLabels';
+import { useLabelNames } from '../../hooks/useLabels';
 import { usePhotoDraft, type InitialPhoto } from '../../hooks/usePhotoDraft';
 import { usePhotoJobChoice } from '../../hooks/usePhotoJobChoice';
 import { useProfile } from '../../hooks/useProfile';
@@ -38,7 +38,7 @@ export function ItemForm({ item, initialPhoto }: Props): ReactElement {
   const showToast = useShowToast();
   const { decimalSeparator } = useServices().locale;
   const { mainCurrency } = useProfile();
-  const knownLabels = (useLabels() ?? []).map(({ name }) => name);
+  const knownLabels = useLabelNames();
   // A sync may change `item` while the form is open. Only the user's own changes are saved.
   const [initialItem] = useState(item);
   const form = useForm({

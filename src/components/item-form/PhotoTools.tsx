@@ -8,7 +8,7 @@ import type { PhotoDraft, PhotoSource } from '../../hooks/usePhotoDraft';
 import { usePhotoPermission } from '../../hooks/usePhotoPermission';
 import { useSheet } from '../../hooks/useSheet';
 import type { EncodedPhoto } from '../../services/PhotoProcessor';
-import { CanvasActionBar } from '../canvas/CanvasActionBar';
+import { ActionBar } from '../common/ActionBar';
 import { OptionSheet } from '../common/OptionSheet';
 import { Sheet } from '../common/Sheet';
 import { PhotoPermissionSheet } from '../items/PhotoPermissionSheet';
@@ -56,7 +56,7 @@ export function PhotoTools({ draft }: { draft: PhotoDraft }): ReactElement {
 
   return (
     <View>
-      <CanvasActionBar
+      <ActionBar
         actions={[
           {
             icon: 'camera-retake-outline',

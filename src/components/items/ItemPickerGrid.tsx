@@ -34,22 +34,22 @@ export function ItemPickerGrid({
   onPress,
 }: Props): ReactElement {
   const [searchText, setSearchText] = useState('');
-  const [chosenCategory, setChosenCategory] = useState<Category>();
+  const [selectedCategory, setSelectedCategory] = useState<Category>();
   const { columnCount, onLayout } = useGridColumns({
     minTileWidth: MIN_TILE_WIDTH,
     minColumnCount: 3,
     gap: 2 * CELL_PADDING,
   });
   const listProps = useItemSearch({
-    category: category ?? chosenCategory,
+    category: category ?? selectedCategory,
     searchText,
     excludedItemIds,
   });
-  const isFiltered = searchText !== '' || chosenCategory !== undefined;
+  const isFiltered = searchText !== '' || selectedCategory !== undefined;
 
   function clearFilters(): void {
     setSearchText('');
-    setChosenCategory(undefined);
+    setSelectedCategory(undefined);
   }
 
   return (
@@ -60,7 +60,9 @@ export function ItemPickerGrid({
         onChangeText={setSearchText}
         style={styles.search}
       />
-      {!category && <CategoryFilterPills category={chosenCategory} onChange={setChosenCategory} />}
+      {!category && (
+        <CategoryFilterPills category={selectedCategory} onChange={setSelectedCategory} />
+      )}
       {listProps.data?.length === 0 ? (
         <EmptyState
           illustration={<Illustration variant={isFiltered ? 'noResults' : 'closet'} />}

@@ -25,11 +25,11 @@ interface Props {
   onOpen: () => void;
 }
 
-/** An outfit's saved preview, or an invitation to make one. */
+/** An outfit's saved preview, or a row that opens Model Preview. */
 export function ModelPreviewCard({ outfit, itemIds, onOpen }: Props): ReactElement {
   const styles = useStyles();
   const plan = usePlan();
-  const share = useSharePreview();
+  const sharePreview = useSharePreview();
   const [isViewerOpen, setIsViewerOpen] = useState(false);
   const { modelPreviewKey } = outfit;
 
@@ -82,7 +82,7 @@ export function ModelPreviewCard({ outfit, itemIds, onOpen }: Props): ReactEleme
             icon="share-variant-outline"
             label="Share"
             accessibilityLabel="Share the preview"
-            onPress={() => share(modelPreviewKey)}
+            onPress={() => sharePreview(modelPreviewKey)}
           />
         </ChipRow>
       </View>

@@ -14,7 +14,7 @@ interface Props {
   isOffline: boolean;
 }
 
-/** The general messages for these codes speak of a single photo. */
+/** Overrides the general messages of these codes, which refer to a single photo. */
 const FAILURE_MESSAGES: Partial<Record<string, string>> = {
   no_garment_found:
     "We couldn't find the garment in one of these photos. Try a clearer photo of it.",
@@ -23,7 +23,7 @@ const FAILURE_MESSAGES: Partial<Record<string, string>> = {
   processing_failed: "We couldn't make this preview. It didn't count towards your limit.",
 };
 
-/** The one thing that the user needs to know in the screen's current state, if any. */
+/** The highest-priority notice for `status` and `blocker`, if any. */
 export function PreviewNotice({ status, blocker, isOffline }: Props): ReactElement | null {
   if (status.name === 'done') {
     const besideCount = status.result.besideItemIds.length;

@@ -24,8 +24,11 @@ interface Props {
 }
 
 const SHARED_IMAGE_WIDTH_PX = 1080;
-/** The most of the window that the picture takes. */
-const PICTURE_SHARE = { phone: { width: 1, height: 0.56 }, tablet: { width: 0.48, height: 0.76 } };
+/** The maximum size of the picture, as fractions of the window. */
+const PICTURE_WINDOW_FRACTIONS = {
+  phone: { width: 1, height: 0.56 },
+  tablet: { width: 0.48, height: 0.76 },
+};
 
 export function OutfitPage({ outfit }: Props): ReactElement {
   const { sharing, datePicker: DatePicker } = useServices();
@@ -38,10 +41,10 @@ export function OutfitPage({ outfit }: Props): ReactElement {
   const [isPickingDate, setIsPickingDate] = useState(false);
   const [isSharing, setIsSharing] = useState(false);
 
-  const share = PICTURE_SHARE[isTablet ? 'tablet' : 'phone'];
+  const fractions = PICTURE_WINDOW_FRACTIONS[isTablet ? 'tablet' : 'phone'];
   const pictureSize = fitInside(CANVAS_ASPECT_RATIO, {
-    width: window.width * share.width - 2 * GUTTER,
-    height: window.height * share.height,
+    width: window.width * fractions.width - 2 * GUTTER,
+    height: window.height * fractions.height,
   });
   const picture = (
     <OutfitImage

@@ -1,8 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { pressButton } from '../../../test/controls';
 import { buildOutfit } from '../../../test/factories';
 import { renderComponent } from '../../../test/renderComponent';
-import { pressButton } from '../../../test/renderEditor';
 import { useOutfits } from '../../hooks/useOutfits';
 import { useSheet } from '../../hooks/useSheet';
 import { OutfitPickerSheet } from './OutfitPickerSheet';

@@ -30,9 +30,9 @@ async function renderThumbnails(outfits: Outfit[]) {
     services,
     data: { items, outfits },
   });
-  const receive = (data: { items?: Item[]; outfits?: Outfit[] }) =>
+  const receiveChanges = (data: { items?: Item[]; outfits?: Outfit[] }) =>
     act(() => seedAccount(account, data));
-  return { account, services, receive };
+  return { account, services, receiveChanges };
 }
 
 async function displayPhotos(count: number) {
@@ -71,16 +71,16 @@ it('captures only after the last photo is displayed', async () => {
   await waitFor(() => expect(services.viewCapture.capture).toHaveBeenCalledTimes(1));
 });
 
-it('leaves a current thumbnail alone', async () => {
+it('does not capture an outfit whose thumbnail is current', async () => {
   await renderThumbnails([renderedOutfit]);
 
   await expectNoCapture();
 });
 
 it('renders again after the photo of a piece changes', async () => {
-  const { receive } = await renderThumbnails([renderedOutfit]);
+  const { receiveChanges } = await renderThumbnails([renderedOutfit]);
 
-  await receive({ items: [{ ...items[0], processedPhotoKey: cutoutKey }] });
+  await receiveChanges({ items: [{ ...items[0], processedPhotoKey: cutoutKey }] });
 
   expect(await findCapturedPhotos(3)).toHaveLength(3);
 });
@@ -94,11 +94,11 @@ it('renders again without the piece of a deleted item', async () => {
 });
 
 it('does not overwrite the thumbnail of another device a second time', async () => {
-  const { account, receive } = await renderThumbnails([outfit]);
+  const { account, receiveChanges } = await renderThumbnails([outfit]);
   await displayPhotos(3);
   await waitFor(async () => expect(await listOutboxMutations(account)).toHaveLength(1));
 
-  await receive({ outfits: [{ ...renderedOutfit, thumbnailSignature: 'other-device' }] });
+  await receiveChanges({ outfits: [{ ...renderedOutfit, thumbnailSignature: 'other-device' }] });
 
   await expectNoCapture();
 });

@@ -35,17 +35,17 @@ export function CutoutRepairEditor({ item, maskKey }: Props): ReactElement {
   const hasStrokes = session.strokes.length > 0;
   const guard = useDiscardGuard(hasStrokes);
 
-  function leave(): void {
+  function closeEditor(): void {
     guard.allowLeaving();
     navigation.goBack();
   }
   const save = useAction(async () => {
     if (hasStrokes || item.needsCutoutCheck) await editing.saveStrokes(session.strokes);
-    leave();
+    closeEditor();
   });
   const revert = useAction(async () => {
     await editing.setOptions(ORIGINAL_PHOTO_OPTIONS);
-    leave();
+    closeEditor();
   });
 
   return (

@@ -13,7 +13,7 @@ import { usePhotoEditing, type PhotoOptions } from '../../hooks/usePhotoEditing'
 import { usePlan } from '../../hooks/usePlan';
 import { usePlanGate } from '../../hooks/usePlanGate';
 import { useSheet } from '../../hooks/useSheet';
-import { CanvasActionBar, type CanvasAction } from '../canvas/CanvasActionBar';
+import { ActionBar, type BarAction } from '../common/ActionBar';
 import { BeforeAfterSheet } from './BeforeAfterSheet';
 import { PhotoNotice } from './PhotoNotice';
 
@@ -46,9 +46,7 @@ export function ItemPhotoActions({ item }: Props): ReactElement {
     }
   });
 
-  function getJobProps(
-    kind: PhotoJobKind,
-  ): Pick<CanvasAction, 'isLocked' | 'isDisabled' | 'onPress'> {
+  function getJobProps(kind: PhotoJobKind): Pick<BarAction, 'isLocked' | 'isDisabled' | 'onPress'> {
     return {
       isLocked: plan?.isSubscriber === false,
       isDisabled:
@@ -61,7 +59,7 @@ export function ItemPhotoActions({ item }: Props): ReactElement {
   }
 
   // A mask or an enhancement that exists is turned on again without another AI job.
-  const actions: CanvasAction[] = [];
+  const actions: BarAction[] = [];
   if (item.isBackgroundRemoved) {
     actions.push({ icon: 'eraser', label: 'Fix cutout', onPress: () => openRepair.run() });
   } else {
@@ -80,7 +78,7 @@ export function ItemPhotoActions({ item }: Props): ReactElement {
 
   return (
     <View>
-      <CanvasActionBar actions={actions} />
+      <ActionBar actions={actions} />
       <PhotoNotice
         item={item}
         latestJob={jobs.at(-1)}

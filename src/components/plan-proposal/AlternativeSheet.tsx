@@ -14,21 +14,21 @@ interface Props {
   controller: SheetController;
   title: string;
   options: readonly Suggestion[];
-  chosenOption: Suggestion;
+  selectedOption: Suggestion;
   items: readonly ItemView[];
-  onChoose: (option: Suggestion) => void;
+  onSelect: (option: Suggestion) => void;
 }
 
 export function AlternativeSheet({
   controller,
   title,
   options,
-  chosenOption,
+  selectedOption,
   items,
-  onChoose,
+  onSelect,
 }: Props): ReactElement {
-  function choose(option: Suggestion): void {
-    onChoose(option);
+  function selectOption(option: Suggestion): void {
+    onSelect(option);
     controller.close();
   }
 
@@ -40,12 +40,12 @@ export function AlternativeSheet({
             key={option.itemIds.join()}
             role="radio"
             aria-label={formatItemNames(option, items)}
-            aria-checked={option === chosenOption}
-            onPress={() => choose(option)}
+            aria-checked={option === selectedOption}
+            onPress={() => selectOption(option)}
             style={styles.card}
           >
             <SuggestionDrawing suggestion={option} items={items} photoSize="thumbnail" />
-            {option === chosenOption && <SelectionMark />}
+            {option === selectedOption && <SelectionMark />}
           </FadingPressable>
         ))}
       </View>

@@ -2,7 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement, type ReactNode } from 'react';
 
 import { useShowToast } from '../../contexts/ToastContext';
-import { getChosenOption, listAllowedOptions, type OptionIndexes } from '../../domain/planProposal';
+import {
+  getSelectedOption,
+  listAllowedOptions,
+  type OptionIndexes,
+} from '../../domain/planProposal';
 import type { DayProposal } from '../../domain/suggestions';
 import { formatCount } from '../../domain/text';
 import { toggleValue } from '../../domain/toggleValue';
@@ -36,14 +40,14 @@ export function PlanReview({ header, period, proposals, onStartOver }: Props): R
   );
   const items = useItemsByIds([...new Set(optionItemIds)]) ?? [];
 
-  const chosenOutfits = proposals.flatMap((day) => {
-    const option = getChosenOption(day, optionIndexes);
+  const selectedOutfits = proposals.flatMap((day) => {
+    const option = getSelectedOption(day, optionIndexes);
     return option && !skippedDates.includes(day.date) ? [{ day, itemIds: option.itemIds }] : [];
   });
-  const itemCount = new Set(chosenOutfits.flatMap(({ itemIds }) => itemIds)).size;
+  const itemCount = new Set(selectedOutfits.flatMap(({ itemIds }) => itemIds)).size;
 
   const accept = useAction(async () => {
-    const plannedCount = await savePlan(chosenOutfits, period.trip?.id);
+    const plannedCount = await savePlan(selectedOutfits, period.trip?.id);
     const listNote = period.trip ? ', and the packing list is ready' : '';
     showToast({ message: `${formatCount(plannedCount, 'day')} planned${listNote}` });
     navigation.goBack();
@@ -54,8 +58,8 @@ export function PlanReview({ header, period, proposals, onStartOver }: Props): R
       return <PlannedDayRow key={date} date={date} weather={forecast} outfit={plannedOutfit} />;
     }
     const proposal = proposals.find((day) => day.date === date);
-    const chosenOption = proposal && getChosenOption(proposal, optionIndexes);
-    if (!proposal || !chosenOption) {
+    const selectedOption = proposal && getSelectedOption(proposal, optionIndexes);
+    if (!proposal || !selectedOption) {
       const note = proposal ? 'Left open, so that no top is worn two days running' : 'Left open';
       return <DayRow key={date} date={date} weather={forecast} note={note} />;
     }
@@ -63,11 +67,11 @@ export function PlanReview({ header, period, proposals, onStartOver }: Props): R
       <ProposedDayRow
         key={date}
         proposal={proposal}
-        chosenOption={chosenOption}
+        selectedOption={selectedOption}
         allowedOptions={listAllowedOptions(proposal, proposals, optionIndexes, items)}
         items={items}
         isSkipped={skippedDates.includes(date)}
-        onChoose={(option) =>
+        onSelect={(option) =>
           setOptionIndexes({ ...optionIndexes, [date]: proposal.options.indexOf(option) })
         }
         onToggleSkipped={() => setSkippedDates(toggleValue(skippedDates, date))}
@@ -75,12 +79,12 @@ export function PlanReview({ header, period, proposals, onStartOver }: Props): R
     );
   }
 
-  const dayCount = formatCount(chosenOutfits.length, 'day');
+  const dayCount = formatCount(selectedOutfits.length, 'day');
   const footer = (
     <Button
       label={`Add ${dayCount} to calendar`}
       isLoading={accept.isRunning}
-      isDisabled={chosenOutfits.length === 0}
+      isDisabled={selectedOutfits.length === 0}
       onPress={() => accept.run()}
     />
   );

@@ -34,8 +34,8 @@ export function PlanSetup({ header, period, controller }: Props): ReactElement {
   const [expectedC, setExpectedC] = useState<number | null>(null);
 
   const openDays = period.days.filter(({ plannedOutfit }) => !plannedOutfit);
-  const lacksForecast = openDays.some(({ forecast }) => !forecast);
-  const needsTemperature = lacksForecast && expectedC === null;
+  const hasDayWithoutForecast = openDays.some(({ forecast }) => !forecast);
+  const needsTemperature = hasDayWithoutForecast && expectedC === null;
   const expectedWeather = expectedC === null ? null : createSteadyWeather(expectedC);
   const getOccasion = (date: string): Occasion => occasionsByDate[date] ?? commonOccasion;
 
@@ -105,7 +105,7 @@ export function PlanSetup({ header, period, controller }: Props): ReactElement {
             occasion={commonOccasion}
             onChange={changeAllOccasions}
           />
-          {lacksForecast && (
+          {hasDayWithoutForecast && (
             <Chip
               variant="action"
               icon="thermometer"

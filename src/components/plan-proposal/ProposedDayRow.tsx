@@ -16,21 +16,21 @@ import { DayRow } from './DayRow';
 
 interface Props {
   proposal: DayProposal;
-  chosenOption: Suggestion;
+  selectedOption: Suggestion;
   allowedOptions: readonly Suggestion[];
   items: readonly ItemView[];
   isSkipped: boolean;
-  onChoose: (option: Suggestion) => void;
+  onSelect: (option: Suggestion) => void;
   onToggleSkipped: () => void;
 }
 
 export function ProposedDayRow({
   proposal,
-  chosenOption,
+  selectedOption,
   allowedOptions,
   items,
   isSkipped,
-  onChoose,
+  onSelect,
   onToggleSkipped,
 }: Props): ReactElement {
   const { locale } = useServices();
@@ -41,10 +41,10 @@ export function ProposedDayRow({
     <View
       accessible
       role="img"
-      aria-label={formatItemNames(chosenOption, items)}
+      aria-label={formatItemNames(selectedOption, items)}
       style={[styles.drawing, isSkipped && styles.skipped]}
     >
-      <SuggestionDrawing suggestion={chosenOption} items={items} photoSize="thumbnail" />
+      <SuggestionDrawing suggestion={selectedOption} items={items} photoSize="thumbnail" />
     </View>
   );
 
@@ -55,7 +55,7 @@ export function ProposedDayRow({
       note={OCCASION_LABELS[proposal.occasion]}
       leading={drawing}
     >
-      <Text variant="detail">{isSkipped ? 'This day stays open.' : chosenOption.reason}</Text>
+      <Text variant="detail">{isSkipped ? 'This day stays open.' : selectedOption.reason}</Text>
       <ChipRow layout="wrap">
         {!isSkipped && allowedOptions.length > 1 && (
           <Chip
@@ -77,9 +77,9 @@ export function ProposedDayRow({
         controller={sheet}
         title={dateText}
         options={allowedOptions}
-        chosenOption={chosenOption}
+        selectedOption={selectedOption}
         items={items}
-        onChoose={onChoose}
+        onSelect={onSelect}
       />
     </DayRow>
   );

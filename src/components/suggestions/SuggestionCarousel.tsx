@@ -24,8 +24,8 @@ interface Props {
   layout: CarouselLayout;
   selectedIndex: number;
   onSelect: (index: number) => void;
-  canAskAgain: boolean;
-  onAskAgain: () => void;
+  canRequest: boolean;
+  onRequest: () => void;
 }
 
 const CARD_GAP = spacing.md;
@@ -37,8 +37,8 @@ export function SuggestionCarousel({
   layout: { cardWidth, viewportWidth },
   selectedIndex,
   onSelect,
-  canAskAgain,
-  onAskAgain,
+  canRequest,
+  onRequest,
 }: Props): ReactElement {
   const scrollView = useRef<ScrollView>(null);
   // While a button scrolls the cards, the cards that pass by must not become the selection.
@@ -116,8 +116,8 @@ export function SuggestionCarousel({
           size="compact"
           icon="refresh"
           label="Ask again"
-          isDisabled={!canAskAgain}
-          onPress={onAskAgain}
+          isDisabled={!canRequest}
+          onPress={onRequest}
         />
       </View>
     </View>

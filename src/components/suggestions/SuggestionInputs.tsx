@@ -19,9 +19,9 @@ export function SuggestionInputs({ form }: Props): ReactElement {
   const { tempUnit } = useProfile();
   const temperatureSheet = useSheet();
   const itemSheet = useSheet();
-  const { weather, forecast, chosenC, seeds } = form;
+  const { weather, forecast, manualTemperatureC, seeds } = form;
   const range = weather && formatTemperatureRange(weather.minC, weather.maxC, tempUnit);
-  const temperatureLabel = range && (chosenC === null ? `${range} today` : range);
+  const temperatureLabel = range && (manualTemperatureC === null ? `${range} today` : range);
 
   return (
     <>
@@ -52,8 +52,8 @@ export function SuggestionInputs({ form }: Props): ReactElement {
         controller={temperatureSheet}
         title="Temperature"
         initialC={weather?.maxC}
-        onConfirm={form.setChosenC}
-        onUseForecast={forecast ? () => form.setChosenC(null) : undefined}
+        onConfirm={form.setManualTemperatureC}
+        onUseForecast={forecast ? () => form.setManualTemperatureC(null) : undefined}
       />
       <ItemPickerSheet
         controller={itemSheet}

@@ -5,7 +5,7 @@ import type { Suggestion } from '../../domain/suggestions';
 import { useItemsByIds } from '../../hooks/useItems';
 import { GUTTER, sizes, spacing } from '../../styles/layout';
 import { Text } from '../common/Text';
-import { KeepablePieces } from './KeepablePieces';
+import { SeedToggleList } from './SeedToggleList';
 import { SuggestionCarousel } from './SuggestionCarousel';
 import { selectItems } from './SuggestionDrawing';
 import type { CarouselLayout } from './useCarouselLayout';
@@ -17,8 +17,8 @@ interface Props {
   layout: CarouselLayout;
   selectedIndex: number;
   onSelect: (index: number) => void;
-  canAskAgain: boolean;
-  onAskAgain: () => void;
+  canRequest: boolean;
+  onRequest: () => void;
 }
 
 export function SuggestionResults({ form, ...carouselProps }: Props): ReactElement {
@@ -29,9 +29,9 @@ export function SuggestionResults({ form, ...carouselProps }: Props): ReactEleme
   return (
     <ScrollView contentContainerStyle={styles.content}>
       <SuggestionCarousel {...carouselProps} items={items} />
-      <KeepablePieces
+      <SeedToggleList
         items={selectItems(selected, items)}
-        keptItemIds={form.seedIds}
+        seedItemIds={form.seedIds}
         onToggle={form.toggleSeed}
       />
       <Text variant="caption" color="foregroundMuted" style={styles.text}>

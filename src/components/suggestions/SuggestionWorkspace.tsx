@@ -9,7 +9,7 @@ import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
 import { Screen } from '../common/Screen';
 import { Illustration } from '../illustrations/Illustration';
-import { KeepablePieces } from './KeepablePieces';
+import { SeedToggleList } from './SeedToggleList';
 import { SuggestionActions } from './SuggestionActions';
 import { SuggestionInputs } from './SuggestionInputs';
 import { SuggestionNotice } from './SuggestionNotice';
@@ -33,24 +33,24 @@ export function SuggestionWorkspace({ header, controller }: Props): ReactElement
   const [selection, setSelection] = useState({ jobId: job?.id, index: 0 });
   const selectedIndex = selection.jobId === job?.id ? selection.index : 0;
   const proposal = isPending ? undefined : controller.proposals?.at(0);
-  const canAsk = controller.canStart && !form.seedProblem;
+  const canRequest = controller.canStart && !form.seedProblem;
 
-  function ask(): void {
+  function requestSuggestions(): void {
     if (form.weather) form.submit();
     else temperaturePrompt.open();
   }
 
   // The outfits on screen stay usable while no new job can replace them.
   const footer =
-    proposal && !(form.hasChanged && canAsk) ? (
+    proposal && !(form.hasChanged && canRequest) ? (
       <SuggestionActions suggestion={proposal.options[selectedIndex]} day={proposal} />
     ) : (
       <Button
         icon="creation"
         label={errorMessage ? 'Retry' : 'Suggest outfits'}
         isLoading={isPending}
-        isDisabled={!canAsk}
-        onPress={ask}
+        isDisabled={!canRequest}
+        onPress={requestSuggestions}
       />
     );
 
@@ -72,8 +72,8 @@ export function SuggestionWorkspace({ header, controller }: Props): ReactElement
             layout={layout}
             selectedIndex={selectedIndex}
             onSelect={(index) => index !== selectedIndex && setSelection({ jobId: job?.id, index })}
-            canAskAgain={canAsk}
-            onAskAgain={ask}
+            canRequest={canRequest}
+            onRequest={requestSuggestions}
           />
         )}
         {!isPending && !proposal && (
@@ -83,9 +83,9 @@ export function SuggestionWorkspace({ header, controller }: Props): ReactElement
             message="Choose the occasion and the temperature, and get up to five outfits from your own clothes."
           >
             {form.seeds.length > 0 && (
-              <KeepablePieces
+              <SeedToggleList
                 items={form.seeds}
-                keptItemIds={form.seedIds}
+                seedItemIds={form.seedIds}
                 onToggle={form.toggleSeed}
               />
             )}

@@ -28,7 +28,7 @@ export function TemperatureSheet({
   const [editedC, setEditedC] = useState<number | null>(null);
   const temperatureC = editedC ?? initialC;
 
-  function finish(action: () => void): void {
+  function runAndClose(action: () => void): void {
     action();
     setEditedC(null);
     controller.close();
@@ -36,9 +36,13 @@ export function TemperatureSheet({
 
   const footer = (
     <>
-      <Button label="Done" onPress={() => finish(() => onConfirm(temperatureC))} />
+      <Button label="Done" onPress={() => runAndClose(() => onConfirm(temperatureC))} />
       {onUseForecast && (
-        <Button variant="text" label="Use today's forecast" onPress={() => finish(onUseForecast)} />
+        <Button
+          variant="text"
+          label="Use today's forecast"
+          onPress={() => runAndClose(onUseForecast)}
+        />
       )}
     </>
   );

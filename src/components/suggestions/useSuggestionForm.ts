@@ -21,8 +21,8 @@ export interface SuggestionForm {
   setOccasion: (occasion: Occasion) => void;
   forecast: DayWeather | null;
   /** A temperature that the user chose in place of the forecast. */
-  chosenC: number | null;
-  setChosenC: (temperatureC: number | null) => void;
+  manualTemperatureC: number | null;
+  setManualTemperatureC: (temperatureC: number | null) => void;
   /** Null until there is a forecast or a chosen temperature. */
   weather: DayWeather | null;
   seeds: ItemView[];
@@ -33,17 +33,21 @@ export interface SuggestionForm {
   /** The inputs differ from those of the outfits on screen. */
   hasChanged: boolean;
   /** Needs `weather`, or else the temperature as its argument. */
-  submit: (chosenC?: number | null) => void;
+  submit: (manualTemperatureC?: number | null) => void;
 }
 
 /** A chosen temperature is sent as equal bounds, which a forecast almost never has. */
-function getChosenC(request: SuggestRequest | undefined): number | null {
+function getManualTemperatureC(request: SuggestRequest | undefined): number | null {
   const day = request?.days[0];
   return day && day.minC === day.maxC ? day.maxC : null;
 }
 
-function getInputKey(occasion: Occasion, chosenC: number | null, seedIds: string[]): string {
-  return JSON.stringify([occasion, chosenC, seedIds]);
+function getInputKey(
+  occasion: Occasion,
+  manualTemperatureC: number | null,
+  seedIds: string[],
+): string {
+  return JSON.stringify([occasion, manualTemperatureC, seedIds]);
 }
 
 /** The inputs of the Suggestions screen. They start from the request of today's latest job. */
@@ -53,9 +57,11 @@ export function useSuggestionForm({ job, start }: SuggestJobController): Suggest
   const ownedCategories = useOwnedCategories() ?? [];
   const request = job?.request;
   const [occasion, setOccasion] = useState(request?.days[0].occasion ?? 'casual');
-  const [chosenC, setChosenC] = useState(getChosenC(request));
+  const [manualTemperatureC, setManualTemperatureC] = useState(getManualTemperatureC(request));
   const [seedIds, setSeedIds] = useState(request?.seedItemIds ?? []);
-  const [submittedKey, setSubmittedKey] = useState(getInputKey(occasion, chosenC, seedIds));
+  const [submittedKey, setSubmittedKey] = useState(
+    getInputKey(occasion, manualTemperatureC, seedIds),
+  );
   const seeds = (useItemsByIds(seedIds) ?? []).filter(({ id }) => seedIds.includes(id));
   const forecast = getWeather(today);
   const getInputWeather = (temperatureC: number | null): DayWeather | null =>
@@ -65,21 +71,21 @@ export function useSuggestionForm({ job, start }: SuggestJobController): Suggest
     occasion,
     setOccasion,
     forecast,
-    chosenC,
-    setChosenC,
-    weather: getInputWeather(chosenC),
+    manualTemperatureC,
+    setManualTemperatureC,
+    weather: getInputWeather(manualTemperatureC),
     seeds,
     seedIds,
     setSeedIds,
     toggleSeed: (itemId) =>
       setSeedIds(toggleValue(seedIds, itemId).slice(0, FIELD_LIMITS.seedItemCount)),
     seedProblem: describeSeedProblem(seeds, ownedCategories),
-    hasChanged: getInputKey(occasion, chosenC, seedIds) !== submittedKey,
-    submit: (newChosenC = chosenC) => {
-      const weather = getInputWeather(newChosenC);
+    hasChanged: getInputKey(occasion, manualTemperatureC, seedIds) !== submittedKey,
+    submit: (temperatureC = manualTemperatureC) => {
+      const weather = getInputWeather(temperatureC);
       if (!weather) return;
-      setChosenC(newChosenC);
-      setSubmittedKey(getInputKey(occasion, newChosenC, seedIds));
+      setManualTemperatureC(temperatureC);
+      setSubmittedKey(getInputKey(occasion, temperatureC, seedIds));
       start({ days: [{ date: today, occasion, ...weather }], latitude, seedItemIds: seedIds });
     },
   };

@@ -7,7 +7,7 @@ import { sizes } from '../../styles/layout';
 import { FadingPressable } from '../common/FadingPressable';
 import { Text } from '../common/Text';
 
-/** The data's licence, CC BY 4.0, requires this link beside it. */
+/** The data's license, CC BY 4.0, requires this link beside it. */
 export function WeatherAttribution(): ReactElement {
   const { links } = useServices();
   const openProvider = useAction(() => links.openUrl('https://open-meteo.com/'));

@@ -17,7 +17,7 @@ const SIDE_PIECE_COUNT = 5;
 const FIGURE_LAYOUT_PIECE_COUNT = 9;
 const ROW_WIDTHS = Array.from({ length: 24 }, (_, index) => 0.3 + index * 0.1);
 
-const HEAD_TO_TOE: readonly Category[] = [
+const CATEGORIES_TOP_TO_BOTTOM: readonly Category[] = [
   'outerwear',
   'dress',
   'top',
@@ -27,7 +27,7 @@ const HEAD_TO_TOE: readonly Category[] = [
   'bag',
   'shoes',
 ];
-const BACK_TO_FRONT: readonly Category[] = [
+const CATEGORIES_BACK_TO_FRONT: readonly Category[] = [
   'outerwear',
   'bottom',
   'dress',
@@ -72,13 +72,13 @@ function selectFigureItems(items: readonly CanvasItem[]): CanvasItem[] {
 
 /** Spreads `rows` over `height`. A single row goes where it would be worn. */
 function spreadRows(rows: Block[], height: number, endsWithShoes: boolean): Block {
-  const slack = Math.max(0, height - stackColumn(rows, GAP).height);
+  const freeHeight = Math.max(0, height - stackColumn(rows, GAP).height);
   if (rows.length === 1) {
     const topShare = endsWithShoes ? 1 : 0.15;
-    return padBlock(rows[0], slack * topShare, slack * (1 - topShare));
+    return padBlock(rows[0], freeHeight * topShare, freeHeight * (1 - topShare));
   }
   // Half a share above the first row staggers it against the figure's shoulders.
-  const share = slack / (rows.length - 0.5);
+  const share = freeHeight / (rows.length - 0.5);
   return padBlock(stackColumn(rows, GAP + share), share / 2, 0);
 }
 
@@ -108,7 +108,7 @@ function layOutBesideFigure(
   );
 }
 
-/** Outerwear tucks behind the figure, and a lone piece fits beside the narrower legs. */
+/** Outerwear overlaps behind the figure, and a single piece fits beside the narrower legs. */
 function getColumnOverlap(figureItems: CanvasItem[], sideItems: CanvasItem[]): number {
   const fitsBesideLegs = figureItems.length === 2 && sideItems.length === 1;
   return sideItems[0].category === 'outerwear' || fitsBesideLegs ? COLUMN_OVERLAP : 0;
@@ -147,9 +147,9 @@ function chooseLayout(items: CanvasItem[]): Block {
 /** Lays `items` out as a flat lay that is centered on the canvas, ordered from back to front. */
 export function arrangePieces(items: readonly CanvasItem[]): CanvasPiece[] {
   if (items.length === 0) return [];
-  const layout = chooseLayout(sortByCategory(items, HEAD_TO_TOE));
+  const layout = chooseLayout(sortByCategory(items, CATEGORIES_TOP_TO_BOTTOM));
   const zoom = computeZoom(layout);
-  const itemIdsByLayer = sortByCategory(items, BACK_TO_FRONT).map((item) => item.id);
+  const itemIdsByLayer = sortByCategory(items, CATEGORIES_BACK_TO_FRONT).map((item) => item.id);
 
   return layout.frames
     .map((frame) => ({

@@ -50,7 +50,7 @@ export function stackColumn(blocks: Block[], gap: number): Block {
   return { width, height: sumLengths(heights, gap), frames };
 }
 
-/** Breaks `blocks` into rows of at most `maxWidth`, like words into lines. */
+/** Breaks `blocks` into rows of at most `maxWidth`. */
 export function wrapRows(blocks: Block[], maxWidth: number, gap: number): Block[] {
   const rows: Block[] = [];
   for (const block of blocks) {

@@ -6,7 +6,7 @@ import { Button } from '../../components/common/Button';
 import { FormScreen } from '../../components/common/FormScreen';
 import { StackHeader } from '../../components/common/StackHeader';
 import { describeReason } from '../../components/paywall/describeReason';
-import { PaywallPitch } from '../../components/paywall/PaywallPitch';
+import { PaywallIntro } from '../../components/paywall/PaywallIntro';
 import { PaywallSuccess } from '../../components/paywall/PaywallSuccess';
 import { PlanOptions } from '../../components/paywall/PlanOptions';
 import { PurchaseNotice } from '../../components/paywall/PurchaseNotice';
@@ -77,7 +77,7 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): Re
       }
       footer={!isTablet && purchaseAction}
     >
-      <PaywallPitch reasonText={describeReason(reason, entitlement)} />
+      <PaywallIntro reasonText={describeReason(reason, entitlement)} />
       <View style={styles.offer}>
         {storePlans?.length === 0 ? (
           <Banner

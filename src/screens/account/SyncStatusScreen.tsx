@@ -11,10 +11,11 @@ import { Text } from '../../components/common/Text';
 import { ValueRow } from '../../components/common/ValueRow';
 import { useAccount } from '../../contexts/AccountContext';
 import { useServices } from '../../contexts/ServicesContext';
-import { formatCalendarDate, toCalendarDate } from '../../domain/dates';
+import { formatRecentTime } from '../../domain/dates';
 import { useLocalValue } from '../../hooks/useLocalValue';
 import { usePendingChangeCount, useRejectedChanges } from '../../hooks/useSyncStatus';
 import { useSyncSummary, type SyncSummary } from '../../hooks/useSyncSummary';
+import { useToday } from '../../hooks/useToday';
 import { spacing } from '../../styles/layout';
 import { LAST_SYNCED_AT } from '../../sync/exchangeChanges';
 
@@ -29,14 +30,10 @@ const STATE_ICONS: Record<SyncSummary['state'], IconName> = {
   synced: 'cloud-check-outline',
 };
 
-function formatSyncTime(time: Date, languageTag: string): string {
-  const date = formatCalendarDate(toCalendarDate(time), 'short', languageTag);
-  return `${date}, ${time.toLocaleTimeString(languageTag, { hour: 'numeric', minute: '2-digit' })}`;
-}
-
 export function SyncStatusScreen(): ReactElement {
   const { syncEngine } = useAccount();
   const { languageTag } = useServices().locale;
+  const today = useToday();
   const { state, title, message } = useSyncSummary();
   const [lastSyncedAt] = useLocalValue(LAST_SYNCED_AT);
   const pendingChangeCount = usePendingChangeCount() ?? 0;
@@ -62,7 +59,9 @@ export function SyncStatusScreen(): ReactElement {
       <View>
         <ValueRow
           label="Last synced"
-          value={lastSyncedAt ? formatSyncTime(new Date(lastSyncedAt), languageTag) : 'Not yet'}
+          value={
+            lastSyncedAt ? formatRecentTime(new Date(lastSyncedAt), today, languageTag) : 'Not yet'
+          }
         />
         <ValueRow label="Waiting to upload" value={String(pendingChangeCount)} hasDivider={false} />
       </View>

@@ -2,10 +2,10 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
+import { pressButton } from '../../../test/controls';
 import { createTestServices } from '../../../test/createTestServices';
 import { buildItem, buildOutfit, buildPieces } from '../../../test/factories';
 import { FakeClock } from '../../../test/fakes/FakeClock';
-import { pressButton } from '../../../test/renderEditor';
 import { renderScreen } from '../../../test/renderScreen';
 import { listOutboxMutations, seedAccount, type AccountData } from '../../../test/testAccount';
 import { listItemViewsByIds } from '../../db/itemRepository';

@@ -36,12 +36,12 @@ export function CalendarScreen({ navigation }: ScreenProps<'Calendar'>): ReactEl
   const daySheet = useSheet();
   const outfitPicker = useSheet();
   // Both follow today, across midnight too, until the user chooses otherwise.
-  const [chosenMonth, setChosenMonth] = useState<string | null>(null);
-  const [chosenDate, setChosenDate] = useState<string | null>(null);
+  const [monthOverride, setMonthOverride] = useState<string | null>(null);
+  const [dateOverride, setDateOverride] = useState<string | null>(null);
 
   const currentMonth = getMonthStart(today);
-  const monthStart = chosenMonth ?? currentMonth;
-  const selectedDate = chosenDate ?? today;
+  const monthStart = monthOverride ?? currentMonth;
+  const selectedDate = dateOverride ?? today;
   const selectedDay = useCalendarDay(selectedDate);
   const selectedWeather = weather.getDayWeather(selectedDate);
   const selectedTitle = formatCalendarDate(selectedDate, 'longWeekday', languageTag);
@@ -49,31 +49,34 @@ export function CalendarScreen({ navigation }: ScreenProps<'Calendar'>): ReactEl
 
   function changeMonth(monthCount: number): void {
     const nextMonth = shiftMonth(monthStart, monthCount);
-    setChosenMonth(nextMonth === currentMonth ? null : nextMonth);
+    setMonthOverride(nextMonth === currentMonth ? null : nextMonth);
   }
 
   function openDay(date: string): void {
-    setChosenDate(date);
+    setDateOverride(date);
     if (!isTablet) daySheet.open();
   }
 
   function returnToToday(): void {
-    setChosenMonth(null);
-    setChosenDate(null);
+    setMonthOverride(null);
+    setDateOverride(null);
   }
 
   function planToday(): void {
-    setChosenDate(null);
+    setDateOverride(null);
     outfitPicker.open();
   }
 
-  const leaveDay = (action: () => void): void => (isTablet ? action() : daySheet.closeThen(action));
+  const runAfterClosingDay = (action: () => void): void =>
+    isTablet ? action() : daySheet.closeThen(action);
   const dayDetails = selectedDay ? (
     <DayDetails
       day={selectedDay}
       weather={selectedWeather}
-      onChooseOutfit={() => leaveDay(outfitPicker.open)}
-      onOpenOutfit={(outfitId) => leaveDay(() => navigation.navigate('Outfit', { outfitId }))}
+      onChooseOutfit={() => runAfterClosingDay(outfitPicker.open)}
+      onOpenOutfit={(outfitId) =>
+        runAfterClosingDay(() => navigation.navigate('Outfit', { outfitId }))
+      }
     />
   ) : (
     <Skeleton style={styles.daySkeleton} />

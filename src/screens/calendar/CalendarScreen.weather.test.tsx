@@ -1,9 +1,9 @@
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
+import { pressButton } from '../../../test/controls';
 import { createTestServices } from '../../../test/createTestServices';
 import { buildCollection, buildOutfit } from '../../../test/factories';
 import { FakeApi } from '../../../test/fakes/FakeApi';
-import { pressButton } from '../../../test/renderEditor';
 import { renderScreen } from '../../../test/renderScreen';
 import type { AccountData } from '../../../test/testAccount';
 import { buildWeatherDays } from '../../../test/weather';

@@ -43,7 +43,7 @@ export function ClosetScreen({ navigation, route }: ScreenProps<'Closet'>): Reac
   const sourceSheet = useSheet();
 
   const query = { ...filter, mainCurrency, excludedItemIds: deletion.hiddenItemIds };
-  const { cells, setLastVisibleIndex } = useClosetCells(query);
+  const { cells, pagingProps } = useClosetCells(query);
   const hasNoCells = cells?.length === 0;
   const isEmpty = hasNoCells && (plan?.itemCount === 0 || !isNarrowingFilter(filter));
   const hasNoMatches = hasNoCells && !isEmpty;
@@ -69,7 +69,7 @@ export function ClosetScreen({ navigation, route }: ScreenProps<'Closet'>): Reac
         selectedIds={selectedIds}
         onPress={selectedIds ? toggleItem : openItem}
         onLongPress={toggleItem}
-        onChangeLastVisibleIndex={setLastVisibleIndex}
+        pagingProps={pagingProps}
       />
     );
   }

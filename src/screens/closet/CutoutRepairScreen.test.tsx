@@ -48,7 +48,7 @@ async function openRepair(overrides?: Partial<Item>) {
   return { ...rendered, save };
 }
 
-function press(name: string | RegExp, role = 'button') {
+function pressByRole(name: string | RegExp, role = 'button') {
   fireEvent.press(screen.getByRole(role, { name }));
 }
 
@@ -80,8 +80,8 @@ describe('CutoutRepairScreen', () => {
   it('paints with the chosen mode and size', async () => {
     const { save } = await openRepair();
 
-    press('Restore', 'radio');
-    press('Large brush', 'radio');
+    pressByRole('Restore', 'radio');
+    pressByRole('Large brush', 'radio');
     await paintDot(70, 300);
 
     expect(await save()).toMatchObject([{ args: { strokes: [{ mode: 'restore', radius: 0.1 }] } }]);
@@ -90,7 +90,7 @@ describe('CutoutRepairScreen', () => {
   it('paints a finer stroke after zooming in', async () => {
     const { save } = await openRepair();
 
-    press('Zoom in');
+    pressByRole('Zoom in');
     await paintDot(70, 300);
 
     expect(await save()).toMatchObject([{ args: { strokes: [{ radius: 0.025 }] } }]);
@@ -100,7 +100,7 @@ describe('CutoutRepairScreen', () => {
     const { save } = await openRepair();
 
     await paintDot(70, 300);
-    press('Undo');
+    pressByRole('Undo');
 
     expect(await save()).toEqual([]);
   });
@@ -108,9 +108,9 @@ describe('CutoutRepairScreen', () => {
   it('paints with buttons alone', async () => {
     const { save } = await openRepair();
 
-    press('Show brush buttons');
-    press('Move brush right');
-    press(/^Erase here/);
+    pressByRole('Show brush buttons');
+    pressByRole('Move brush right');
+    pressByRole(/^Erase here/);
 
     expect(await save()).toMatchObject([
       { args: { strokes: [{ points: [{ x: 0.55, y: 0.5 }] }] } },
@@ -139,7 +139,7 @@ describe('CutoutRepairScreen', () => {
   it('returns to the original photo', async () => {
     const { account } = await openRepair();
 
-    press('Use original');
+    pressByRole('Use original');
 
     await waitFor(async () =>
       expect(await listOutboxMutations(account)).toMatchObject([

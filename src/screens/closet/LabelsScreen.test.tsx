@@ -54,7 +54,7 @@ describe('LabelsScreen', () => {
     await waitForLabels(account, [[], ['Work']]);
   });
 
-  it('leaves read-only items unchanged and says so', async () => {
+  it('skips read-only items and reports their count', async () => {
     const account = await editOfficeLabel({ entitlement: buildEntitlement({ freeItemLimit: 1 }) });
     await renameTo('Desk', 'Rename');
     expect(await screen.findByText('“Office” stays on 1 read-only item.')).toBeOnTheScreen();

@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { pressButton } from '../../../test/controls';
 import { buildCollection, buildOutfit } from '../../../test/factories';
-import { pressButton } from '../../../test/renderEditor';
 import { renderScreen } from '../../../test/renderScreen';
 import { listOutboxMutations } from '../../../test/testAccount';
 

@@ -1,9 +1,9 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { pressButton } from '../../../test/controls';
 import { createTestServices } from '../../../test/createTestServices';
 import { buildCollection, buildItem, buildOutfit, buildPieces } from '../../../test/factories';
 import { FakeApi } from '../../../test/fakes/FakeApi';
-import { pressButton } from '../../../test/renderEditor';
 import { renderScreen } from '../../../test/renderScreen';
 import { listOutboxMutations } from '../../../test/testAccount';
 import { buildWeatherDays } from '../../../test/weather';

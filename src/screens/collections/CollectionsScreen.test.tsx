@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
+import { pressButton } from '../../../test/controls';
 import { buildCollection, buildItem, buildOutfit, buildPieces } from '../../../test/factories';
-import { pressButton } from '../../../test/renderEditor';
 import { renderScreen } from '../../../test/renderScreen';
 import type { Collection } from '../../domain/entities';
 

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { pressButton } from '../../../test/controls';
 import { createTestServices } from '../../../test/createTestServices';
 import {
   buildEntitlement,
@@ -30,10 +31,6 @@ async function renderPreview(entitlement = buildSubscription()) {
   });
   await screen.findByRole('button', { name: /^Choose a model/ });
   return { ...rendered, services };
-}
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 const listUnsentJobs = (account: Account) => listAiJobs(account.database.reader, ['unsent']);

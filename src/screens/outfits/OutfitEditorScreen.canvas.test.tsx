@@ -1,12 +1,12 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { pressButton } from '../../../test/controls';
 import { createPiece } from '../../../test/createCanvasItem';
 import { buildItem, buildOutfit, buildPieces } from '../../../test/factories';
 import {
   dragOnCanvas,
   findPiece,
   fireCanvasGesture,
-  pressButton,
   renderEditor,
   tapCanvas,
 } from '../../../test/renderEditor';

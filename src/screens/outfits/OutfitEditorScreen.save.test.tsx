@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { sql } from 'drizzle-orm';
 
+import { pressButton } from '../../../test/controls';
 import { createTestServices } from '../../../test/createTestServices';
 import {
   buildEntitlement,
@@ -9,13 +10,7 @@ import {
   buildPieces,
   createMediaKey,
 } from '../../../test/factories';
-import {
-  dragOnCanvas,
-  findPiece,
-  pressButton,
-  renderEditor,
-  saveOutfit,
-} from '../../../test/renderEditor';
+import { dragOnCanvas, findPiece, renderEditor, saveOutfit } from '../../../test/renderEditor';
 import { listOutboxMutations } from '../../../test/testAccount';
 import { readLocalValue } from '../../db/localValueRepository';
 import { OUTFIT_DRAFTS } from '../../db/outfitDraftRepository';

@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { pressButton } from '../../../test/controls';
 import { createTestServices } from '../../../test/createTestServices';
 import {
   buildCollection,
@@ -9,7 +10,7 @@ import {
   buildPieces,
 } from '../../../test/factories';
 import { createMediaFetch, findCapturedPhotos } from '../../../test/outfitPhotos';
-import { dragOnCanvas, layOutCanvas, pressButton, saveOutfit } from '../../../test/renderEditor';
+import { dragOnCanvas, layOutCanvas, saveOutfit } from '../../../test/renderEditor';
 import { renderScreen } from '../../../test/renderScreen';
 import { listOutboxMutations, type AccountData } from '../../../test/testAccount';
 import { listOutfitViews } from '../../db/outfitRepository';

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { pressButton } from '../../../test/controls';
 import {
   buildCollection,
   buildEntitlement,
@@ -7,7 +8,7 @@ import {
   buildOutfit,
   buildPieces,
 } from '../../../test/factories';
-import { findPiece, layOutCanvas, pressButton } from '../../../test/renderEditor';
+import { findPiece, layOutCanvas } from '../../../test/renderEditor';
 import { renderScreen } from '../../../test/renderScreen';
 import type { AccountData } from '../../../test/testAccount';
 import { storeDraft } from '../../db/outfitDraftRepository';

@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { sizes, spacing } from '../../styles/layout';
 import { fontScaleLimits } from '../../styles/typography';
-import { FadingPressable } from '../common/FadingPressable';
-import { Icon, type IconName } from '../common/Icon';
-import { Text } from '../common/Text';
+import { FadingPressable } from './FadingPressable';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
 
-export interface CanvasAction {
+export interface BarAction {
   icon: IconName;
   label: string;
   accessibilityLabel?: string;
@@ -17,10 +17,11 @@ export interface CanvasAction {
 }
 
 interface Props {
-  actions: CanvasAction[];
+  actions: BarAction[];
 }
 
-export function CanvasActionBar({ actions }: Props): ReactElement {
+/** A row of equally wide icon buttons with captions. */
+export function ActionBar({ actions }: Props): ReactElement {
   return (
     <View style={styles.bar}>
       {actions.map(({ icon, label, accessibilityLabel = label, isDisabled, isLocked, onPress }) => (

@@ -13,7 +13,7 @@ interface Props {
 // In a shorter window the picture would push the prices out of view.
 const MIN_HEIGHT_FOR_PICTURE = 740;
 
-export function PaywallPitch({ reasonText }: Props): ReactElement {
+export function PaywallIntro({ reasonText }: Props): ReactElement {
   const { height, fontScale } = useWindowDimensions();
 
   return (

@@ -10,7 +10,7 @@ import { ItemImage } from '../items/ItemImage';
 
 interface Props {
   items: readonly ItemView[];
-  keptItemIds: readonly string[];
+  seedItemIds: readonly string[];
   onToggle: (itemId: string) => void;
 }
 
@@ -18,7 +18,7 @@ const TILE_SIZE = 56;
 const PIN_SIZE = 22;
 
 /** A kept piece is a seed of the next request. */
-export function KeepablePieces({ items, keptItemIds, onToggle }: Props): ReactElement {
+export function SeedToggleList({ items, seedItemIds, onToggle }: Props): ReactElement {
   const styles = useStyles();
 
   return (
@@ -29,17 +29,17 @@ export function KeepablePieces({ items, keptItemIds, onToggle }: Props): ReactEl
       contentContainerStyle={styles.row}
     >
       {items.map((item) => {
-        const isKept = keptItemIds.includes(item.id);
+        const isSeed = seedItemIds.includes(item.id);
         return (
           <FadingPressable
             key={item.id}
             role="checkbox"
             aria-label={`Keep ${item.name}`}
-            aria-checked={isKept}
+            aria-checked={isSeed}
             onPress={() => onToggle(item.id)}
           >
             <ItemImage item={item} style={styles.tile} />
-            {isKept && (
+            {isSeed && (
               <View style={styles.outline}>
                 <IconCircle name="pin" size={PIN_SIZE} fill="accent" color="onAccent" />
               </View>
