@@ -2,7 +2,8 @@ import { readFile } from 'node:fs/promises';
 
 import type { Page } from '@playwright/test';
 
-import { pressButton, subscribe } from './support/account';
+import { subscribe } from './support/account';
+import { pressButton } from './support/controls';
 import { createEmail, getLatestCode, requestApi } from './support/devApi';
 import { API_URL } from './support/environment';
 import { expect, test } from './support/fixtures';

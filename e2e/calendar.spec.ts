@@ -1,9 +1,9 @@
 import type { Page } from '@playwright/test';
 
-import { closeSheet, findUpcomingDay, getDayCell, selectCity } from './support/calendar';
+import { findUpcomingDay, getDayCell, selectCity } from './support/calendar';
 import { editItem, openSettingsRow } from './support/catalog';
+import { closeSheet, getButton } from './support/controls';
 import { expect, test } from './support/fixtures';
-import { getButton } from './support/suggestions';
 import { launchWithTwoOutfits } from './support/wardrobe';
 import { getPoint, moveFingers } from './support/touch';
 

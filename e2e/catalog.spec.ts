@@ -7,9 +7,9 @@ import {
   requestBrand,
   signInToConsole,
 } from './support/catalog';
+import { getButton } from './support/controls';
 import { createAccount } from './support/devApi';
 import { expect, test } from './support/fixtures';
-import { getButton } from './support/suggestions';
 import { launchWithTwoOutfits } from './support/wardrobe';
 
 test('AC-08: a requested brand is pending and selectable, and cannot be requested twice', async ({

@@ -2,13 +2,13 @@ import type { Page } from '@playwright/test';
 
 import {
   addItem,
-  getButton,
   getTopPhoto,
   listGarmentPhotos,
   pickClosetPhotos,
   readImage,
   saveNewItem,
 } from './support/closet';
+import { getButton } from './support/controls';
 import { createSession, DEMO_EMAIL } from './support/devApi';
 import { API_URL } from './support/environment';
 import { expect, test } from './support/fixtures';

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { buildItem } from '../test/factories';
-import { getButton } from './support/closet';
+import { getButton } from './support/controls';
 import { API_URL } from './support/environment';
 import { expect, test } from './support/fixtures';
 

@@ -2,8 +2,8 @@ import type { Page } from '@playwright/test';
 
 import { AppDriver } from './support/AppDriver';
 import { findUpcomingDay, getRelativeDate, selectCity } from './support/calendar';
+import { getButton } from './support/controls';
 import { expect, test } from './support/fixtures';
-import { getButton } from './support/suggestions';
 import { launchWithTwoOutfits } from './support/wardrobe';
 
 const openPackingList = (page: Page) => page.getByRole('radio', { name: 'Packing list' }).click();

@@ -2,7 +2,8 @@ import type { Page } from '@playwright/test';
 import { writeFile } from 'node:fs/promises';
 
 import type { AppDriver } from './support/AppDriver';
-import { getButton, getTopPhoto, pickClosetPhotos, readImage, saveNewItem } from './support/closet';
+import { getTopPhoto, pickClosetPhotos, readImage, saveNewItem } from './support/closet';
+import { getButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 
 const JPEG_SIGNATURE = [0xff, 0xd8, 0xff];

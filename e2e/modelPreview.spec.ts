@@ -1,5 +1,6 @@
+import { getButton } from './support/controls';
 import { expect, test } from './support/fixtures';
-import { generatePreview, getButton, openDemoOutfit, removePiece } from './support/modelPreview';
+import { generatePreview, openDemoOutfit, removePiece } from './support/modelPreview';
 
 const PREVIEW_ASPECT_RATIO = 3 / 4;
 

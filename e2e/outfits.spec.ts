@@ -11,9 +11,10 @@ import {
   waitForStoredDraft,
 } from './support/canvas';
 import { measureImageDifference } from './support/compareImages';
-import { createAccount, requestApi } from './support/devApi';
+import { pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { getPoint, moveFingers } from './support/touch';
+import { launchWithDemoCloset } from './support/wardrobe';
 
 const TOP = 'Terracotta tee';
 const DROP_POINTS = {
@@ -23,9 +24,7 @@ const DROP_POINTS = {
 };
 
 async function launchEditor(app: AppDriver) {
-  const session = await createAccount('yearly');
-  await requestApi('/dev/demo-closet', { email: session.user.email });
-  await app.launch(session);
+  const session = await launchWithDemoCloset(app, 'yearly');
   await openNewOutfit(app);
   return session;
 }
@@ -36,8 +35,6 @@ async function enterTemperatures(page: Page, lowest: string, highest: string) {
   await page.getByLabel('Highest temperature', { exact: true }).fill(highest);
 }
 
-const pressButton = (page: Page, name: string) =>
-  page.getByRole('button', { name, exact: true }).click();
 const getCard = (page: Page) =>
   page.getByRole('button', { name: new RegExp(`^${TOP}.*, (Work|Casual)`) });
 

@@ -1,13 +1,11 @@
 import type { Page } from '@playwright/test';
 
 import type { Item, Session } from '../src/domain/entities';
-import { getButton } from './support/closet';
+import { getButton, JOB_WAIT } from './support/controls';
 import { requestApi } from './support/devApi';
 import { API_URL } from './support/environment';
 import { expect, test } from './support/fixtures';
-import { addCutoutItem, dragOn, JOB_TIMEOUT_MS, openRepair } from './support/photo';
-
-const POLLING = { timeout: JOB_TIMEOUT_MS };
+import { addCutoutItem, dragOn, openRepair } from './support/photo';
 
 async function readServerState(session: Session): Promise<{ item: Item; usedJobCount: number }> {
   const body = await requestApi('/sync', { cursor: null, mutations: [] }, session.token);
@@ -43,7 +41,7 @@ test('applies a stroke that was painted offline, without charging a job', async 
   await getButton(page, 'Save').click();
   await app.goOnline();
 
-  await expect.poll(() => readMaskCenter(page, session), POLLING).toBe(0);
+  await expect.poll(() => readMaskCenter(page, session), JOB_WAIT).toBe(0);
   expect((await readServerState(session)).usedJobCount).toBe(1);
 });
 
@@ -77,7 +75,7 @@ test('enhances a cutout and reverts to the original', async ({ app, page }) => {
   const cutoutKey = (await readServerState(session)).item.processedPhotoKey;
 
   await getButton(page, 'Enhance').click();
-  await expect(getButton(page, 'Enhance')).toBeHidden(POLLING);
+  await expect(getButton(page, 'Enhance')).toBeHidden(JOB_WAIT);
   expect((await readServerState(session)).item.processedPhotoKey).not.toBe(cutoutKey);
 
   await getButton(page, 'Before and after').click();
@@ -85,6 +83,6 @@ test('enhances a cutout and reverts to the original', async ({ app, page }) => {
 
   await expect(getButton(page, 'Remove background')).toBeVisible();
   await expect
-    .poll(async () => (await readServerState(session)).item.processedPhotoKey, POLLING)
+    .poll(async () => (await readServerState(session)).item.processedPhotoKey, JOB_WAIT)
     .toBeNull();
 });

@@ -1,14 +1,9 @@
 import type { Session } from '../src/domain/entities';
-import { getButton } from './support/closet';
+import { getButton, JOB_WAIT } from './support/controls';
 import { requestApi } from './support/devApi';
 import { expect, test } from './support/fixtures';
-import {
-  JOB_WAIT,
-  launchWithDemoCloset,
-  openTripPlan,
-  openWeekPlan,
-  requestPlan,
-} from './support/suggestions';
+import { openTripPlan, openWeekPlan, requestPlan } from './support/suggestions';
+import { launchWithDemoCloset } from './support/wardrobe';
 
 /** The outfit id of each planned date, as the server has it. */
 async function readPlans({ token }: Session): Promise<Record<string, string>> {

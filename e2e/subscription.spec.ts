@@ -1,5 +1,6 @@
 import type { AppDriver } from './support/AppDriver';
-import { fillCloset, pressButton, subscribe } from './support/account';
+import { fillCloset, subscribe } from './support/account';
+import { pressButton } from './support/controls';
 import { createAccount, setPlan } from './support/devApi';
 import { expect, test } from './support/fixtures';
 
@@ -19,7 +20,7 @@ async function subscribeFromSettings(app: AppDriver) {
   return session;
 }
 
-test('AC-04 opens the Paywall when a free account with 50 items adds another', async ({
+test('AC-04: opens the Paywall when a free account with 50 items adds another', async ({
   app,
   page,
 }) => {

@@ -1,16 +1,10 @@
-import { getButton } from './support/closet';
+import { getButton, JOB_WAIT } from './support/controls';
 import { createAccount } from './support/devApi';
 import { expect, test } from './support/fixtures';
-import {
-  JOB_WAIT,
-  launchWithDemoCloset,
-  openSuggestions,
-  readSuggestedOutfits,
-  requestSuggestions,
-} from './support/suggestions';
-import { createItems } from './support/wardrobe';
+import { openSuggestions, readSuggestedOutfits, requestSuggestions } from './support/suggestions';
+import { createItems, launchWithDemoCloset } from './support/wardrobe';
 
-test('AC-12 shows "Add more items" for three tops and a jacket, and uses no job', async ({
+test('AC-12: shows "Add more items" for three tops and a jacket, and uses no job', async ({
   app,
   page,
 }) => {

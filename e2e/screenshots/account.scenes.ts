@@ -1,4 +1,5 @@
-import { pressButton, setStoreFault } from '../support/account';
+import { setStoreFault } from '../support/account';
+import { pressButton } from '../support/controls';
 import { createSession, DEMO_EMAIL, setPlan } from '../support/devApi';
 import { API_URL } from '../support/environment';
 import { expect } from '../support/fixtures';

@@ -1,10 +1,10 @@
 import type { Locator, Page } from '@playwright/test';
 
-import { closeSheet, findUpcomingDay } from '../support/calendar';
+import { findUpcomingDay } from '../support/calendar';
+import { closeSheet, getButton } from '../support/controls';
 import { createSession, DEMO_EMAIL } from '../support/devApi';
 import { API_URL } from '../support/environment';
 import { expect } from '../support/fixtures';
-import { getButton } from '../support/suggestions';
 import { scene } from './scene';
 
 /** Until its thumbnail is rendered, an outfit is drawn from one image per piece. */

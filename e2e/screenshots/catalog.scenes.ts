@@ -1,8 +1,7 @@
-import { closeSheet } from '../support/calendar';
 import { createCatalogRequest, editItem, openSettingsRow } from '../support/catalog';
+import { closeSheet, getButton } from '../support/controls';
 import { createAccount, createSession, DEMO_EMAIL } from '../support/devApi';
 import { expect } from '../support/fixtures';
-import { getButton } from '../support/suggestions';
 import { scene } from './scene';
 
 scene('catalog', async ({ app, page, capture }) => {

@@ -1,23 +1,13 @@
 import type { Page } from '@playwright/test';
 
-import {
-  getButton,
-  getTopPhoto,
-  listGarmentPhotos,
-  pickClosetPhotos,
-  saveNewItem,
-} from '../support/closet';
+import { getTopPhoto, listGarmentPhotos, pickClosetPhotos, saveNewItem } from '../support/closet';
+import { closeSheet, getButton } from '../support/controls';
 import { createSession, DEMO_EMAIL } from '../support/devApi';
 import { API_URL } from '../support/environment';
 import { expect } from '../support/fixtures';
 import { scene } from './scene';
 
 const LONG_NAME = 'Striped Breton top from the little shop by the old harbour';
-
-async function closeSheet(page: Page): Promise<void> {
-  await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
-  await expect(page.getByRole('dialog')).toBeHidden();
-}
 
 async function waitForPreview(page: Page): Promise<void> {
   await expect(page.getByRole('img', { name: 'Item photo' })).toBeVisible();

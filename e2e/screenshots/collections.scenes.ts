@@ -1,7 +1,7 @@
-import { closeSheet, selectCity } from '../support/calendar';
+import { selectCity } from '../support/calendar';
+import { closeSheet, getButton } from '../support/controls';
 import { createSession, DEMO_EMAIL } from '../support/devApi';
 import { expect } from '../support/fixtures';
-import { getButton } from '../support/suggestions';
 import { scene } from './scene';
 
 scene('collections', async ({ app, page, capture }) => {

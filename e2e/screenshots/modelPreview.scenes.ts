@@ -1,8 +1,9 @@
 import type { Page } from '@playwright/test';
 
+import { getButton } from '../support/controls';
 import { API_URL } from '../support/environment';
 import { expect } from '../support/fixtures';
-import { generatePreview, getButton, openDemoOutfit, removePiece } from '../support/modelPreview';
+import { generatePreview, openDemoOutfit, removePiece } from '../support/modelPreview';
 import { scene } from './scene';
 
 /** Overrides fields of the server's answers for `route`, to hold a state that is otherwise brief. */

@@ -1,10 +1,12 @@
 import path from 'node:path';
 
 import { getCanvas, openNewOutfit, waitForStoredDraft } from '../support/canvas';
-import { createAccount, createSession, DEMO_EMAIL, requestApi } from '../support/devApi';
+import { pressButton } from '../support/controls';
+import { createSession, DEMO_EMAIL } from '../support/devApi';
 import { ROOT_DIRECTORY } from '../support/environment';
 import { expect } from '../support/fixtures';
 import { getPoint } from '../support/touch';
+import { launchWithDemoCloset } from '../support/wardrobe';
 import { scene } from './scene';
 
 const THUMBNAIL_TIMEOUT_MS = 90_000;
@@ -44,56 +46,52 @@ scene('outfits-list', async ({ app, page, capture }) => {
 });
 
 scene('outfits-editor', async ({ app, page, capture }) => {
-  const pressButton = (name: string | RegExp) =>
-    page.getByRole('button', { name, exact: true }).click();
   await app.launch(await createSession(DEMO_EMAIL));
   await app.openTab('Outfits');
   await page.getByRole('button', { name: /^Monday office/ }).click();
-  await pressButton('Edit outfit');
+  await pressButton(page, 'Edit outfit');
   await expect(getCanvas(page).locator('img')).toHaveCount(5);
 
-  await pressButton('Background');
+  await pressButton(page, 'Background');
   await page.getByRole('radio', { name: 'Dusk' }).click();
   await capture('editor-background');
-  await pressButton('Done');
+  await pressButton(page, 'Done');
   await expect(page.getByRole('dialog')).toBeHidden();
 
   const { x, y } = await getPoint(getCanvas(page), { x: 0.7, y: 0.3 });
   await page.touchscreen.tap(x, y);
   await capture('editor');
-  await pressButton('Move, resize or rotate in steps');
+  await pressButton(page, 'Move, resize or rotate in steps');
   await capture('editor-steps');
-  await pressButton('Swap for another item');
+  await pressButton(page, 'Swap for another item');
   await expect(page.getByRole('dialog').locator('img')).toHaveCount(6);
   await capture('editor-swap');
   await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
 
-  await pressButton(/^Outfit details/);
+  await pressButton(page, /^Outfit details/);
   await capture('editor-details');
   await page.getByLabel('Lowest temperature', { exact: true }).fill('30');
-  await pressButton('Done');
+  await pressButton(page, 'Done');
   await capture('editor-details-error');
   await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
 
   await page.getByRole('radio', { name: 'Inspiration' }).click();
   await app.pickPhotos(page.getByRole('button', { name: 'Add images' }), [PHOTO_PATH, PHOTO_PATH]);
-  await pressButton('Add a link');
+  await pressButton(page, 'Add a link');
   await page.getByLabel('Web address').fill('wool coat');
   await page.getByLabel('Title (optional)').fill('Camel wool coat');
-  await pressButton('Add link');
+  await pressButton(page, 'Add link');
   await capture('editor-link-error');
   await page.getByLabel('Web address').fill('shop.example/coat');
-  await pressButton('Add link');
+  await pressButton(page, 'Add link');
   await expect(page.getByText('2 of 6')).toBeVisible();
   await capture('editor-inspiration');
-  await pressButton('View inspiration image 2');
+  await pressButton(page, 'View inspiration image 2');
   await capture('editor-image-viewer');
 });
 
 scene('outfits-draft', async ({ app, page, capture }) => {
-  const session = await createAccount('free');
-  await requestApi('/dev/demo-closet', { email: session.user.email });
-  await app.launch(session);
+  await launchWithDemoCloset(app, 'free');
   await openNewOutfit(app);
   await expect(page.getByTestId('item-tray').locator('img').nth(3)).toBeVisible();
   await capture('editor-new');
@@ -111,9 +109,7 @@ scene('outfits-draft', async ({ app, page, capture }) => {
 });
 
 scene('outfits-missing-piece', async ({ app, page, capture }) => {
-  const session = await createAccount('yearly');
-  await requestApi('/dev/demo-closet', { email: session.user.email });
-  await app.launch(session);
+  await launchWithDemoCloset(app, 'yearly');
   await app.openTab('Outfits');
   await page.getByRole('button', { name: /^Monday office/ }).click();
   await page.getByRole('button', { name: 'Top-handle bag' }).click();

@@ -1,6 +1,6 @@
-import { getButton } from '../support/closet';
+import { getButton, JOB_WAIT } from '../support/controls';
 import { expect } from '../support/fixtures';
-import { addCutoutItem, dragOn, JOB_TIMEOUT_MS, openRepair } from '../support/photo';
+import { addCutoutItem, dragOn, openRepair } from '../support/photo';
 import { scene } from './scene';
 
 scene('photo-tools', async ({ app, page, capture }) => {
@@ -23,7 +23,7 @@ scene('photo-tools', async ({ app, page, capture }) => {
   await getButton(page, 'Close').click();
   await app.answerDialog('Discard');
   await getButton(page, 'Enhance').click();
-  await expect(getButton(page, 'Enhance')).toBeHidden({ timeout: JOB_TIMEOUT_MS });
+  await expect(getButton(page, 'Enhance')).toBeHidden(JOB_WAIT);
   await getButton(page, 'Before and after').click();
   await capture('photo-before-and-after');
 });

@@ -1,11 +1,7 @@
-import { getButton } from '../support/closet';
+import { getButton } from '../support/controls';
 import { expect } from '../support/fixtures';
-import {
-  launchWithDemoCloset,
-  openTripPlan,
-  openWeekPlan,
-  requestPlan,
-} from '../support/suggestions';
+import { openTripPlan, openWeekPlan, requestPlan } from '../support/suggestions';
+import { launchWithDemoCloset } from '../support/wardrobe';
 import { scene } from './scene';
 
 scene('plan-proposal', async ({ app, page, capture }) => {

@@ -1,11 +1,7 @@
-import { getButton } from '../support/closet';
+import { getButton, JOB_WAIT } from '../support/controls';
 import { expect } from '../support/fixtures';
-import {
-  JOB_WAIT,
-  launchWithDemoCloset,
-  openSuggestions,
-  requestSuggestions,
-} from '../support/suggestions';
+import { openSuggestions, requestSuggestions } from '../support/suggestions';
+import { launchWithDemoCloset } from '../support/wardrobe';
 import { scene } from './scene';
 
 scene('suggestions', async ({ app, page, capture }) => {

@@ -7,6 +7,7 @@ import type { StoreFault } from '../../dev/browser/simulateStoreFaults';
 import type { Item, Session } from '../../src/domain/entities';
 import type { Change } from '../../src/domain/mutations/mutation';
 import type { AppDriver } from './AppDriver';
+import { pressButton } from './controls';
 import { requestApi } from './devApi';
 
 async function listServerItems({ token }: Session): Promise<Item[]> {
@@ -29,10 +30,6 @@ export async function fillCloset(session: Session, itemCount: number): Promise<v
     },
   }));
   await requestApi('/sync', { cursor: null, mutations }, session.token);
-}
-
-export function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click();
 }
 
 /** Buys the selected plan on the open Paywall, and closes it. */

@@ -1,7 +1,7 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
 import { addCalendarDays, formatCalendarDate, toCalendarDate } from '../../src/domain/dates';
-import { getButton } from './suggestions';
+import { getButton } from './controls';
 
 /** Returns the date that lies `dayCount` days after the browser's today. */
 export async function getRelativeDate(page: Page, dayCount: number): Promise<string> {
@@ -23,11 +23,6 @@ export async function findUpcomingDay(page: Page, dayCount: number): Promise<Loc
   const cell = getDayCell(page, await getRelativeDate(page, dayCount));
   if ((await cell.count()) === 0) await getButton(page, 'Next month').click();
   return cell;
-}
-
-export async function closeSheet(page: Page): Promise<void> {
-  await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
-  await expect(page.getByRole('dialog')).toBeHidden();
 }
 
 export async function selectCity(page: Page, query: string, label: string): Promise<void> {

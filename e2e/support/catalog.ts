@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { expect, type Page } from '@playwright/test';
 
 import type { CatalogRequest, Session } from '../../src/domain/entities';
+import { getButton } from './controls';
 import { getLatestCode } from './devApi';
 import { API_URL } from './environment';
-import { getButton } from './suggestions';
 import { sendMutations } from './wardrobe';
 
 const MODERATOR_EMAIL = 'moderator@pleat.test';

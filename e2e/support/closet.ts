@@ -4,6 +4,7 @@ import { existsSync, readdirSync, renameSync } from 'node:fs';
 import path from 'node:path';
 
 import type { AppDriver } from './AppDriver';
+import { getButton } from './controls';
 import { ROOT_DIRECTORY } from './environment';
 
 const SERVER_DIRECTORY = path.join(ROOT_DIRECTORY, 'server');
@@ -25,10 +26,6 @@ export function getTopPhoto(): string {
   const photoPath = listGarmentPhotos().find((candidate) => candidate.endsWith('bretonTop.jpg'));
   if (!photoPath) throw new Error(`bretonTop.jpg is not in ${PHOTO_DIRECTORY}`);
   return photoPath;
-}
-
-export function getButton(page: Page, name: string | RegExp): Locator {
-  return page.getByRole('button', { name, exact: true });
 }
 
 /** From the Closet, one photo opens the item form and several open the import review. */

@@ -1,16 +1,15 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
 import type { AppDriver } from './AppDriver';
-import { getButton, getTopPhoto, pickClosetPhotos, saveNewItem } from './closet';
+import { getTopPhoto, pickClosetPhotos, saveNewItem } from './closet';
+import { getButton, JOB_WAIT } from './controls';
 import { getPoint, moveFingers, type Point } from './touch';
-
-export const JOB_TIMEOUT_MS = 90_000;
 
 /** Adds an item for a subscriber, whose "Remove background" starts on, and ends on Item Detail. */
 export async function addCutoutItem(app: AppDriver, photoPath = getTopPhoto()): Promise<void> {
   await pickClosetPhotos(app, 'Camera', [photoPath]);
   await saveNewItem(app.page, 'Breton top');
-  await expect(getButton(app.page, 'Fix cutout')).toBeVisible({ timeout: JOB_TIMEOUT_MS });
+  await expect(getButton(app.page, 'Fix cutout')).toBeVisible(JOB_WAIT);
 }
 
 export async function openRepair(page: Page): Promise<Locator> {

@@ -1,19 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
-import type { Session } from '../../src/domain/entities';
 import type { AppDriver } from './AppDriver';
-import { getButton } from './closet';
-import { createAccount, requestApi, type TestPlan } from './devApi';
-
-/** A new account renders and uploads its outfit thumbnails while the job runs. */
-export const JOB_WAIT = { timeout: 60_000 };
-
-export async function launchWithDemoCloset(app: AppDriver, plan: TestPlan): Promise<Session> {
-  const session = await createAccount(plan);
-  await requestApi('/dev/demo-closet', { email: session.user.email });
-  await app.launch(session);
-  return session;
-}
+import { getButton, JOB_WAIT } from './controls';
 
 export async function openSuggestions(app: AppDriver): Promise<void> {
   await app.openTab('Outfits');

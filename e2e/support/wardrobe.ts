@@ -7,7 +7,7 @@ import type { MutationInput } from '../../src/domain/mutations/mutation';
 import { PROFILE_ROW_ID } from '../../src/domain/mutations/profileRules';
 import { buildItemCreate, buildOutfitCreate, buildPieces } from '../../test/factories';
 import type { AppDriver } from './AppDriver';
-import { createAccount, requestApi } from './devApi';
+import { createAccount, requestApi, type TestPlan } from './devApi';
 import { API_URL, ROOT_DIRECTORY } from './environment';
 
 /** Applies `inputs` on the server, as another device of the account would. */
@@ -46,6 +46,14 @@ export async function launchWithTwoOutfits(app: AppDriver): Promise<Session> {
     buildOutfitCreate({ name: 'Office', pieces: buildPieces([shirt, jeans, boots]) }),
     buildOutfitCreate({ name: 'Dinner', pieces: buildPieces([dress, boots]) }),
   ]);
+  await app.launch(session);
+  return session;
+}
+
+/** Launches a new account that has a copy of the demo closet. */
+export async function launchWithDemoCloset(app: AppDriver, plan: TestPlan): Promise<Session> {
+  const session = await createAccount(plan);
+  await requestApi('/dev/demo-closet', { email: session.user.email });
   await app.launch(session);
   return session;
 }
