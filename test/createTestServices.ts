@@ -54,10 +54,7 @@ export function createTestServices<Overrides extends Partial<Services> = object>
     photoPicker: new FakePhotoPicker(),
     photoProcessor: new FakePhotoProcessor(),
     secureStore: new InMemorySecureStore(),
-    sharing: {
-      shareFile: jest.fn(async () => undefined),
-      shareText: jest.fn(async () => undefined),
-    },
+    sharing: { shareFile: jest.fn(async () => undefined) },
     sqliteDriver: new SqlJsDriver(),
     systemSettings: { open: jest.fn(async () => undefined) },
     viewCapture: { capture: jest.fn(async () => 'file:///captured/view.jpg') },

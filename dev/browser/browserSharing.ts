@@ -1,5 +1,4 @@
 import type { Sharing } from '../../src/services/Sharing';
-import { showDialog } from './browserDialogs';
 
 /** Downloads a shared file and displays shared text. */
 export const browserSharing: Sharing = {
@@ -8,9 +7,5 @@ export const browserSharing: Sharing = {
     link.href = uri;
     link.download = title;
     link.click();
-  },
-
-  async shareText(text) {
-    await showDialog('Share', text, ['OK']);
   },
 };

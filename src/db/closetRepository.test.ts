@@ -2,12 +2,7 @@ import { createTestServices } from '../../test/createTestServices';
 import { buildItem } from '../../test/factories';
 import { openTestAccount, type AccountData } from '../../test/testAccount';
 import type { ClosetFilter } from '../domain/closetFilter';
-import {
-  countItemsByCategory,
-  listClosetCells,
-  listClosetItemIds,
-  listClosetItems,
-} from './closetRepository';
+import { countItemsByCategory, listClosetCells, listClosetItemIds } from './closetRepository';
 
 const BRAND = { id: 'brand-1', kind: 'brand' as const, name: 'Hermès', aliasIds: ['merged-brand'] };
 const EURO_QUERY = { mainCurrency: 'EUR' };
@@ -58,7 +53,7 @@ const CLOSET: AccountData = {
 
 async function listIds(filter: ClosetFilter) {
   const { database } = await openTestAccount(createTestServices(), CLOSET);
-  return (await listClosetItems(database.reader, { ...EURO_QUERY, ...filter })).map(({ id }) => id);
+  return listClosetItemIds(database.reader, { ...EURO_QUERY, ...filter });
 }
 
 it.each<[string, ClosetFilter, string[]]>([

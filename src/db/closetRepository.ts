@@ -24,7 +24,6 @@ import { normalizeSearchText } from '../domain/text';
 import { CATALOG_TABLES, listCatalogOptions } from './catalogRepository';
 import {
   ITEM_VIEW_TABLES,
-  listItemViews,
   listItemViewsByIds,
   NEWEST_ITEMS_FIRST,
   type ItemView,
@@ -124,13 +123,6 @@ function buildOrder({ sort = 'newest', mainCurrency }: ClosetQuery): SQL[] {
     price: [desc(isNotNull(items.price)), desc(eq(items.currency, mainCurrency)), desc(PRICE)],
   };
   return [...leadingTerms[sort], ...NEWEST_ITEMS_FIRST];
-}
-
-export async function listClosetItems(sql: Sql, query: ClosetQuery): Promise<ItemView[]> {
-  return listItemViews(sql, {
-    where: await buildCondition(sql, query),
-    orderBy: buildOrder(query),
-  });
 }
 
 export async function listClosetItemIds(

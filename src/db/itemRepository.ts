@@ -31,18 +31,8 @@ export const ITEM_VIEW_TABLES = [items, outbox, uploads, aiJobs, wearRecords];
 
 export const NEWEST_ITEMS_FIRST = [desc(items.createdAt), desc(items.id)];
 
-interface ItemQuery {
-  where?: SQL;
-  orderBy?: SQL[];
-  limit?: number;
-}
-
-const NO_LIMIT = -1;
-
-export async function listItemViews(
-  sql: Sql,
-  { where, orderBy = NEWEST_ITEMS_FIRST, limit = NO_LIMIT }: ItemQuery = {},
-): Promise<ItemView[]> {
+/** Newest first. */
+export async function listItemViews(sql: Sql, where?: SQL): Promise<ItemView[]> {
   const isWearRecordOfItem = eq(wearRecords.itemId, items.id);
   const isUnappliedPhotoMutation = and(
     eq(outbox.rowId, items.id),
@@ -78,8 +68,7 @@ export async function listItemViews(
     .from(items)
     .leftJoin(uploads, eq(uploads.mediaKey, items.originalPhotoKey))
     .where(where)
-    .orderBy(...orderBy)
-    .limit(limit);
+    .orderBy(...NEWEST_ITEMS_FIRST);
 
   return rows.map(({ item, wearCount, lastWornDate, ...localState }) => ({
     ...item,
@@ -91,7 +80,7 @@ export async function listItemViews(
 }
 
 export async function findItemView(sql: Sql, itemId: string): Promise<ItemView | null> {
-  const [item] = await listItemViews(sql, { where: eq(items.id, itemId) });
+  const [item] = await listItemViews(sql, eq(items.id, itemId));
   return item ?? null;
 }
 
@@ -100,7 +89,7 @@ export async function listItemViewsByIds(
   sql: Sql,
   itemIds: readonly string[],
 ): Promise<ItemView[]> {
-  const views = await listItemViews(sql, { where: inArray(items.id, [...itemIds]) });
+  const views = await listItemViews(sql, inArray(items.id, [...itemIds]));
   const viewsById = new Map(views.map((view) => [view.id, view]));
   return itemIds.flatMap((itemId) => viewsById.get(itemId) ?? []);
 }

@@ -2,10 +2,10 @@ import { and, desc, eq, gte, inArray, sql as fragment, type SQL } from 'drizzle-
 import type { CanvasItem } from '../domain/canvas/geometry';
 import { sortByLayer } from '../domain/canvas/pieces';
 import { computeThumbnailSignature } from '../domain/canvas/thumbnailSignature';
-import type { Occasion, Outfit } from '../domain/entities';
+import type { Outfit } from '../domain/entities';
 import { getDisplayedPhoto } from '../domain/itemPhoto';
 import type { Sql } from './LocalDatabase';
-import { collections, items, outfits, planEntries, wearDays } from './schema';
+import { items, outfits, planEntries, wearDays } from './schema';
 import { selectValues } from './selectValues';
 
 /** An outfit joined with its items. A piece whose item is deleted counts as missing instead. */
@@ -17,33 +17,21 @@ export interface OutfitView extends Outfit {
 }
 
 export interface OutfitFilter {
-  occasion?: Occasion;
-  collectionId?: string;
   /** Only outfits that contain this item. */
   itemId?: string;
   outfitIds?: readonly string[];
 }
 
 /** The tables that an `OutfitView` is read from. */
-export const OUTFIT_VIEW_TABLES = [outfits, items, collections];
+export const OUTFIT_VIEW_TABLES = [outfits, items];
 
-function buildCondition({
-  occasion,
-  collectionId,
-  itemId,
-  outfitIds,
-}: OutfitFilter): SQL | undefined {
+function buildCondition({ itemId, outfitIds }: OutfitFilter): SQL | undefined {
   const conditions: SQL[] = [];
-  if (occasion) conditions.push(eq(outfits.occasion, occasion));
   if (outfitIds) conditions.push(inArray(outfits.id, selectValues(outfitIds)));
   if (itemId) {
     conditions.push(
       fragment`exists (select 1 from json_each(${outfits.pieces}) where value ->> 'itemId' = ${itemId})`,
     );
-  }
-  if (collectionId) {
-    const memberIds = fragment`(select value from ${collections}, json_each(${collections.outfitIds}) where ${collections.id} = ${collectionId})`;
-    conditions.push(inArray(outfits.id, memberIds));
   }
   return and(...conditions);
 }

@@ -7,7 +7,7 @@ import {
   type OutfitFilter,
   type OutfitView,
 } from '../db/outfitRepository';
-import { items, outfits, planEntries, wearDays } from '../db/schema';
+import { planEntries, wearDays } from '../db/schema';
 import { useLocalQuery } from './useLocalQuery';
 
 /** Newest first. */
@@ -42,7 +42,7 @@ export function useWornDates(outfitId: string): string[] | undefined {
 export function useStaleOutfits(isEnabled: boolean): OutfitView[] | undefined {
   return useLocalQuery({
     key: ['staleOutfits'],
-    tables: [outfits, items],
+    tables: OUTFIT_VIEW_TABLES,
     read: async (sql) =>
       (await listOutfitViews(sql)).filter(
         (outfit) => outfit.thumbnailSignature !== outfit.currentSignature,

@@ -11,11 +11,17 @@ export interface SuggestedOutfit {
   itemIds: readonly string[];
 }
 
+interface TripTarget {
+  collectionId: string;
+  /** The outfits that are already planned for days of the trip. They need packing too. */
+  plannedOutfitIds: readonly string[];
+}
+
 interface SuggestionSaver {
   /** Resolves to the id of the outfit. */
   saveOutfit: (suggestion: SuggestedOutfit) => Promise<string>;
   /** Skips each day that has a plan by now, and resolves to the number of days that it planned. */
-  savePlan: (suggestions: readonly SuggestedOutfit[], collectionId?: string) => Promise<number>;
+  savePlan: (suggestions: readonly SuggestedOutfit[], trip?: TripTarget) => Promise<number>;
 }
 
 export function useSaveSuggestions(): SuggestionSaver {
@@ -44,16 +50,28 @@ export function useSaveSuggestions(): SuggestionSaver {
 
   return {
     saveOutfit: (suggestion) => account.edit((edit) => findOrCreateOutfit(edit, suggestion)),
-    savePlan: (suggestions, collectionId) =>
+    savePlan: (suggestions, trip) =>
       account.edit(async (edit) => {
         const dates = suggestions.map(({ day }) => day.date);
         const plannedOutfits = await readPlannedOutfits(edit.transaction, dates);
         const openSuggestions = suggestions.filter(({ day }) => !plannedOutfits[day.date]);
+        const outfitIds = new Set(trip?.plannedOutfitIds);
         for (const suggestion of openSuggestions) {
-          const args = { outfitId: await findOrCreateOutfit(edit, suggestion) };
-          await edit.mutate({ type: 'planEntry.assign', rowId: suggestion.day.date, args });
-          if (collectionId)
-            await edit.mutate({ type: 'collection.addOutfit', rowId: collectionId, args });
+          const outfitId = await findOrCreateOutfit(edit, suggestion);
+          await edit.mutate({
+            type: 'planEntry.assign',
+            rowId: suggestion.day.date,
+            args: { outfitId },
+          });
+          outfitIds.add(outfitId);
+        }
+        if (trip) {
+          for (const outfitId of outfitIds)
+            await edit.mutate({
+              type: 'collection.addOutfit',
+              rowId: trip.collectionId,
+              args: { outfitId },
+            });
         }
         return openSuggestions.length;
       }),

@@ -37,6 +37,10 @@ function getProposals({ request, result }: SuggestJob): DayProposal[] | null {
   return request.days.map((day, index) => ({ ...day, options: result.days[index].options }));
 }
 
+function describeFailure({ error }: SuggestJob): string {
+  return getMessageForCode(error === 'not_found' ? 'reference_not_found' : error);
+}
+
 /** Undefined until the stored job is read. */
 export function useSuggestJob(scope: SuggestScope): SuggestJobController | undefined {
   const account = useAccount();
@@ -76,7 +80,7 @@ export function useSuggestJob(scope: SuggestScope): SuggestJobController | undef
     job,
     isPending,
     proposals: job && getProposals(job),
-    errorMessage: job && hasJobFailed(job) ? getMessageForCode(job.error) : null,
+    errorMessage: job && hasJobFailed(job) ? describeFailure(job) : null,
     canStart: !isPending && !isOffline && plan.remainingJobCount > 0,
     start: request.run,
   };

@@ -8,5 +8,4 @@ export interface SharedFile {
 /** The system share sheet. */
 export interface Sharing {
   shareFile(file: SharedFile): Promise<void>;
-  shareText(text: string): Promise<void>;
 }

@@ -23,13 +23,18 @@ async function readJobUpdate(
 }
 
 /** A job waits until the server has the current state of each row whose id is in its request. */
-function isWaitingForRows({ request }: LocalAiJob, unappliedEntries: OutboxEntry[]): boolean {
+function isWaitingForRows(
+  { request, itemId }: LocalAiJob,
+  unappliedEntries: OutboxEntry[],
+): boolean {
   const requestValues = new Set<unknown>(Object.values(request).flat());
-  return unappliedEntries.some(
-    (entry) =>
-      requestValues.has(entry.rowId) &&
-      (entry.state === 'pending' || isCreateMutation(entry.mutation)),
+  const entries = unappliedEntries.filter(({ rowId }) => requestValues.has(rowId));
+  const hasRejectedCreate = entries.some(
+    ({ state, mutation }) => state === 'rejected' && isCreateMutation(mutation),
   );
+  // A photo job waits for its item's Retry. Any other job blocks a screen, so the server's refusal ends it.
+  if (hasRejectedCreate) return itemId !== null;
+  return entries.some(({ state }) => state === 'pending');
 }
 
 /**

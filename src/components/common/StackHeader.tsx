@@ -11,8 +11,6 @@ interface Props {
   title?: string;
   /** Modal screens use `close`. */
   leading?: 'back' | 'close';
-  /** Defaults to going back. */
-  onPressLeading?: () => void;
   /** The actions at the end of the row. */
   children?: ReactNode;
 }
@@ -22,12 +20,7 @@ const LEADING_BUTTONS = {
   close: { icon: 'close', label: 'Close' },
 } as const;
 
-export function StackHeader({
-  title,
-  leading = 'back',
-  onPressLeading,
-  children,
-}: Props): ReactElement {
+export function StackHeader({ title, leading = 'back', children }: Props): ReactElement {
   const navigation = useNavigation();
   const sideStyle = [styles.side, !children && styles.narrowSide];
 
@@ -37,7 +30,7 @@ export function StackHeader({
         <IconButton
           {...LEADING_BUTTONS[leading]}
           iconSize={26}
-          onPress={onPressLeading ?? (() => navigation.goBack())}
+          onPress={() => navigation.goBack()}
         />
       </View>
       {title !== undefined && (

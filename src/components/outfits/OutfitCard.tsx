@@ -14,7 +14,6 @@ import { OutfitImage } from './OutfitImage';
 interface Props {
   outfit: OutfitView;
   onPress: (outfitId: string) => void;
-  onLongPress?: (outfitId: string) => void;
   /** Replaces the occasion and temperature under the name. */
   caption?: string;
   /** Undefined outside a selection. */
@@ -25,7 +24,6 @@ interface Props {
 export const OutfitCard = memo(function OutfitCard({
   outfit,
   onPress,
-  onLongPress,
   caption,
   isSelected,
   style,
@@ -41,7 +39,6 @@ export const OutfitCard = memo(function OutfitCard({
       aria-label={[outfit.name, subtitle, warning].filter(Boolean).join(', ')}
       aria-checked={isSelected}
       onPress={() => onPress(outfit.id)}
-      onLongPress={onLongPress && (() => onLongPress(outfit.id))}
       style={style}
     >
       <View style={styles.picture}>

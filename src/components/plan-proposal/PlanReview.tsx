@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement, type ReactNode } from 'react';
 
 import { useShowToast } from '../../contexts/ToastContext';
+import { listDistinctItems } from '../../domain/collections';
 import {
   getSelectedOption,
   listAllowedOptions,
@@ -44,10 +45,18 @@ export function PlanReview({ header, period, proposals, onStartOver }: Props): R
     const option = getSelectedOption(day, optionIndexes);
     return option && !skippedDates.includes(day.date) ? [{ day, itemIds: option.itemIds }] : [];
   });
-  const itemCount = new Set(selectedOutfits.flatMap(({ itemIds }) => itemIds)).size;
+  const plannedOutfits = period.days.flatMap(({ plannedOutfit }) => plannedOutfit ?? []);
+  const itemCount = new Set([
+    ...selectedOutfits.flatMap(({ itemIds }) => itemIds),
+    ...listDistinctItems(plannedOutfits).map(({ id }) => id),
+  ]).size;
 
   const accept = useAction(async () => {
-    const plannedCount = await savePlan(selectedOutfits, period.trip?.id);
+    const plannedOutfitIds = plannedOutfits.map(({ id }) => id);
+    const plannedCount = await savePlan(
+      selectedOutfits,
+      period.trip && { collectionId: period.trip.id, plannedOutfitIds },
+    );
     const listNote = period.trip ? ', and the packing list is ready' : '';
     showToast({ message: `${formatCount(plannedCount, 'day')} planned${listNote}` });
     navigation.goBack();
@@ -96,7 +105,7 @@ export function PlanReview({ header, period, proposals, onStartOver }: Props): R
         period={period}
         description={
           period.trip
-            ? `${formatCount(itemCount, 'item')} to pack for ${dayCount}. They go on your packing list.`
+            ? `${formatCount(itemCount, 'item')} to pack for ${formatCount(selectedOutfits.length + plannedOutfits.length, 'day')}. They go on your packing list.`
             : 'Change or skip any day before you add it.'
         }
       >

@@ -122,6 +122,18 @@ describe('PlanProposalScreen review', () => {
     expect(trip?.outfitIds).toHaveLength(2);
   });
 
+  it('adds an outfit that was already planned for a day of the trip', async () => {
+    const planEntries = [{ date: '2027-06-03', outfitId: savedOutfit.id }];
+    const { account } = await renderPlan(TRIP, { planEntries });
+    await requestPlan();
+    await finishSuggestJob(account, (dayIndex) => [[dayIndex === 0 ? redDress : blueDress, boots]]);
+
+    await acceptPlan();
+
+    const trip = await readEntityRow(account.database.reader, 'collection', TRIP.id);
+    expect(trip?.outfitIds).toContain(savedOutfit.id);
+  });
+
   it('plans the alternative that the user chooses for a day', async () => {
     const account = await renderTripReview();
 

@@ -1,0 +1,40 @@
+import { createTestServices } from '../../test/createTestServices';
+import { buildItemCreate } from '../../test/factories';
+import { createProblemResponse, FakeApi } from '../../test/fakes/FakeApi';
+import { openTestAccount } from '../../test/testAccount';
+import { findAiJob } from '../db/aiJobRepository';
+import { listUnappliedEntries, updateEntries } from '../db/outboxRepository';
+import type { AiJobRequest } from '../domain/entities';
+import { sendJobRequests } from './aiJobs';
+
+const ITEM_CREATE = buildItemCreate();
+const PHOTO_REQUEST: AiJobRequest = { kind: 'removeBg', itemId: ITEM_CREATE.rowId };
+const PREVIEW_REQUEST: AiJobRequest = {
+  kind: 'modelPreview',
+  itemIds: [ITEM_CREATE.rowId],
+  figure: 'feminineMedium',
+  tone: 'sand',
+};
+
+it.each([
+  { request: PREVIEW_REQUEST, createState: 'pending', jobState: 'unsent' },
+  { request: PREVIEW_REQUEST, createState: 'rejected', jobState: 'refused' },
+  { request: PHOTO_REQUEST, createState: 'rejected', jobState: 'unsent' },
+] as const)(
+  "leaves a $request.kind job $jobState when its item's create is $createState",
+  async ({ request, createState, jobState }) => {
+    const api = new FakeApi().handle('POST /ai/jobs', () =>
+      createProblemResponse(404, 'not_found'),
+    );
+    const account = await openTestAccount(createTestServices({ fetch: api.fetch }));
+    await account.mutate(ITEM_CREATE);
+    await account.database.write(async (transaction) =>
+      updateEntries(transaction, await listUnappliedEntries(transaction), { state: createState }),
+    );
+    const jobId = await account.requestAiJob(request);
+
+    await sendJobRequests(account.syncContext);
+
+    expect(await findAiJob(account.database.reader, jobId)).toMatchObject({ state: jobState });
+  },
+);
