@@ -14,7 +14,7 @@ import { readGarments, sampleOutfits, type SampleOutfit } from './previews/sampl
 const DEFAULT_SEED = '1';
 const THREAD_COUNT = 2;
 
-async function cutOut(segmenter: Segmenter, bytes: Buffer): Promise<Buffer | null> {
+async function createCutoutPng(segmenter: Segmenter, bytes: Buffer): Promise<Buffer | null> {
   const photo = await decodePhoto(bytes);
   try {
     const { mask } = await createCutout(segmenter, photo);
@@ -33,7 +33,7 @@ async function renderOutfit(
   const photos = await Promise.all(
     garments.map(({ file }) => readFile(path.join(photoDirectory, file))),
   );
-  const cutouts = await Promise.all(photos.map((photo) => cutOut(segmenter, photo)));
+  const cutouts = await Promise.all(photos.map((photo) => createCutoutPng(segmenter, photo)));
   const pieces = garments.map((garment, index) => ({
     ...garment,
     cutout: cutouts[index] ?? photos[index],

@@ -14,12 +14,12 @@ import {
 } from '../src/imaging/network/perceptron.js';
 import { resizeMask } from '../src/imaging/photo.js';
 import { convertPlaneToMask, mirrorPlane } from '../src/imaging/planes/plane.js';
-import { createSeededRandom } from '../test/seeded-random.js';
 import { readPathArguments } from './imaging/arguments.js';
 import { readLabelledPhotos, type Label } from './imaging/dataset.js';
 import { printCrossValidation, type Prediction } from './imaging/print-cross-validation.js';
 import { trainPerceptron, type Example } from './imaging/train-perceptron.js';
 import { drawBagMask } from './imaging/unknown-shapes.js';
+import { createSeededRandom } from './seeded-random.js';
 
 const UNKNOWN_SHAPE_PROBABILITY = 0.06;
 // A closet is more balanced than the dataset, in which two photos of five show a top.

@@ -4,10 +4,10 @@ import { parseArgs } from 'node:util';
 import { z } from 'zod';
 import { saveCompatibilityModel } from '../src/recommender/compatibility/model-file.js';
 import { scoreItems } from '../src/recommender/compatibility/model.js';
-import { createSeededRandom } from '../test/seeded-random.js';
 import { createQuestions, readOutfits, shuffleValues } from './compatibility/dataset.js';
 import { evaluateQuestions } from './compatibility/metrics.js';
 import { trainModel } from './compatibility/train-model.js';
+import { createSeededRandom } from './seeded-random.js';
 
 const SEED = 1;
 

@@ -10,11 +10,11 @@ import {
 import { computeChannelGains, mapLinearLight } from '../src/imaging/enhance/lighting.js';
 import { encodePerceptron } from '../src/imaging/network/perceptron.js';
 import { decodePhoto, resizePhoto, type Photo } from '../src/imaging/photo.js';
-import { createSeededRandom } from '../test/seeded-random.js';
 import { readPathArguments } from './imaging/arguments.js';
 import { getFold, limitPerSender, readLabels, VALIDATION_FOLD } from './imaging/dataset.js';
 import { chooseIndex } from './imaging/random.js';
 import { trainPerceptron } from './imaging/train-perceptron.js';
+import { createSeededRandom } from './seeded-random.js';
 
 const MAX_PHOTOS_PER_SENDER = 30;
 const VARIANTS_PER_PHOTO = 16;

@@ -7,12 +7,12 @@ import { computePixelFeatures, FEATURE_GRID } from '../src/imaging/cutout/pixel-
 import { encodePerceptron, type Perceptron } from '../src/imaging/network/perceptron.js';
 import { resizePhoto, type Photo } from '../src/imaging/photo.js';
 import { binarizePlane, resizePlane, type Plane } from '../src/imaging/planes/plane.js';
-import { createSeededRandom } from '../test/seeded-random.js';
 import { readPathArguments } from './imaging/arguments.js';
 import { corruptMask } from './imaging/corrupt-mask.js';
 import { readLabelledPhotos, VALIDATION_FOLD } from './imaging/dataset.js';
 import { chooseIndex } from './imaging/random.js';
 import { trainPerceptron, type Example } from './imaging/train-perceptron.js';
+import { createSeededRandom } from './seeded-random.js';
 
 const MAX_TRUTH_AMBIGUITY = 0.08;
 const MAX_PHOTOS_PER_SENDER = 40;

@@ -1,9 +1,9 @@
+import { createSeededRandom } from '../scripts/seeded-random.js';
 import { loadCompatibilityModel } from '../src/recommender/compatibility/model-file.js';
 import type { RecommenderDependencies } from '../src/recommender/closet.js';
 import type { ClosetItem, Day, Wardrobe } from '../src/recommender/types.js';
 import { isInCategory } from '../src/wardrobe/garment-types.js';
 import { CATEGORIES, type Category, type GarmentType } from '../src/wardrobe/vocabulary.js';
-import { createSeededRandom } from './seeded-random.js';
 
 const model = await loadCompatibilityModel();
 

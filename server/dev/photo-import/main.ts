@@ -1,6 +1,6 @@
-import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 import { z } from 'zod';
+import { resolveUserPath } from '../../scripts/imaging/arguments.js';
 import { findOrCreateUser } from '../../src/modules/account/user.service.js';
 import { runJobsUntilIdle } from '../../src/modules/ai-jobs/job-runner.js';
 import { emailSchema } from '../../src/modules/auth/auth.schemas.js';
@@ -39,8 +39,7 @@ function parseOptions(): z.infer<typeof optionsSchema> {
 
 await runProcess(async () => {
   const { directory, email, plan, limit, uncut } = parseOptions();
-  // npm runs a script in the package's directory, and passes the caller's as INIT_CWD.
-  const photos = await listPhotos(resolve(process.env.INIT_CWD ?? '', directory), limit);
+  const photos = await listPhotos(resolveUserPath(directory), limit);
   const services = await createDevServices(readDevConfig());
   const user = await findOrCreateUser(services.database, email);
   await setDevPlan(services, user.id, plan);

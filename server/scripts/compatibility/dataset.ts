@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
-import { resolve } from 'node:path';
 import { z } from 'zod';
 import { MODEL_SLOTS, type ModelItem } from '../../src/recommender/compatibility/features.js';
+import { resolveUserPath } from '../imaging/arguments.js';
 
 const slotSchema = z.enum(MODEL_SLOTS);
 const itemsSchema = z.array(z.object({ slot: slotSchema, name: z.string() }));
@@ -19,9 +19,8 @@ const questionsSchema = z.object({
 });
 export type Questions = z.infer<typeof questionsSchema>;
 
-/** `npm run --prefix` changes the working directory; INIT_CWD is where the user typed the path. */
 async function readJson(path: string): Promise<unknown> {
-  return JSON.parse(await readFile(resolve(process.env.INIT_CWD ?? '.', path), 'utf8'));
+  return JSON.parse(await readFile(resolveUserPath(path), 'utf8'));
 }
 
 export async function readQuestions(path: string): Promise<Questions> {

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import type { ModelItem } from '../../src/recommender/compatibility/features.js';
 import { scoreItems, type CompatibilityModel } from '../../src/recommender/compatibility/model.js';
-import { createSeededRandom } from '../../test/seeded-random.js';
+import { createSeededRandom } from '../seeded-random.js';
 import { trainModel } from './train-model.js';
 
 function createOutfit(upperName: string, shoeName: string): ModelItem[] {

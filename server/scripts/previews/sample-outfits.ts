@@ -75,17 +75,17 @@ function getRole({ category, garmentType }: LabelledGarment): Role | null {
   return category === 'bag' || category === 'other' ? null : category;
 }
 
-/** Deals `garments` in an order that `seed` fixes; none repeats until its role runs out. */
+/** Selects `garments` in an order that `seed` fixes; none repeats until its role is exhausted. */
 export function sampleOutfits(garments: LabelledGarment[], seed: string): SampleOutfit[] {
   const getSortKey = ({ file }: LabelledGarment): string =>
     createHash('sha256').update(`${seed}:${file}`).digest('hex');
   const shuffled = garments.toSorted((a, b) => getSortKey(a).localeCompare(getSortKey(b)));
-  const dealtCounts = new Map<Role, number>();
-  const dealGarment = (role: Role): LabelledGarment[] => {
+  const selectedCounts = new Map<Role, number>();
+  const selectGarment = (role: Role): LabelledGarment[] => {
     const candidates = shuffled.filter((garment) => getRole(garment) === role);
-    const dealtCount = dealtCounts.get(role) ?? 0;
-    dealtCounts.set(role, dealtCount + 1);
-    return candidates.length === 0 ? [] : [candidates[dealtCount % candidates.length]];
+    const selectedCount = selectedCounts.get(role) ?? 0;
+    selectedCounts.set(role, selectedCount + 1);
+    return candidates.length === 0 ? [] : [candidates[selectedCount % candidates.length]];
   };
   return Array.from({ length: OUTFIT_COUNT }, (_, index) => {
     const roles = TEMPLATES[index % TEMPLATES.length];
@@ -95,7 +95,7 @@ export function sampleOutfits(garments: LabelledGarment[], seed: string): Sample
     return {
       figure: figures[(index + round) % figures.length],
       tone: MODEL_TONES[(index + round) % MODEL_TONES.length],
-      garments: roles.flatMap(dealGarment),
+      garments: roles.flatMap(selectGarment),
     };
   });
 }

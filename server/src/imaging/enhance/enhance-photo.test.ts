@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { createSeededRandom } from '../../../test/seeded-random.js';
+import { createSeededRandom } from '../../../scripts/seeded-random.js';
 import { drawPhoto, drawRectangle, getRgb } from '../../../test/test-images.js';
 import { getColorName } from '../colors/color-name.js';
 import { extractColors } from '../colors/extract-colors.js';

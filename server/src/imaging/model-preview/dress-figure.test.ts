@@ -32,7 +32,7 @@ async function createPiece(
   return { category, garmentType, texture };
 }
 
-async function dress(pieces: Piece[], figure: ModelFigure = 'feminineMedium') {
+async function renderFigure(pieces: Piece[], figure: ModelFigure = 'feminineMedium') {
   const mannequin = await loadMannequin(figure);
   const { layer, wornPieces } = dressFigure(mannequin, 'sand', pieces);
 
@@ -66,7 +66,7 @@ describe('coverage', () => {
         await createPiece('bottom', FLAT_OUTLINES.trousers),
       ];
 
-      const { mannequin, getSurface, shoulder, wrist, ankle } = await dress(pieces, figure);
+      const { mannequin, getSurface, shoulder, wrist, ankle } = await renderFigure(pieces, figure);
 
       const exposedPixels = listRange(shoulder, ankle).flatMap((row) =>
         listRange(-FRAME_CENTER_X, FRAME_CENTER_X).filter((offset) => {
@@ -86,7 +86,7 @@ describe('coverage', () => {
       for (const column of listRange(width / 2 + 10, width / 2 + 40))
         rgba[(row * width + column) * 4 + 3] = 0;
 
-    const { getSurface, armpit, waist } = await dress([piece]);
+    const { getSurface, armpit, waist } = await renderFigure([piece]);
 
     expect(new Set(listRange(armpit, waist).map((row) => getSurface(40, row)))).toEqual(
       new Set(['blue']),
@@ -94,7 +94,7 @@ describe('coverage', () => {
   });
 
   it('draws the base layer only where the outfit has no garment', async () => {
-    const { getSurface, armpit, waist, hip } = await dress([
+    const { getSurface, armpit, waist, hip } = await renderFigure([
       await createPiece('top', FLAT_OUTLINES.cropTop),
     ]);
 
@@ -108,7 +108,7 @@ describe('coverage', () => {
 
 describe('sleeves', () => {
   it('ends a short sleeve above the elbow', async () => {
-    const { getArmSurface, armpit, elbow } = await dress([
+    const { getArmSurface, armpit, elbow } = await renderFigure([
       await createPiece('top', FLAT_OUTLINES.tShirt),
     ]);
 
@@ -118,7 +118,9 @@ describe('sleeves', () => {
   it.each(['spreadSleeves', 'touchingSleeves'] as const)(
     'brings %s down to the hand',
     async (name) => {
-      const { getArmSurface, wrist } = await dress([await createPiece('top', FLAT_OUTLINES[name])]);
+      const { getArmSurface, wrist } = await renderFigure([
+        await createPiece('top', FLAT_OUTLINES[name]),
+      ]);
 
       expect([wrist - 10, wrist + 30].map(getArmSurface)).toEqual(['blue', 'skin']);
     },
@@ -128,14 +130,14 @@ describe('sleeves', () => {
     const details = `<rect x="25" y="32" width="4" height="22" fill="${GREEN}"/>`;
     const piece = await createPiece('top', FLAT_OUTLINES.touchingSleeves, { details });
 
-    const { getSurface, mannequin, elbow } = await dress([piece]);
+    const { getSurface, mannequin, elbow } = await renderFigure([piece]);
 
     const row = elbow + 30;
     expect(getSurface(mannequin.arm.inner[row] + 2, row)).toBe('blue');
   });
 
   it('leaves the arms bare in a tank top', async () => {
-    const { getArmSurface, armpit } = await dress([
+    const { getArmSurface, armpit } = await renderFigure([
       await createPiece('top', FLAT_OUTLINES.tankTop),
     ]);
 
@@ -145,7 +147,7 @@ describe('sleeves', () => {
 
 describe('neckline', () => {
   it('draws the neck over the back of the collar', async () => {
-    const { getSurface, neck, shoulder } = await dress([
+    const { getSurface, neck, shoulder } = await renderFigure([
       await createPiece('top', FLAT_OUTLINES.tShirt),
     ]);
 
@@ -155,7 +157,7 @@ describe('neckline', () => {
   it('opens a V-neck down to its front edge', async () => {
     const details = '<polygon points="-9,0 0,2 9,0 0,18" fill="#102070"/>';
 
-    const { getSurface, shoulder } = await dress([
+    const { getSurface, shoulder } = await renderFigure([
       await createPiece('top', FLAT_OUTLINES.tShirt, { details }),
     ]);
 
@@ -165,7 +167,7 @@ describe('neckline', () => {
   it('does not mistake a print for a neckline', async () => {
     const details = `<rect x="-7" y="14" width="14" height="14" fill="${GREEN}"/>`;
 
-    const { getSurface, shoulder } = await dress([
+    const { getSurface, shoulder } = await renderFigure([
       await createPiece('top', FLAT_OUTLINES.tShirt, { details }),
     ]);
 
@@ -175,7 +177,7 @@ describe('neckline', () => {
 
 describe('bottoms and dresses', () => {
   it('fits trousers to each leg', async () => {
-    const { getSurface, getLegSurface, knee } = await dress([
+    const { getSurface, getLegSurface, knee } = await renderFigure([
       await createPiece('bottom', FLAT_OUTLINES.trousers),
     ]);
 
@@ -183,7 +185,7 @@ describe('bottoms and dresses', () => {
   });
 
   it('ends shorts above the knee', async () => {
-    const { getLegSurface, crotch, knee } = await dress([
+    const { getLegSurface, crotch, knee } = await renderFigure([
       await createPiece('bottom', FLAT_OUTLINES.shorts),
     ]);
 
@@ -191,13 +193,15 @@ describe('bottoms and dresses', () => {
   });
 
   it('hangs a skirt across both legs', async () => {
-    const { getSurface, crotch } = await dress([await createPiece('bottom', FLAT_OUTLINES.skirt)]);
+    const { getSurface, crotch } = await renderFigure([
+      await createPiece('bottom', FLAT_OUTLINES.skirt),
+    ]);
 
     expect(getSurface(0, crotch + 80)).toBe('blue');
   });
 
   it('keeps the hands in front of a flared dress', async () => {
-    const { getArmSurface, wrist } = await dress(
+    const { getArmSurface, wrist } = await renderFigure(
       [await createPiece('dress', FLAT_OUTLINES.dress)],
       'feminineSmall',
     );
@@ -208,7 +212,7 @@ describe('bottoms and dresses', () => {
   it('fits a jumpsuit to the torso and to each leg', async () => {
     const piece = await createPiece('dress', FLAT_OUTLINES.jumpsuit, { garmentType: 'jumpsuit' });
 
-    const { getSurface, getLegSurface, armpit, knee } = await dress([piece]);
+    const { getSurface, getLegSurface, armpit, knee } = await renderFigure([piece]);
 
     expect([getSurface(0, armpit), getLegSurface(knee), getSurface(0, knee)]).toEqual([
       'blue',
@@ -224,7 +228,7 @@ describe('bottoms and dresses', () => {
       details,
     });
 
-    const { getSurface, hip, crotch } = await dress([piece]);
+    const { getSurface, hip, crotch } = await renderFigure([piece]);
 
     expect([hip - 60, crotch + 80].map((row) => getSurface(0, row))).toEqual(['green', 'green']);
   });
@@ -234,7 +238,7 @@ describe('layering', () => {
   it('leaves the top visible between the fronts of outerwear', async () => {
     const jacket = await createPiece('outerwear', FLAT_OUTLINES.spreadSleeves, { color: GREEN });
 
-    const { getSurface, waist } = await dress([
+    const { getSurface, waist } = await renderFigure([
       jacket,
       await createPiece('top', FLAT_OUTLINES.tShirt),
     ]);
@@ -243,7 +247,7 @@ describe('layering', () => {
   });
 
   it('closes outerwear that is worn without a top', async () => {
-    const { getSurface, waist } = await dress([
+    const { getSurface, waist } = await renderFigure([
       await createPiece('outerwear', FLAT_OUTLINES.spreadSleeves),
     ]);
 
@@ -256,7 +260,7 @@ describe('layering', () => {
       color: GREEN,
     });
 
-    const { getSurface, waist } = await dress([
+    const { getSurface, waist } = await renderFigure([
       sweater,
       await createPiece('top', FLAT_OUTLINES.tShirt),
     ]);
@@ -270,7 +274,7 @@ describe('layering', () => {
       await createPiece('bottom', FLAT_OUTLINES.shorts),
     ];
 
-    const { wornPieces } = await dress(pieces);
+    const { wornPieces } = await renderFigure(pieces);
 
     expect(wornPieces.map((piece) => pieces.indexOf(piece))).toEqual([0]);
   });
@@ -278,7 +282,7 @@ describe('layering', () => {
 
 describe('placed pieces', () => {
   it('puts a pair of shoes that is seen from above on the feet', async () => {
-    const { getLegSurface, sole } = await dress([
+    const { getLegSurface, sole } = await renderFigure([
       await createPiece('shoes', FLAT_OUTLINES.shoePair),
     ]);
 
@@ -286,7 +290,7 @@ describe('placed pieces', () => {
   });
 
   it('does not wear shoes that are seen from the side', async () => {
-    const { wornPieces } = await dress([
+    const { wornPieces } = await renderFigure([
       await createPiece('shoes', FLAT_OUTLINES.shoePair, { rotationDegrees: 90 }),
     ]);
 
@@ -294,13 +298,13 @@ describe('placed pieces', () => {
   });
 
   it('does not split a single boot between the feet', async () => {
-    const { wornPieces } = await dress([await createPiece('shoes', FLAT_OUTLINES.boot)]);
+    const { wornPieces } = await renderFigure([await createPiece('shoes', FLAT_OUTLINES.boot)]);
 
     expect(wornPieces).toHaveLength(0);
   });
 
   it('puts a hat above the face', async () => {
-    const { getSurface, crown, chin } = await dress([
+    const { getSurface, crown, chin } = await renderFigure([
       await createPiece('accessory', FLAT_OUTLINES.hat, { garmentType: 'hat' }),
     ]);
 
@@ -308,7 +312,7 @@ describe('placed pieces', () => {
   });
 
   it('hangs a bag below a hand', async () => {
-    const { getSurface, mannequin, wrist } = await dress([
+    const { getSurface, mannequin, wrist } = await renderFigure([
       await createPiece('bag', FLAT_OUTLINES.skirt),
     ]);
 
@@ -318,7 +322,7 @@ describe('placed pieces', () => {
 
 describe('bad fits', () => {
   it('does not wear trousers that are folded lengthwise', async () => {
-    const { wornPieces } = await dress([
+    const { wornPieces } = await renderFigure([
       await createPiece('bottom', FLAT_OUTLINES.foldedTrousers, { garmentType: 'jeans' }),
     ]);
 
@@ -328,7 +332,7 @@ describe('bad fits', () => {
   it('does not wear a garment that has no axis of symmetry', async () => {
     const details = `<polygon points="0,0 70,0 70,14 14,14 14,70 0,70" fill="${BLUE}"/>`;
 
-    const { wornPieces } = await dress([await createPiece('top', [[0, 0]], { details })]);
+    const { wornPieces } = await renderFigure([await createPiece('top', [[0, 0]], { details })]);
 
     expect(wornPieces).toHaveLength(0);
   });

@@ -56,6 +56,33 @@ describe('modelPreview job', () => {
     expect(await subscriber.getJob(id)).toMatchObject({ state: 'done' });
   });
 
+  it('omits the background while the cutout awaits its render job', async ({
+    server,
+    subscriber,
+  }) => {
+    const photo = await sharp(await createPhoto('#2040d0', 180, 240))
+      .extend({ top: 80, bottom: 80, left: 60, right: 60, background: '#00c000' })
+      .toBuffer();
+    const itemId = await createItem(subscriber, {
+      originalPhotoKey: await subscriber.upload(photo),
+    });
+    await subscriber.startJob({ kind: 'removeBg', itemId });
+    await subscriber.startJob({ kind: 'enhance', itemId });
+    await server.runJobs();
+    await subscriber.mutate('item.setPhotoOptions', itemId, { isBackgroundRemoved: false });
+    await server.runJobs();
+    await subscriber.mutate('item.setPhotoOptions', itemId, { isBackgroundRemoved: true });
+
+    const job = await createPreview(server, subscriber, [itemId]);
+
+    const image = await subscriber.download(modelPreviewResultSchema.parse(job.result).mediaKey);
+    const rgb = await sharp(image).raw().toBuffer();
+    const hasGreenPixel = rgb.some(
+      (green, offset) => offset % 3 === 1 && green > 2 * Math.max(rgb[offset - 1], rgb[offset + 1]),
+    );
+    expect(hasGreenPixel).toBe(false);
+  });
+
   it('reports progress after each cutout', async ({ server, subscriber }) => {
     const itemIds = [await createTop(subscriber), await createTop(subscriber)];
     await server.runJobs();

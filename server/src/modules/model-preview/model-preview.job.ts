@@ -9,7 +9,7 @@ import { renderPhoto } from '../../imaging/render-photo.js';
 import type { WorkerServices } from '../../services.js';
 import { defineJobHandler, JobError } from '../ai-jobs/job-handler.js';
 import { items, type ItemRow } from '../items/item.table.js';
-import { findCutout, loadMask, loadOriginalPhoto } from '../items/jobs/item-photos.js';
+import { loadOrFindMask, loadOriginalPhoto } from '../items/jobs/item-photos.js';
 import { readImage, saveGeneratedImage } from '../media/media.service.js';
 import { modelPreviewRequestSchema } from './model-preview.schemas.js';
 
@@ -29,11 +29,12 @@ async function findAllItems(
 
 /** A cutout that is made here serves this preview only; the item keeps the photo that its owner chose. */
 async function loadCutout(services: WorkerServices, item: ItemRow): Promise<Buffer> {
-  if (item.isBackgroundRemoved && item.processedPhotoKey) {
+  // Until its jobs are done, the processed photo may predate the options and still be opaque.
+  if (item.isBackgroundRemoved && item.processedPhotoKey && item.processingState === 'done') {
     return (await readImage(services, item.userId, item.processedPhotoKey)).bytes;
   }
   const photo = await loadOriginalPhoto(services, item);
-  const mask = (await loadMask(services, item)) ?? (await findCutout(services, photo))?.mask;
+  const mask = await loadOrFindMask(services, item, photo);
   if (!mask) throw new JobError('no_garment_found', `photo of item ${item.id} has an empty mask`);
   return (await renderPhoto(photo, { mask })).bytes;
 }

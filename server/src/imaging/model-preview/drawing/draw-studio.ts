@@ -44,12 +44,12 @@ export async function createStudioLayer(): Promise<Layer> {
   return { rgba: new Uint8ClampedArray(studioPixels), bounds };
 }
 
-function placeOnFloor(texture: Texture): Bounds {
+function computeFloorBounds(texture: Texture): Bounds {
   const size = fitSpriteSize(texture, FLOOR_SHOES.width, FLOOR_SHOES.height);
   return centerBounds(size, FLOOR_SHOES.centerX, SOLE_ROW + 6 - size.height);
 }
 
-function placeInColumn(texture: Texture, index: number, pieceCount: number): Bounds {
+function computeColumnBounds(texture: Texture, index: number, pieceCount: number): Bounds {
   const cellHeight = Math.min(COLUMN.maxCellHeight, COLUMN.height / Math.ceil(pieceCount / 2));
   const size = fitSpriteSize(texture, COLUMN.width, cellHeight - COLUMN.gap);
   const centerX = FRAME_CENTER_X + (index % 2 === 0 ? 1 : -1) * COLUMN.centerOffset;
@@ -62,11 +62,14 @@ export function drawPiecesBeside(studio: Layer, pieces: Piece[]): void {
   const shoes = pieces.find(({ category }) => category === 'shoes');
   const others = pieces.filter((piece) => piece !== shoes);
   if (shoes)
-    drawLayerWithShadow(studio, createSpriteLayer(shoes.texture, placeOnFloor(shoes.texture)));
+    drawLayerWithShadow(
+      studio,
+      createSpriteLayer(shoes.texture, computeFloorBounds(shoes.texture)),
+    );
   others.forEach(({ texture }, index) => {
     drawLayerWithShadow(
       studio,
-      createSpriteLayer(texture, placeInColumn(texture, index, others.length)),
+      createSpriteLayer(texture, computeColumnBounds(texture, index, others.length)),
     );
   });
 }

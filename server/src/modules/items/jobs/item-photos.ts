@@ -49,6 +49,15 @@ export async function findCutout(
   }
 }
 
+/** Returns the stored mask or, without one, a new mask. Null when the photo shows no garment. */
+export async function loadOrFindMask(
+  services: WorkerServices,
+  item: ItemRow,
+  photo: Photo,
+): Promise<Mask | null> {
+  return (await loadMask(services, item)) ?? (await findCutout(services, photo))?.mask ?? null;
+}
+
 /** Renders and stores the photo that the options of `item` describe. */
 export async function renderProcessedPhoto(
   services: WorkerServices,
