@@ -4,6 +4,7 @@ export interface Credit {
   url: string;
 }
 
+/** Keep in step with docs/credits.md, which has the details. */
 export const CREDIT_SECTIONS: { title: string; credits: Credit[] }[] = [
   {
     title: 'Weather and places',
@@ -42,7 +43,7 @@ export const CREDIT_SECTIONS: { title: string; credits: Credit[] }[] = [
       {
         title: 'Clothing dataset',
         description:
-          'Photos of garments, collected by Alexey Grigorev and labelled by its contributors, under CC0.',
+          'Photos that taught Pleat to recognize, cut out and enhance garments, collected by Alexey Grigorev and labelled by its contributors, under CC0.',
         url: 'https://github.com/alexeygrigorev/clothing-dataset',
       },
       {
@@ -50,6 +51,12 @@ export const CREDIT_SECTIONS: { title: string; credits: Credit[] }[] = [
         description:
           "Outfits by Polyvore's users that taught Pleat what goes together, published by Xin Wang and colleagues under the MIT license.",
         url: 'https://github.com/WangXin93/fashion_compatibility_mcn',
+      },
+      {
+        title: 'pythermalcomfort',
+        description:
+          'How warm each kind of garment is, by Federico Tartarini, under the MIT license.',
+        url: 'https://github.com/CenterForTheBuiltEnvironment/pythermalcomfort',
       },
       {
         title: 'MakeHuman',
