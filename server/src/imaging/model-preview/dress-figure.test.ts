@@ -1,61 +1,9 @@
 import { describe, expect, it } from 'vitest';
-import { drawFlatGarment, FLAT_OUTLINES, type Outline } from '../../../test/flat-garments.js';
-import {
-  MODEL_FIGURES,
-  type Category,
-  type GarmentType,
-  type ModelFigure,
-} from '../../wardrobe/vocabulary.js';
-import { dressFigure } from './dress-figure.js';
+import { BLUE, createPiece, GREEN, renderFigure } from '../../../test/dressed-figure.js';
+import { FLAT_OUTLINES } from '../../../test/flat-garments.js';
+import { MODEL_FIGURES } from '../../wardrobe/vocabulary.js';
 import { BODY_PART, FRAME_CENTER_X, FRAME_WIDTH } from './figures.js';
-import { decodeTexture } from './garment/texture.js';
 import { listRange } from './geometry.js';
-import { loadMannequin } from './mannequin.js';
-import type { Piece } from './piece.js';
-
-const BLUE = '#2040d0';
-const GREEN = '#20b030';
-
-interface PieceOptions {
-  garmentType?: GarmentType | null;
-  color?: string;
-  rotationDegrees?: number;
-  details?: string;
-}
-
-async function createPiece(
-  category: Category,
-  outline: Outline,
-  { garmentType = null, color = BLUE, ...options }: PieceOptions = {},
-): Promise<Piece> {
-  const texture = await decodeTexture(await drawFlatGarment(outline, { color, ...options }));
-  return { category, garmentType, texture };
-}
-
-async function renderFigure(pieces: Piece[], figure: ModelFigure = 'feminineMedium') {
-  const mannequin = await loadMannequin(figure);
-  const { layer, wornPieces } = dressFigure(mannequin, 'sand', pieces);
-
-  /** Names what the pixel shows, `offset` columns from the figure's axis. */
-  function getSurface(offset: number, row: number) {
-    const index = (Math.round(row) * FRAME_WIDTH + FRAME_CENTER_X + Math.round(offset)) * 4;
-    const [red, green, blue, alpha] = layer.rgba.subarray(index, index + 4);
-    if (alpha < 128) return 'backdrop';
-    if (blue > 1.5 * red) return 'blue';
-    if (green > 1.5 * red) return 'green';
-    return red > 1.25 * blue ? 'skin' : 'baseLayer';
-  }
-
-  const { arm, trunk } = mannequin;
-  return {
-    ...mannequin.landmarks,
-    mannequin,
-    wornPieces,
-    getSurface,
-    getArmSurface: (row: number) => getSurface((arm.inner[row] + arm.outer[row]) / 2, row),
-    getLegSurface: (row: number) => getSurface((trunk.inner[row] + trunk.outer[row]) / 2, row),
-  };
-}
 
 describe('coverage', () => {
   it.each(MODEL_FIGURES)(
