@@ -1,7 +1,7 @@
 import 'react-native-gesture-handler/jestSetup';
 import { notifyManager } from '@tanstack/react-query';
 import { act, configure } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
+import { Dimensions, NativeModules } from 'react-native';
 
 // Each library's own Jest mock replaces its native module.
 jest.mock('react-native-worklets', () =>
@@ -19,6 +19,16 @@ jest.mock('react-native/Libraries/Modal/Modal', () => ({
   __esModule: true,
   default: jest.requireActual('./fakes/FakeModal').FakeModal,
 }));
+
+// The date picker requires these native modules when it is imported under the Android preset.
+for (const name of [
+  'RNCDatePicker',
+  'RNCTimePicker',
+  'RNCMaterialDatePicker',
+  'RNCMaterialTimePicker',
+]) {
+  NativeModules[name] = {};
+}
 
 // Jest has no layout, so FlashList needs fixed measurements to render its rows.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({

@@ -29,7 +29,6 @@ export function TabBar({
       ];
 
   function selectTab({ key, name }: (typeof state.routes)[number]): void {
-    // `useScrollToTop` listens for this event.
     const event = navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
     if (!event.defaultPrevented) navigation.navigate(name);
   }

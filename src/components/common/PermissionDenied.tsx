@@ -21,11 +21,6 @@ const EXPLANATIONS = {
     title: 'Photo access is off',
     message: 'Allow Pleat to use your photos in Settings to add them from your library.',
   },
-  location: {
-    variant: 'location',
-    title: 'Location access is off',
-    message: 'Allow Pleat to use your location in Settings to see the weather where you are.',
-  },
 } as const;
 
 export function PermissionDenied({ permission, alternative }: Props): ReactElement {

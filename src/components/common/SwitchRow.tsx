@@ -54,6 +54,7 @@ export function SwitchRow({
         )}
       </View>
       <Switch
+        accessible
         // The native switch ignores `aria-label`.
         accessibilityLabel={label}
         value={value}

@@ -80,13 +80,6 @@ export const ILLUSTRATION_VARIANTS = {
     { path: createShirtPath(100, 75, 0.72), fill: 'paper' },
     { path: createCirclePath(143, 65, 3), fill: 'ink' },
   ],
-  location: [
-    { path: 'M52 84l32 8l32-8l32 8l12 46l-40-10l-40 10l-40-10Z', fill: 'paper' },
-    { path: 'M84 92l-4 46M116 84l4 44' },
-    { path: 'M100 110C84 90 72 74 72 54a28 28 0 0 1 56 0c0 20-12 36-28 56Z', fill: 'accent' },
-    { path: `${createCirclePath(100, 54, 10)} ${createCirclePath(156, 42, 8)}`, fill: 'paper' },
-    { path: 'M156 25v3M156 56v3M139 42h3M170 42h3M144 30l2 2M166 52l2 2M168 30l-2 2M146 52l-2 2' },
-  ],
   suggestions: [
     { path: 'M80 78h40l18 58q-38 12-76 0Z', fill: 'accent' },
     { path: 'M88 90l-11 49M96 90l-4 51M104 90l4 51M112 90l11 49' },
