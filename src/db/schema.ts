@@ -60,8 +60,15 @@ export const items = sqliteTable(
     searchText: text().notNull(),
   },
   (table) => [
-    index('items_created_at').on(table.createdAt, table.id),
-    index('items_category').on(table.category, table.createdAt, table.id),
+    // Both end with the searched columns, so that a search reads an index and not the wide rows.
+    index('items_created_at').on(table.createdAt, table.id, table.searchText, table.brandId),
+    index('items_category').on(
+      table.category,
+      table.createdAt,
+      table.id,
+      table.searchText,
+      table.brandId,
+    ),
     index('items_processing_state').on(table.processingState),
   ],
 );

@@ -45,21 +45,20 @@ const MAIN_CURRENCY_BANDS = ['under25', 'from25', 'from100', 'from250'] as const
 /** Prices have at most three decimals, so their sum in thousandths is an exact integer. */
 const PRICE_SCALE = 1000;
 
-function countByKey<Key>(
-  items: readonly InsightItem[],
+function countByKey<Value, Key>(
+  values: readonly Value[],
   keys: readonly Key[],
-  hasKey: (item: InsightItem, key: Key) => boolean,
+  hasKey: (value: Value, key: Key) => boolean,
 ): Segment<Key>[] {
-  return keys.map((key) => ({ key, count: items.filter((item) => hasKey(item, key)).length }));
+  return keys.map((key) => ({ key, count: values.filter((value) => hasKey(value, key)).length }));
 }
 
 function sortByCount<Key>(segments: Segment<Key>[]): Segment<Key>[] {
   return segments.filter(({ count }) => count > 0).sort((a, b) => b.count - a.count);
 }
 
-function isInPriceBand({ price }: InsightItem, band: keyof typeof PRICE_BAND_RANGES): boolean {
+function isInPriceBand(amount: number, band: keyof typeof PRICE_BAND_RANGES): boolean {
   const { min, max } = PRICE_BAND_RANGES[band];
-  const amount = Number(price);
   return amount >= min && amount < max;
 }
 
@@ -91,10 +90,8 @@ export function computeInsights(
   const pricedItems = items.filter(({ price }) => price !== null);
   const valuedItems = pricedItems.filter(({ currency }) => currency === mainCurrency);
   const otherCurrencyCount = pricedItems.length - valuedItems.length;
-  const scaledTotal = valuedItems.reduce(
-    (sum, { price }) => sum + Math.round(Number(price) * PRICE_SCALE),
-    0,
-  );
+  const amounts = valuedItems.map(({ price }) => price).map(Number);
+  const scaledTotal = amounts.reduce((sum, amount) => sum + Math.round(amount * PRICE_SCALE), 0);
   const firstRecentDate = addCalendarDays(today, 1 - RECENT_WEAR_DAY_COUNT);
 
   return {
@@ -115,7 +112,7 @@ export function computeInsights(
       ({ seasons }, key) => seasons.length === 0 || seasons.includes(key),
     ),
     priceBands: [
-      ...countByKey(valuedItems, MAIN_CURRENCY_BANDS, isInPriceBand),
+      ...countByKey(amounts, MAIN_CURRENCY_BANDS, isInPriceBand),
       ...sortByCount([{ key: 'otherCurrency' as const, count: otherCurrencyCount }]),
     ],
     wearCountRanking: rankByWearCount(items),
