@@ -1,9 +1,4 @@
-import {
-  focusManager,
-  QueryClient,
-  QueryClientProvider,
-  type QueryFilters,
-} from '@tanstack/react-query';
+import { focusManager, QueryClient, QueryClientProvider, type Query } from '@tanstack/react-query';
 import {
   createContext,
   useContext,
@@ -32,15 +27,22 @@ function createQueryClient(): QueryClient {
   });
 }
 
+/** Cancelling an active read would starve it under continuous writes, so it is repeated afterwards. */
+async function invalidateAfterActiveRead(queryClient: QueryClient, query: Query): Promise<void> {
+  if (query.state.fetchStatus === 'fetching') await Promise.allSettled([query.promise]);
+  await queryClient.invalidateQueries(
+    { predicate: (candidate) => candidate === query },
+    { cancelRefetch: false },
+  );
+}
+
 function invalidateTables(queryClient: QueryClient, writtenTableNames: ReadonlySet<string>): void {
-  const filters: QueryFilters = {
+  const queries = queryClient.getQueryCache().findAll({
     predicate: ({ meta }) =>
       Array.isArray(meta?.tableNames) &&
       meta.tableNames.some((name) => writtenTableNames.has(name)),
-  };
-  // Invalidation alone does not restart a first read, whose outdated result would then count as fresh.
-  void queryClient.cancelQueries(filters);
-  void queryClient.invalidateQueries(filters);
+  });
+  for (const query of queries) void invalidateAfterActiveRead(queryClient, query);
 }
 
 /** Give it the user id as `key`, so that no cached query outlives its account. */

@@ -31,3 +31,18 @@ it('reads again when a table is written during the first read', async () => {
 
   expect(await screen.findByText('Count 1')).toBeOnTheScreen();
 });
+
+it('returns the result of a read that a write has overtaken while the next read runs', async () => {
+  const readFinishers: ((result: string) => void)[] = [];
+  function ReadResult() {
+    const read = () => new Promise<string>((resolve) => readFinishers.push(resolve));
+    return <Text>{useLocalQuery({ key: ['readResult'], tables: [collections], read })}</Text>;
+  }
+  const { account } = await renderComponent(<ReadResult />);
+  await waitFor(() => expect(readFinishers).toHaveLength(1));
+
+  await act(() => account.mutate(buildCollectionCreate()));
+  readFinishers[0]('First result');
+
+  expect(await screen.findByText('First result')).toBeOnTheScreen();
+});
