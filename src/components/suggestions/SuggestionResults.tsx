@@ -7,6 +7,7 @@ import { GUTTER, sizes, spacing } from '../../styles/layout';
 import { Text } from '../common/Text';
 import { SeedToggleList } from './SeedToggleList';
 import { SuggestionCarousel } from './SuggestionCarousel';
+import { SuggestionSkeleton } from './SuggestionSkeleton';
 import { selectItems } from './SuggestionDrawing';
 import type { CarouselLayout } from './useCarouselLayout';
 import type { SuggestionForm } from './useSuggestionForm';
@@ -22,9 +23,10 @@ interface Props {
 }
 
 export function SuggestionResults({ form, ...carouselProps }: Props): ReactElement {
-  const { suggestions, selectedIndex } = carouselProps;
-  const items = useItemsByIds([...new Set(suggestions.flatMap(({ itemIds }) => itemIds))]) ?? [];
+  const { suggestions, selectedIndex, layout } = carouselProps;
+  const items = useItemsByIds([...new Set(suggestions.flatMap(({ itemIds }) => itemIds))]);
   const selected = suggestions[selectedIndex];
+  if (!items) return <SuggestionSkeleton cardWidth={layout.cardWidth} />;
 
   return (
     <ScrollView contentContainerStyle={styles.content}>
