@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -37,7 +38,10 @@ export function MonthSwiper({ onSwipe, children }: Props): ReactElement {
 
   return (
     <GestureDetector gesture={swipeGesture} touchAction="pan-y">
-      <Animated.View style={slideStyle}>{children}</Animated.View>
+      {/* This view stays in position, so it receives a swipe during the previous one's slide. */}
+      <View collapsable={false}>
+        <Animated.View style={slideStyle}>{children}</Animated.View>
+      </View>
     </GestureDetector>
   );
 }
