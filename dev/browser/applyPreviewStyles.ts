@@ -3,6 +3,8 @@ const PREVIEW_RULES = [
   'div:has(+ input[role="switch"]) { background-color: white !important; }',
   // A covered screen keeps its layout on a phone. Without one, its lists lose their scroll position.
   '[aria-hidden="true"][style*="display: none"] { display: flex !important; visibility: hidden; }',
+  // On iOS a closing modal blocks touches until it has faded out. react-native-web lets them through.
+  '[aria-modal="true"] { pointer-events: auto; }',
 ];
 
 export function applyPreviewStyles(): void {
