@@ -14,15 +14,28 @@ const MODEL_CHOICE: LocalValue<ModelChoice> = {
   defaultValue: { figure: 'feminineMedium', tone: 'caramel' },
 };
 
+interface FinishedPreview {
+  result: ModelPreviewResult;
+  itemIds: string[];
+}
+
 export type PreviewStatus =
   | { name: 'idle' }
   | { name: 'working'; progress: number; hasStarted: boolean }
   | { name: 'failed'; errorCode: string | null }
-  | { name: 'done'; result: ModelPreviewResult; itemIds: string[] };
+  | { name: 'done'; preview: FinishedPreview };
+
+export interface ModelPreview {
+  /** The state of the latest job. */
+  status: PreviewStatus;
+  /** The latest result, which a failed job does not replace. Null while a job runs. */
+  preview: FinishedPreview | null;
+  generate: () => void;
+}
 
 function getStatus(job: LocalAiJob | null | undefined): PreviewStatus {
   if (job?.request.kind === 'modelPreview' && job.result?.type === 'modelPreview')
-    return { name: 'done', result: job.result, itemIds: job.request.itemIds };
+    return { name: 'done', preview: { result: job.result, itemIds: job.request.itemIds } };
   if (job && hasJobFailed(job)) return { name: 'failed', errorCode: job.error };
   return { name: 'working', progress: job?.progress ?? 0, hasStarted: job?.state === 'running' };
 }
@@ -34,22 +47,24 @@ export function useModelChoice(): [ModelChoice | undefined, (choice: ModelChoice
 }
 
 /** Requests a preview of `itemIds` and follows its job. */
-export function useModelPreview(
-  itemIds: string[],
-  choice: ModelChoice,
-): { status: PreviewStatus; generate: () => void } {
+export function useModelPreview(itemIds: string[], choice: ModelChoice): ModelPreview {
   const account = useAccount();
   const gate = usePlanGate();
   const [jobId, setJobId] = useState<string | null>(null);
+  const [previousPreview, setPreviousPreview] = useState<FinishedPreview | null>(null);
   const job = useAiJob(jobId);
+  const status: PreviewStatus = jobId === null ? { name: 'idle' } : getStatus(job);
+  const latestPreview = status.name === 'done' ? status.preview : previousPreview;
 
   const generate = useAction(async () => {
     if (!(await gate.requireAiJob('modelPreview'))) return;
+    setPreviousPreview(latestPreview);
     setJobId(await account.requestAiJob({ kind: 'modelPreview', itemIds, ...choice }));
   });
 
   return {
-    status: jobId === null ? { name: 'idle' } : getStatus(job),
+    status,
+    preview: status.name === 'working' ? null : latestPreview,
     generate: () => generate.run(),
   };
 }

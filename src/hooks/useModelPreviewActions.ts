@@ -6,7 +6,7 @@ import { useShowToast } from '../contexts/ToastContext';
 import type { ModelPreviewFields } from '../domain/outfitDraft';
 import { useAction } from './useAction';
 import { useDiscardGuard } from './useDiscardGuard';
-import type { PreviewStatus } from './useModelPreview';
+import type { ModelPreview } from './useModelPreview';
 import { usePlanGate } from './usePlanGate';
 
 const SHARED_IMAGE_EDGE_PX = 1440;
@@ -28,12 +28,15 @@ export function useSharePreview(): (mediaKey: string) => void {
  * the editor's draft, and closes the screen. A running or unsaved preview has cost an AI job, so
  * leaving needs a confirmation.
  */
-export function useSavePreview(status: PreviewStatus, outfitId: string | undefined): () => void {
+export function useSavePreview(
+  { status, preview }: ModelPreview,
+  outfitId: string | undefined,
+): () => void {
   const account = useAccount();
   const navigation = useNavigation();
   const showToast = useShowToast();
   const gate = usePlanGate();
-  const { allowLeaving } = useDiscardGuard(status.name === 'working' || status.name === 'done');
+  const { allowLeaving } = useDiscardGuard(status.name === 'working' || preview !== null);
 
   function returnToEditor(modelPreview: ModelPreviewFields): void {
     allowLeaving();
@@ -50,13 +53,13 @@ export function useSavePreview(status: PreviewStatus, outfitId: string | undefin
   }
 
   const save = useAction(async () => {
-    if (status.name !== 'done') return;
-    const preview = {
-      modelPreviewKey: status.result.mediaKey,
-      modelPreviewItemIds: status.itemIds,
+    if (!preview) return;
+    const fields = {
+      modelPreviewKey: preview.result.mediaKey,
+      modelPreviewItemIds: preview.itemIds,
     };
-    if (outfitId === undefined) returnToEditor(preview);
-    else await updateOutfit(outfitId, preview);
+    if (outfitId === undefined) returnToEditor(fields);
+    else await updateOutfit(outfitId, fields);
   });
   return () => save.run();
 }

@@ -43,14 +43,15 @@ export function ModelPreviewPage({
   onChangeChoice,
 }: Props): ReactElement {
   const itemIds = items.map(({ id }) => id);
-  const { status, generate } = useModelPreview(itemIds, choice);
+  const modelPreview = useModelPreview(itemIds, choice);
+  const { status, preview, generate } = modelPreview;
   const { isOffline } = useConnectionStatus();
   const blocker = findBlocker(plan, isOffline);
   const modelSheet = useSheet();
-  const mediaKey = status.name === 'done' ? status.result.mediaKey : null;
+  const mediaKey = preview?.result.mediaKey ?? null;
   const choiceLabel = `${FIGURE_OPTIONS[choice.figure].label} · ${TONE_LABELS[choice.tone]}`;
   const sharePreview = useSharePreview();
-  const savePreview = useSavePreview(status, outfitId);
+  const savePreview = useSavePreview(modelPreview, outfitId);
 
   function renderFooter(): ReactElement {
     if (mediaKey !== null)
@@ -90,9 +91,9 @@ export function ModelPreviewPage({
           />
           <RemainingJobCount />
         </View>
-        <PreviewStage choice={choice} items={items} status={status} />
+        <PreviewStage choice={choice} items={items} status={status} mediaKey={mediaKey} />
         <View style={styles.column}>
-          <PreviewNotice status={status} blocker={blocker} isOffline={isOffline} />
+          <PreviewNotice modelPreview={modelPreview} blocker={blocker} isOffline={isOffline} />
           <Text variant="caption" color="foregroundMuted" align="center">
             A preview shows the look, not the size.
           </Text>

@@ -2,14 +2,14 @@ import type { ReactElement } from 'react';
 
 import { getMessageForCode } from '../../api/errorMessages';
 import { formatCount } from '../../domain/text';
-import type { PreviewStatus } from '../../hooks/useModelPreview';
+import type { ModelPreview } from '../../hooks/useModelPreview';
 import { Banner } from '../common/Banner';
 import { QuotaBanner } from '../paywall/QuotaBanner';
 
 export type PreviewBlocker = 'locked' | 'quota' | 'offline';
 
 interface Props {
-  status: PreviewStatus;
+  modelPreview: ModelPreview;
   blocker: PreviewBlocker | null;
   isOffline: boolean;
 }
@@ -23,10 +23,11 @@ const FAILURE_MESSAGES: Partial<Record<string, string>> = {
   processing_failed: "We couldn't make this preview. It didn't count towards your limit.",
 };
 
-/** The highest-priority notice for `status` and `blocker`, if any. */
-export function PreviewNotice({ status, blocker, isOffline }: Props): ReactElement | null {
+/** The highest-priority notice for `modelPreview` and `blocker`, if any. */
+export function PreviewNotice({ modelPreview, blocker, isOffline }: Props): ReactElement | null {
+  const { status, preview, generate } = modelPreview;
   if (status.name === 'done') {
-    const besideCount = status.result.besideItemIds.length;
+    const besideCount = status.preview.result.besideItemIds.length;
     if (besideCount === 0) return null;
     const pieces = `${formatCount(besideCount, 'piece')} ${besideCount === 1 ? 'is' : 'are'}`;
     return (
@@ -58,5 +59,12 @@ export function PreviewNotice({ status, blocker, isOffline }: Props): ReactEleme
     return <Banner icon="cloud-off-outline" message="You're offline. Connect to make a preview." />;
   if (status.name === 'idle') return null;
   const message = FAILURE_MESSAGES[status.errorCode ?? ''] ?? getMessageForCode(status.errorCode);
-  return <Banner tone="danger" message={message} />;
+  if (!preview) return <Banner tone="danger" message={message} />;
+  return (
+    <Banner
+      tone="danger"
+      message={`${message} This is your earlier preview.`}
+      action={{ label: 'Retry', onPress: generate }}
+    />
+  );
 }

@@ -16,6 +16,8 @@ interface Props {
   choice: ModelChoice;
   items: ItemView[];
   status: PreviewStatus;
+  /** The finished preview, if there is one to show. */
+  mediaKey: string | null;
 }
 
 const MAX_PIECES_PER_SIDE = 4;
@@ -23,7 +25,7 @@ const MAX_PIECES_PER_SIDE = 4;
 const MIN_HEIGHT = 260;
 
 /** The largest 3:4 picture that fits: the mannequin between the pieces, then the result. */
-export function PreviewStage({ choice, items, status }: Props): ReactElement {
+export function PreviewStage({ choice, items, status, mediaKey }: Props): ReactElement {
   const styles = useStyles();
   const [space, setSpace] = useState({ width: 0, height: 0 });
 
@@ -51,9 +53,9 @@ export function PreviewStage({ choice, items, status }: Props): ReactElement {
             pieceCount={items.length}
           />
         )}
-        {status.name === 'done' && (
+        {mediaKey !== null && (
           <MediaImage
-            mediaKey={status.result.mediaKey}
+            mediaKey={mediaKey}
             size="full"
             contentFit="cover"
             accessibilityLabel="Your outfit on the model"

@@ -36,8 +36,12 @@ async function renderPreview(entitlement = buildSubscription()) {
 const listUnsentJobs = (account: Account) => listAiJobs(account.database.reader, ['unsent']);
 
 /** Requests a preview and stores `update` as the sync engine does when the server answers. */
-async function runJob(account: Account, update: Partial<LocalAiJob>) {
-  await pressButton('Dress the model');
+async function runJob(
+  account: Account,
+  update: Partial<LocalAiJob>,
+  buttonName = 'Dress the model',
+) {
+  await pressButton(buttonName);
   await screen.findByText('Getting your pieces ready');
   const [{ id }] = await listUnsentJobs(account);
   await act(() => account.database.write((transaction) => updateAiJob(transaction, id, update)));
@@ -145,6 +149,21 @@ describe('ModelPreviewScreen', () => {
 
     await screen.findByText('Getting your pieces ready');
     expect(await listUnsentJobs(account)).toHaveLength(1);
+  });
+
+  it('saves the earlier preview after Generate again has failed', async () => {
+    const { account } = await renderPreview();
+    await finishJob(account);
+    await pressButton(/^Choose a model/);
+    await runJob(account, { state: 'failed', error: 'processing_failed' }, 'Generate again');
+    await screen.findByText(/This is your earlier preview/);
+
+    await pressButton('Save to outfit');
+
+    await screen.findByText('Preview saved');
+    expect(await listOutboxMutations(account)).toMatchObject([
+      { args: { modelPreviewKey: MEDIA_KEY } },
+    ]);
   });
 
   it('explains pieces that are beside the figure', async () => {
