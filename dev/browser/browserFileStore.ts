@@ -39,6 +39,10 @@ export const browserFileStore: FileStore = {
     objectUrls.delete(path);
   },
 
+  async copyUri(uri, path) {
+    await browserFileStore.write(path, await browserFileStore.readUri(uri));
+  },
+
   async getUploadPart(path) {
     const blob = await readBlob(path);
     if (!blob) throw new Error(`File ${path} does not exist`);

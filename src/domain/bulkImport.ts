@@ -22,6 +22,7 @@ export type ImportFields = Pick<Item, 'name' | 'category' | 'defaultFields'>;
 /** A queued photo with the fields of the item to create from it. */
 export interface ImportEntry {
   itemId: string;
+  /** The picker's temporary file. It is read only when the photo has no staged copy. */
   uri: string;
   fields: ImportFields & Pick<Item, 'currency'>;
   jobKinds: PhotoJobKind[];

@@ -3,7 +3,12 @@ import { useEffect, useEffectEvent } from 'react';
 import { useAccount } from '../contexts/AccountContext';
 import { useServices } from '../contexts/ServicesContext';
 import type { ImportEntry } from '../domain/bulkImport';
-import { IMPORT_QUEUE, importEntry, type ImportQueue } from '../sync/importQueue';
+import {
+  deleteOrphanedPhotos,
+  IMPORT_QUEUE,
+  importEntry,
+  type ImportQueue,
+} from '../sync/importQueue';
 import { useAction } from './useAction';
 import { useLocalValue } from './useLocalValue';
 
@@ -19,6 +24,10 @@ export function useImportQueue(): ImportQueue | undefined {
   useEffect(() => {
     if (nextEntry) startImport(nextEntry);
   }, [nextEntry]);
+
+  const deleteOrphans = useAction(() => deleteOrphanedPhotos(account));
+  const deleteOrphansAtLaunch = useEffectEvent(() => deleteOrphans.run());
+  useEffect(() => deleteOrphansAtLaunch(), []);
 
   return queue;
 }

@@ -6,6 +6,8 @@ export interface FileStore {
   readUri(uri: string): Promise<Uint8Array<ArrayBuffer>>;
   /** Creates parent directories. A failed write leaves no file at `path`. */
   write(path: string, bytes: Uint8Array<ArrayBuffer>): Promise<void>;
+  /** Like `write`, for a file that `readUri` can read, without loading it into memory. */
+  copyUri(uri: string, path: string): Promise<void>;
   /** Returns `path` as a part that `FormData.append` accepts on this platform. */
   getUploadPart(path: string): Promise<Blob>;
   /** Returns the file names in `directory`, or an empty array when it does not exist. */

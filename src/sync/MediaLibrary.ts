@@ -3,6 +3,7 @@ import type { MediaSize } from '../domain/entities';
 import type { DisplayedPhoto } from '../domain/itemPhoto';
 import type { PhotoEdits } from '../services/PhotoProcessor';
 import type { Services } from '../services/Services';
+import { StagedPhotos } from './StagedPhotos';
 
 const PHOTO_EDGE_PX = 1600;
 const THUMBNAIL_EDGE_PX = 400;
@@ -15,13 +16,16 @@ type MediaServices = Pick<Services, 'fileStore' | 'photoProcessor' | 'cryptograp
 
 /** One account's images on this device, addressed by media key. */
 export class MediaLibrary {
+  readonly stagedPhotos: StagedPhotos;
   private readonly activeDownloads = new Map<string, Promise<void>>();
 
   constructor(
     private readonly services: MediaServices,
     private readonly api: ApiClient,
     private readonly directory: string,
-  ) {}
+  ) {
+    this.stagedPhotos = new StagedPhotos(services.fileStore, `${directory}/staged`);
+  }
 
   /** Compresses the image at `uri` and stores it. It is uploaded once a mutation names its key. */
   async importPhoto(uri: string, edits?: PhotoEdits): Promise<DisplayedPhoto> {

@@ -6,10 +6,15 @@ import type { Clock } from '../services/Clock';
 import type { Account } from './Account';
 import { createItem } from './itemEdits';
 
+interface ImportFailure {
+  entry: ImportEntry;
+  message: string;
+}
+
 export interface ImportQueue {
   pending: ImportEntry[];
   savedCount: number;
-  failures: { entry: ImportEntry; message: string }[];
+  failures: ImportFailure[];
 }
 
 const EMPTY_QUEUE: ImportQueue = { pending: [], savedCount: 0, failures: [] };
@@ -30,11 +35,23 @@ function writeQueue(account: Account, update: (queue: ImportQueue) => ImportQueu
   );
 }
 
-/** Joins a running import, and replaces the result of a finished one. */
-export function enqueueImport(account: Account, entries: ImportEntry[]): Promise<void> {
-  return writeQueue(account, (queue) => ({
-    ...(queue.pending.length > 0 ? queue : EMPTY_QUEUE),
-    pending: [...queue.pending, ...entries],
+/** Stages each photo, then queues it. The entries join an import that runs or has failures. */
+export async function enqueueImport(account: Account, entries: ImportEntry[]): Promise<void> {
+  const stagedEntries: ImportEntry[] = [];
+  const stagingFailures: ImportFailure[] = [];
+  for (const entry of entries) {
+    try {
+      await account.media.stagedPhotos.add(entry.itemId, entry.uri);
+      stagedEntries.push(entry);
+    } catch (error) {
+      stagingFailures.push({ entry, message: getPhotoErrorMessage(error) });
+    }
+  }
+
+  await writeQueue(account, ({ pending, savedCount, failures }) => ({
+    pending: [...pending, ...stagedEntries],
+    savedCount: pending.length + failures.length > 0 ? savedCount : 0,
+    failures: [...failures, ...stagingFailures],
   }));
 }
 
@@ -46,8 +63,49 @@ export function retryFailedImports(account: Account): Promise<void> {
   }));
 }
 
-export function clearImportResult(account: Account): Promise<void> {
-  return writeQueue(account, ({ pending }) => ({ ...EMPTY_QUEUE, pending }));
+/** Gives up the failed photos. */
+export async function clearImportResult(account: Account): Promise<void> {
+  const { failures } = await readLocalValue(account.database.reader, IMPORT_QUEUE);
+  await writeQueue(account, ({ pending }) => ({ ...EMPTY_QUEUE, pending }));
+  await account.media.stagedPhotos.delete(failures.map(({ entry }) => entry.itemId));
+}
+
+/**
+ * Deletes the staged photos that a crash left without an entry. It must not run during
+ * `enqueueImport`, whose photos have no entry yet.
+ */
+export async function deleteOrphanedPhotos({ database, media }: Account): Promise<void> {
+  const stagedItemIds = await media.stagedPhotos.listItemIds();
+  const { pending, failures } = await readLocalValue(database.reader, IMPORT_QUEUE);
+  const queuedItemIds = [...pending, ...failures.map(({ entry }) => entry)].map(
+    ({ itemId }) => itemId,
+  );
+  await media.stagedPhotos.delete(stagedItemIds.filter((id) => !queuedItemIds.includes(id)));
+}
+
+function omitEntry(entries: ImportEntry[], { itemId }: ImportEntry): ImportEntry[] {
+  return entries.filter((entry) => entry.itemId !== itemId);
+}
+
+async function saveEntry(account: Account, clock: Clock, entry: ImportEntry): Promise<void> {
+  const { itemId, jobKinds } = entry;
+  const uri = (await account.media.stagedPhotos.findUri(itemId)) ?? entry.uri;
+  const photo = await account.media.importPhoto(uri);
+  const fields = {
+    ...createEmptyItemFields(entry.fields.currency),
+    ...entry.fields,
+    createdAt: clock.now().toISOString(),
+  };
+  await account.edit(async (edit) => {
+    const queue = await readLocalValue(edit.transaction, IMPORT_QUEUE);
+    if (!queue.pending.some((other) => other.itemId === itemId)) return;
+    await createItem(edit, { itemId, fields, photo, jobKinds });
+    await writeLocalValue(edit.transaction, IMPORT_QUEUE, {
+      ...queue,
+      pending: omitEntry(queue.pending, entry),
+      savedCount: queue.savedCount + 1,
+    });
+  });
 }
 
 /** Saves `entry` as an item or records its failure. Either way it leaves `pending`, once. */
@@ -56,33 +114,15 @@ export async function importEntry(
   clock: Clock,
   entry: ImportEntry,
 ): Promise<void> {
-  const { itemId, jobKinds } = entry;
-  const omitEntry = (queue: ImportQueue): ImportEntry[] =>
-    queue.pending.filter((other) => other.itemId !== itemId);
-
   try {
-    const photo = await account.media.importPhoto(entry.uri);
-    const fields = {
-      ...createEmptyItemFields(entry.fields.currency),
-      ...entry.fields,
-      createdAt: clock.now().toISOString(),
-    };
-    await account.edit(async (edit) => {
-      const queue = await readLocalValue(edit.transaction, IMPORT_QUEUE);
-      if (!queue.pending.some((other) => other.itemId === itemId)) return;
-      await createItem(edit, { itemId, fields, photo, jobKinds });
-      await writeLocalValue(edit.transaction, IMPORT_QUEUE, {
-        ...queue,
-        pending: omitEntry(queue),
-        savedCount: queue.savedCount + 1,
-      });
-    });
+    await saveEntry(account, clock, entry);
   } catch (error) {
     const failure = { entry, message: getPhotoErrorMessage(error) };
-    await writeQueue(account, (queue) => ({
+    return writeQueue(account, (queue) => ({
       ...queue,
-      pending: omitEntry(queue),
+      pending: omitEntry(queue.pending, entry),
       failures: [...queue.failures, failure],
     }));
   }
+  await account.media.stagedPhotos.delete([entry.itemId]);
 }

@@ -21,6 +21,10 @@ export class InMemoryFileStore implements FileStore {
     this.files.set(path, bytes);
   }
 
+  async copyUri(uri: string, path: string) {
+    await this.write(path, await this.readUri(uri));
+  }
+
   async getUploadPart(path: string) {
     return new Blob([await this.readUri(path)]);
   }

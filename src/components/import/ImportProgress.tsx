@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { useAccount } from '../../contexts/AccountContext';
@@ -17,11 +18,16 @@ interface Props {
 }
 
 const NAMED_FAILURE_COUNT = 3;
+const SUCCESS_DURATION_MS = 8000;
 
 function formatFailures({ savedCount, failures }: ImportQueue): string {
   const names = failures.slice(0, NAMED_FAILURE_COUNT).map(({ entry }) => entry.fields.name);
   if (failures.length > NAMED_FAILURE_COUNT) names.push('…');
   return `${savedCount} added, ${failures.length} failed (${names.join(', ')}). ${failures[0].message}`;
+}
+
+function hasSucceeded({ pending, savedCount, failures }: ImportQueue): boolean {
+  return savedCount > 0 && pending.length === 0 && failures.length === 0;
 }
 
 /** Runs the import and shows its progress and result. The Closet stays mounted behind every screen. */
@@ -31,6 +37,16 @@ export function ImportProgress({ style }: Props): ReactElement | null {
   const queue = useImportQueue();
   const retry = useAction(() => retryFailedImports(account));
   const dismiss = useAction(() => clearImportResult(account));
+  const isFocused = useIsFocused();
+  const isSuccessVisible = isFocused && queue !== undefined && hasSucceeded(queue);
+
+  const dismissSuccess = useEffectEvent(() => dismiss.run());
+  useEffect(() => {
+    if (!isSuccessVisible) return;
+    const timer = setTimeout(() => dismissSuccess(), SUCCESS_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [isSuccessVisible]);
+
   if (!queue) return null;
 
   const finishedCount = queue.savedCount + queue.failures.length;

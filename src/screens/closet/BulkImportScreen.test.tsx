@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { enterText, pressControl } from '../../../test/controls';
 import { createTestServices } from '../../../test/createTestServices';
@@ -20,7 +20,12 @@ function renderReview(photoCount: number, data?: AccountData, services = createT
 
 async function importWithUnreadablePhoto() {
   const services = createTestServices();
-  services.photoProcessor.unreadableUris.add(PHOTO_URIS[2]);
+  const { fileStore, photoProcessor } = services;
+  const encode = photoProcessor.encode.bind(photoProcessor);
+  // The content of a staged copy is the URI of its source, which decides whether it is readable.
+  photoProcessor.encode = async (uri, maxEdgePx) =>
+    encode(Buffer.from(await fileStore.readUri(uri)).toString(), maxEdgePx);
+  photoProcessor.unreadableUris.add(PHOTO_URIS[2]);
   const { account } = await renderReview(5, undefined, services);
   await pressControl('Import 5 items');
   await screen.findByText("4 added, 1 failed (Item 3). The photo couldn't be read.");
@@ -107,4 +112,29 @@ it('continues a stored import while another screen is open', async () => {
   expect(
     await screen.findByText('1 item added', { includeHiddenElements: true }),
   ).toBeOnTheScreen();
+});
+
+describe('result banner', () => {
+  beforeEach(() => jest.useFakeTimers({ advanceTimers: true }));
+  afterEach(() => jest.useRealTimers());
+
+  const advanceOneMinute = () => act(() => jest.advanceTimersByTimeAsync(60_000));
+
+  it('hides after a successful import', async () => {
+    await renderReview(2);
+    await pressControl('Import 2 items');
+    await screen.findByText('2 items added');
+
+    await advanceOneMinute();
+
+    await waitFor(() => expect(screen.queryByText('2 items added')).toBeNull());
+  });
+
+  it('stays after an import with a failure', async () => {
+    await importWithUnreadablePhoto();
+
+    await advanceOneMinute();
+
+    expect(screen.getByText(/1 failed/)).toBeOnTheScreen();
+  });
 });

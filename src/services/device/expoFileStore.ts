@@ -3,6 +3,13 @@ import { Directory, File, Paths } from 'expo-file-system';
 
 import type { FileStore } from '../FileStore';
 
+/** Moving a complete file keeps an interrupted write from leaving a partial one at `path`. */
+async function moveToDocuments(temporaryFile: File, path: string): Promise<void> {
+  const file = new File(Paths.document, path);
+  file.parentDirectory.create({ intermediates: true, idempotent: true });
+  await temporaryFile.move(file, { overwrite: true });
+}
+
 export const expoFileStore: FileStore = {
   async getUri(path) {
     const file = new File(Paths.document, path);
@@ -14,14 +21,16 @@ export const expoFileStore: FileStore = {
   },
 
   async write(path, bytes) {
-    const file = new File(Paths.document, path);
-    file.parentDirectory.create({ intermediates: true, idempotent: true });
-
-    // Moving a complete file keeps an interrupted write from leaving a partial one at `path`.
     const temporaryFile = new File(Paths.cache, randomUUID());
     temporaryFile.create();
     temporaryFile.write(bytes);
-    await temporaryFile.move(file, { overwrite: true });
+    await moveToDocuments(temporaryFile, path);
+  },
+
+  async copyUri(uri, path) {
+    const temporaryFile = new File(Paths.cache, randomUUID());
+    await new File(uri).copy(temporaryFile);
+    await moveToDocuments(temporaryFile, path);
   },
 
   async getUploadPart(path) {
