@@ -46,7 +46,7 @@ export function useOutfitActions(outfit: OutfitView): OutfitActions {
   });
 
   const plan = useAction(async (date: string) => {
-    if (!(await assignOutfit(date, outfit.id))) return;
+    if (!(await assignOutfit({ date, outfitId: outfit.id }))) return;
     showToast({
       message: `Planned for ${formatCalendarDate(date, 'longWeekday', locale.languageTag)}`,
     });

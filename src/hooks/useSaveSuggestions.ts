@@ -1,10 +1,12 @@
 import { useAccount } from '../contexts/AccountContext';
 import { useServices } from '../contexts/ServicesContext';
+import type { Sql } from '../db/LocalDatabase';
 import { listCanvasItems, listOutfitViews } from '../db/outfitRepository';
 import { readPlannedOutfits } from '../db/suggestionRepository';
 import { createArrangedDraft, createSaveMutations } from '../domain/outfitDraft';
 import { createOutfitSeed, type SuggestionDay } from '../domain/suggestions';
 import type { Edit } from '../sync/Account';
+import { useAssignOutfit } from './useAssignOutfit';
 
 export interface SuggestedOutfit {
   day: SuggestionDay;
@@ -18,38 +20,55 @@ interface TripTarget {
 }
 
 interface SuggestionSaver {
-  /** Resolves to the id of the outfit. */
-  saveOutfit: (suggestion: SuggestedOutfit) => Promise<string>;
+  /** Saves the outfit and plans it. Resolves to false when the user keeps that date's outfit. */
+  planOutfit: (suggestion: SuggestedOutfit, date: string) => Promise<boolean>;
   /** Skips each day that has a plan by now, and resolves to the number of days that it planned. */
   savePlan: (suggestions: readonly SuggestedOutfit[], trip?: TripTarget) => Promise<number>;
+}
+
+/** A saved outfit of the same items is reused, so that a repeated outfit appears once in Outfits. */
+async function findSavedOutfitId(
+  sql: Sql,
+  { itemIds }: SuggestedOutfit,
+): Promise<string | undefined> {
+  const items = await listCanvasItems(sql, itemIds);
+  const similarOutfits = await listOutfitViews(sql, { itemId: itemIds[0] });
+  return similarOutfits.find(
+    (outfit) =>
+      outfit.items.length === items.length && outfit.items.every(({ id }) => itemIds.includes(id)),
+  )?.id;
 }
 
 export function useSaveSuggestions(): SuggestionSaver {
   const account = useAccount();
   const { clock } = useServices();
+  const assignOutfit = useAssignOutfit();
 
-  /** Reuses a saved outfit of the same items, so that a repeated outfit appears once in Outfits. */
-  async function findOrCreateOutfit(
+  async function createOutfit(
     edit: Edit,
+    outfitId: string,
     { day, itemIds }: SuggestedOutfit,
   ): Promise<string> {
     const items = await listCanvasItems(edit.transaction, itemIds);
-    const similarOutfits = await listOutfitViews(edit.transaction, { itemId: itemIds[0] });
-    const savedOutfit = similarOutfits.find(
-      (outfit) =>
-        outfit.items.length === items.length &&
-        outfit.items.every(({ id }) => itemIds.includes(id)),
-    );
-    if (savedOutfit) return savedOutfit.id;
-
-    const draft = createArrangedDraft(account.createId(), items, createOutfitSeed(day));
+    const draft = createArrangedDraft(outfitId, items, createOutfitSeed(day));
     const metadata = { canvasRevision: account.createId(), createdAt: clock.now().toISOString() };
     await edit.mutate(...createSaveMutations(draft, items, metadata));
-    return draft.outfitId;
+    return outfitId;
+  }
+
+  async function planOutfit(suggestion: SuggestedOutfit, date: string): Promise<boolean> {
+    const savedOutfitId = await findSavedOutfitId(account.database.reader, suggestion);
+    if (savedOutfitId) return assignOutfit({ date, outfitId: savedOutfitId });
+    const outfitId = account.createId();
+    return assignOutfit({
+      date,
+      outfitId,
+      createOutfit: (edit) => createOutfit(edit, outfitId, suggestion),
+    });
   }
 
   return {
-    saveOutfit: (suggestion) => account.edit((edit) => findOrCreateOutfit(edit, suggestion)),
+    planOutfit,
     savePlan: (suggestions, trip) =>
       account.edit(async (edit) => {
         const dates = suggestions.map(({ day }) => day.date);
@@ -57,7 +76,9 @@ export function useSaveSuggestions(): SuggestionSaver {
         const openSuggestions = suggestions.filter(({ day }) => !plannedOutfits[day.date]);
         const outfitIds = new Set(trip?.plannedOutfitIds);
         for (const suggestion of openSuggestions) {
-          const outfitId = await findOrCreateOutfit(edit, suggestion);
+          const outfitId =
+            (await findSavedOutfitId(edit.transaction, suggestion)) ??
+            (await createOutfit(edit, account.createId(), suggestion));
           await edit.mutate({
             type: 'planEntry.assign',
             rowId: suggestion.day.date,

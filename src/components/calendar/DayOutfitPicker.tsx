@@ -32,7 +32,7 @@ export function DayOutfitPicker({ controller, date, weather, onAssigned }: Props
   const outfits = useOutfits({}, controller.isOpen);
   const assignOutfit = useAssignOutfit();
   const pickOutfit = useAction(async (outfitId: string) => {
-    if (await assignOutfit(date, outfitId)) onAssigned();
+    if (await assignOutfit({ date, outfitId, isPlanVisible: true })) onAssigned();
   });
   const getCaption = (outfit: OutfitView): string | undefined =>
     weather && FIT_CAPTIONS[getWeatherFit(outfit, weather)];

@@ -2,14 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useAccount } from '../../contexts/AccountContext';
 import { useServices } from '../../contexts/ServicesContext';
 import { useShowToast } from '../../contexts/ToastContext';
-import { readPlannedOutfits } from '../../db/suggestionRepository';
 import { formatCalendarDate } from '../../domain/dates';
 import { createOutfitSeed, type Suggestion, type SuggestionDay } from '../../domain/suggestions';
 import { useAction } from '../../hooks/useAction';
-import { useAssignOutfit } from '../../hooks/useAssignOutfit';
 import { useSaveSuggestions } from '../../hooks/useSaveSuggestions';
 import { spacing } from '../../styles/layout';
 import { Button } from '../common/Button';
@@ -21,27 +18,16 @@ interface Props {
 
 export function SuggestionActions({ suggestion: { itemIds }, day }: Props): ReactElement {
   const navigation = useNavigation();
-  const { database } = useAccount();
-  const { dialogs, locale, datePicker: DatePicker } = useServices();
+  const { locale, datePicker: DatePicker } = useServices();
   const showToast = useShowToast();
-  const { saveOutfit } = useSaveSuggestions();
-  const assignOutfit = useAssignOutfit();
+  const { planOutfit } = useSaveSuggestions();
   const [isPickingDate, setIsPickingDate] = useState(false);
 
-  const planOutfit = useAction(async (date: string) => {
+  const plan = useAction(async (date: string) => {
     setIsPickingDate(false);
+    if (!(await planOutfit({ day, itemIds }, date))) return;
     const dateText = formatCalendarDate(date, 'longWeekday', locale.languageTag);
-    const plannedOutfit = (await readPlannedOutfits(database.reader, [date]))[date];
-    const isAllowed =
-      !plannedOutfit ||
-      (await dialogs.confirm({
-        title: 'Replace the planned outfit?',
-        message: `“${plannedOutfit.name}” is planned for ${dateText}.`,
-        confirmLabel: 'Replace',
-      }));
-    if (isAllowed && (await assignOutfit(date, await saveOutfit({ day, itemIds })))) {
-      showToast({ message: `Planned for ${dateText}` });
-    }
+    showToast({ message: `Planned for ${dateText}` });
   });
 
   return (
@@ -64,7 +50,7 @@ export function SuggestionActions({ suggestion: { itemIds }, day }: Props): Reac
           title="Plan for a day"
           initialDate={day.date}
           minimumDate={day.date}
-          onSelect={planOutfit.run}
+          onSelect={plan.run}
           onCancel={() => setIsPickingDate(false)}
         />
       )}

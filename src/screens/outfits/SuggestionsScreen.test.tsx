@@ -207,6 +207,35 @@ describe('SuggestionsScreen with results', () => {
     expect(await listOutboxMutations(account)).toEqual([]);
   });
 
+  async function planOverWornDay(shouldConfirm: boolean) {
+    const outfit = buildOutfit();
+    const services = createTestServices();
+    services.dialogs.shouldConfirm = shouldConfirm;
+    const planEntry = { date: '2027-03-12', outfitId: outfit.id };
+    const wearDays = [{ ...planEntry, itemIds: [dress.id] }];
+    const data = { outfits: [outfit], planEntries: [planEntry], wearDays };
+    const { account } = await renderResults(data, services);
+    await pressButton('Plan for a day');
+    await act(async () => fireEvent.changeText(screen.getByLabelText('Date'), planEntry.date));
+    return { account, dialogs: services.dialogs };
+  }
+
+  it('asks once before it replaces a worn outfit', async () => {
+    const { dialogs } = await planOverWornDay(true);
+
+    await screen.findByText(/Planned for Friday/);
+    expect(dialogs.confirmations).toMatchObject([{ title: 'Replace the worn outfit?' }]);
+  });
+
+  it('saves no outfit when the user keeps the worn one', async () => {
+    const { account, dialogs } = await planOverWornDay(false);
+
+    await waitFor(() =>
+      expect(dialogs.confirmations).toMatchObject([{ title: 'Replace the worn outfit?' }]),
+    );
+    expect(await listOutboxMutations(account)).toEqual([]);
+  });
+
   it("restores today's results when the screen is opened again", async () => {
     const { navigation } = await renderResults();
 
