@@ -1,3 +1,5 @@
+import type { Item } from './entities';
+
 export type PhotoJobKind = 'removeBg' | 'enhance';
 
 /** Which AI jobs are enabled for a new photo. */
@@ -11,6 +13,15 @@ export function listPhotoJobKinds(
   remainingJobCount: number,
 ): PhotoJobKind[] {
   return PHOTO_JOB_KINDS.filter((kind) => choice[kind]).slice(0, remainingJobCount);
+}
+
+/** The jobs whose results the item's displayed photo has. */
+export function listAppliedJobKinds({
+  isBackgroundRemoved,
+  isEnhanced,
+}: Pick<Item, 'isBackgroundRemoved' | 'isEnhanced'>): PhotoJobKind[] {
+  const isApplied: PhotoJobChoice = { removeBg: isBackgroundRemoved, enhance: isEnhanced };
+  return PHOTO_JOB_KINDS.filter((kind) => isApplied[kind]);
 }
 
 export const PHOTO_JOB_PAYWALL_REASONS = {

@@ -8,6 +8,7 @@ import { MAX_IMPORT_PHOTO_COUNT } from '../domain/bulkImport';
 import type { PhotoPickResult } from '../services/PhotoPicker';
 import { useAction } from './useAction';
 import { usePhotoPermission, type PhotoPermission } from './usePhotoPermission';
+import { PICK_TARGET, usePhotoPicker } from './usePhotoPicker';
 
 export type AddSource = 'camera' | 'cameraSeries' | 'library';
 
@@ -21,7 +22,8 @@ const SERIES_URIS: LocalValue<string[]> = { key: 'closet.seriesUris', defaultVal
 
 /** Picks photos and opens the item form for one, or the import review for several. */
 export function useAddItems(): AddItems {
-  const { photoPicker } = useServices();
+  const services = useServices();
+  const photoPicker = usePhotoPicker({ type: 'newItems' });
   const { database } = useAccount();
   const navigation = useNavigation();
   const permission = usePhotoPermission();
@@ -64,7 +66,16 @@ export function useAddItems(): AddItems {
   const resume = useAction(async () => {
     const seriesUris = await readLocalValue(database.reader, SERIES_URIS);
     if (seriesUris.length > 0) await storeSeries([]);
-    openPhotos([...seriesUris, ...(await photoPicker.getPendingUris())]);
+    const uris = [...seriesUris, ...(await services.photoPicker.getPendingUris())];
+    if (uris.length === 0) return;
+
+    // An outfit's images need no resumption: they are still in the library, and its draft is stored.
+    const target = await readLocalValue(database.reader, PICK_TARGET);
+    if (target.type === 'newItems') openPhotos(uris);
+    if (target.type === 'existingItem') {
+      navigation.navigate('Item', { itemId: target.itemId });
+      navigation.navigate('ItemForm', { itemId: target.itemId, photoUri: uris[0] });
+    }
   });
   const resumeInterruptedPick = useEffectEvent(() => resume.run());
   useEffect(() => resumeInterruptedPick(), []);

@@ -1,8 +1,8 @@
 import { useAccount } from '../contexts/AccountContext';
-import { useServices } from '../contexts/ServicesContext';
 import { useShowToast } from '../contexts/ToastContext';
 import { formatCount } from '../domain/text';
 import { useAction } from './useAction';
+import { usePhotoPicker } from './usePhotoPicker';
 
 interface LibraryImport {
   /** Opens the photo library and passes the media keys of the readable photos to `onImport`. */
@@ -11,7 +11,7 @@ interface LibraryImport {
 }
 
 export function useLibraryImport(onPermissionDenied: () => void): LibraryImport {
-  const { photoPicker } = useServices();
+  const photoPicker = usePhotoPicker({ type: 'outfit' });
   const { media } = useAccount();
   const showToast = useShowToast();
 

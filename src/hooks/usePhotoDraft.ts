@@ -13,8 +13,13 @@ export interface PhotoSource {
   edits: PhotoEdits;
 }
 
-/** A picked file, or the original photo of an existing item. */
-export type InitialPhoto = { uri: string } | { mediaKey: string };
+/** At least one of the two is set. */
+interface InitialPhoto {
+  /** A picked file. */
+  uri: string | undefined;
+  /** The original photo of an existing item. */
+  savedKey: string | undefined;
+}
 
 export interface PhotoDraft {
   /** Null while an existing item's photo is unchanged. */
@@ -28,6 +33,8 @@ export interface PhotoDraft {
   /** Resolves to `source`, or to the existing item's original photo, which may need a download. */
   resolveSource: () => Promise<PhotoSource>;
   replace: (uri: string) => void;
+  /** Returns to the photo of an existing item. */
+  revert: () => void;
   rotate: () => void;
   crop: (source: PhotoSource, crop: Crop) => void;
 }
@@ -39,7 +46,7 @@ export function usePhotoDraft(initial: InitialPhoto): PhotoDraft {
   const { media } = useAccount();
   const queryClient = useQueryClient();
   const [source, setSource] = useState<PhotoSource | null>(
-    'uri' in initial ? { uri: initial.uri, edits: {} } : null,
+    initial.uri ? { uri: initial.uri, edits: {} } : null,
   );
   const importQuery = {
     queryKey: ['importedPhoto', source],
@@ -48,12 +55,9 @@ export function usePhotoDraft(initial: InitialPhoto): PhotoDraft {
   const { data: photo, error, refetch } = useQuery<DisplayedPhoto>(importQuery);
 
   async function resolveSource(): Promise<PhotoSource> {
-    return (
-      source ?? {
-        uri: 'uri' in initial ? initial.uri : await media.getUri(initial.mediaKey, 'full'),
-        edits: {},
-      }
-    );
+    if (source) return source;
+    if (!initial.savedKey) throw new Error('initial.savedKey is required while source is null');
+    return { uri: await media.getUri(initial.savedKey, 'full'), edits: {} };
   }
 
   const rotate = useAction(async () => {
@@ -75,6 +79,7 @@ export function usePhotoDraft(initial: InitialPhoto): PhotoDraft {
     waitForPhoto: async () => source && queryClient.fetchQuery<DisplayedPhoto>(importQuery),
     resolveSource,
     replace: (uri) => setSource({ uri, edits: {} }),
+    revert: () => setSource(null),
     rotate: () => rotate.run(),
     crop: ({ uri, edits }, crop) => setSource({ uri, edits: { ...edits, crop } }),
   };

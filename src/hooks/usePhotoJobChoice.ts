@@ -26,14 +26,21 @@ const PHOTO_JOB_CHOICE: LocalValue<PhotoJobChoice> = {
   defaultValue: { removeBg: true, enhance: false },
 };
 
-/** The "Remove background" and "Enhance" switches, which remember the last choice. Undefined while loading. */
-export function usePhotoJobChoice(): PhotoJobs | undefined {
+/**
+ * The "Remove background" and "Enhance" switches. They start as `initialKinds`, or without any as
+ * the last choice. Undefined while loading.
+ */
+export function usePhotoJobChoice(initialKinds: PhotoJobKind[] = []): PhotoJobs | undefined {
   const plan = usePlan();
   const gate = usePlanGate();
   const [storedChoice, storeChoice] = useLocalValue(PHOTO_JOB_CHOICE);
   // A native switch flips back unless its value changes in the same event, before the write ends.
   const [changedChoice, setChangedChoice] = useState<PhotoJobChoice>();
-  const choice = changedChoice ?? storedChoice;
+  const initialChoice =
+    initialKinds.length > 0
+      ? { removeBg: initialKinds.includes('removeBg'), enhance: initialKinds.includes('enhance') }
+      : storedChoice;
+  const choice = changedChoice ?? initialChoice;
   const store = useAction(storeChoice);
 
   function applyChoice(kind: PhotoJobKind, isEnabled: boolean): void {

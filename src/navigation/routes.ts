@@ -34,7 +34,8 @@ export type RootRouteParams = {
   Tabs: NavigatorScreenParams<TabRouteParams> | undefined;
 
   Item: { itemId: string };
-  ItemForm: { photoUri: string } | { itemId: string };
+  /** With `itemId`, `photoUri` is the unsaved replacement of that item's photo. */
+  ItemForm: { photoUri: string } | { itemId: string; photoUri?: string };
   BulkImport: { photoUris: string[] };
   Labels: undefined;
   CatalogRequests: undefined;

@@ -12,10 +12,11 @@ import {
   createItemFormValues,
   type ItemFormValues,
 } from '../../domain/itemForm';
+import { listAppliedJobKinds } from '../../domain/photoJobs';
 import { useAction } from '../../hooks/useAction';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useLabelNames } from '../../hooks/useLabels';
-import { usePhotoDraft, type InitialPhoto } from '../../hooks/usePhotoDraft';
+import { usePhotoDraft } from '../../hooks/usePhotoDraft';
 import { usePhotoJobChoice } from '../../hooks/usePhotoJobChoice';
 import { useProfile } from '../../hooks/useProfile';
 import { useSaveItem } from '../../hooks/useSaveItem';
@@ -24,16 +25,18 @@ import { FormScreen } from '../common/FormScreen';
 import { StackHeader } from '../common/StackHeader';
 import { PhotoJobSwitches } from '../items/PhotoJobSwitches';
 import { DetailFields } from './DetailFields';
+import { PhotoChangeNotice } from './PhotoChangeNotice';
 import { PhotoField } from './PhotoField';
 import { RequiredFields } from './RequiredFields';
 
 interface Props {
   /** Null for a new item. */
   item: ItemView | null;
-  initialPhoto: InitialPhoto;
+  /** The picked photo, which a new item needs. */
+  photoUri: string | undefined;
 }
 
-export function ItemForm({ item, initialPhoto }: Props): ReactElement {
+export function ItemForm({ item, photoUri }: Props): ReactElement {
   const navigation = useNavigation();
   const showToast = useShowToast();
   const { decimalSeparator } = useServices().locale;
@@ -45,8 +48,9 @@ export function ItemForm({ item, initialPhoto }: Props): ReactElement {
     resolver: zodResolver(createItemFormSchema(decimalSeparator, knownLabels)),
     defaultValues: createItemFormValues(initialItem, mainCurrency, decimalSeparator),
   });
-  const photoDraft = usePhotoDraft(initialPhoto);
-  const photoJobs = usePhotoJobChoice();
+  const photoDraft = usePhotoDraft({ uri: photoUri, savedKey: item?.originalPhotoKey });
+  const appliedKinds = item ? listAppliedJobKinds(item) : [];
+  const photoJobs = usePhotoJobChoice(appliedKinds);
   const saveItem = useSaveItem(initialItem);
   const hasNewPhoto = photoDraft.source !== null;
   const { allowLeaving } = useDiscardGuard(
@@ -90,8 +94,17 @@ export function ItemForm({ item, initialPhoto }: Props): ReactElement {
         />
       }
     >
-      <PhotoField draft={photoDraft} savedPhotoKey={item?.photoKey} />
-      {hasNewPhoto && photoJobs && <PhotoJobSwitches jobs={photoJobs} />}
+      <PhotoField draft={photoDraft} item={item} />
+      {hasNewPhoto && photoJobs && (
+        <>
+          <PhotoChangeNotice
+            appliedKinds={appliedKinds}
+            requestedKinds={photoJobs.kinds}
+            onRevert={photoDraft.revert}
+          />
+          <PhotoJobSwitches jobs={photoJobs} />
+        </>
+      )}
       <RequiredFields form={form} />
       <DetailFields form={form} item={initialItem} knownLabels={knownLabels} />
     </FormScreen>

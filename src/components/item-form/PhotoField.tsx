@@ -3,6 +3,7 @@ import { ActivityIndicator, useWindowDimensions, View } from 'react-native';
 
 import { getPhotoErrorMessage } from '../../api/errorMessages';
 import { useTheme } from '../../contexts/ThemeContext';
+import type { ItemView } from '../../db/itemRepository';
 import type { PhotoDraft } from '../../hooks/usePhotoDraft';
 import { createThemedStyles } from '../../styles/createThemedStyles';
 import { radii, spacing } from '../../styles/layout';
@@ -14,17 +15,17 @@ import { PhotoTools } from './PhotoTools';
 
 interface Props {
   draft: PhotoDraft;
-  /** Shown until the photo of an existing item is changed. */
-  savedPhotoKey: string | undefined;
+  /** Its photo is shown until the user changes it. Null for a new item. */
+  item: ItemView | null;
 }
 
 const PREVIEW_WINDOW_SHARE = 0.24;
 
-export function PhotoField({ draft, savedPhotoKey }: Props): ReactElement {
+export function PhotoField({ draft, item }: Props): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   const height = useWindowDimensions().height * PREVIEW_WINDOW_SHARE;
-  const photoKey = draft.source ? draft.photo?.photoKey : savedPhotoKey;
+  const photoKey = draft.source ? draft.photo?.photoKey : item?.photoKey;
 
   return (
     <View style={styles.field}>
@@ -42,7 +43,7 @@ export function PhotoField({ draft, savedPhotoKey }: Props): ReactElement {
           />
         )}
       </View>
-      <PhotoTools draft={draft} />
+      <PhotoTools draft={draft} itemId={item?.id} />
       {draft.error && (
         <Banner
           tone="danger"
@@ -50,7 +51,7 @@ export function PhotoField({ draft, savedPhotoKey }: Props): ReactElement {
           action={{ label: 'Retry', onPress: draft.retry }}
         />
       )}
-      {!draft.error && !savedPhotoKey && (
+      {!draft.error && !item && (
         <Text variant="caption" color="foregroundMuted" align="center">
           Tip: lay it flat on a plain, contrasting surface.
         </Text>

@@ -6,6 +6,7 @@ import { FULL_CROP, type Crop } from '../../domain/crop';
 import { useAction } from '../../hooks/useAction';
 import type { PhotoDraft, PhotoSource } from '../../hooks/usePhotoDraft';
 import { usePhotoPermission } from '../../hooks/usePhotoPermission';
+import { usePhotoPicker } from '../../hooks/usePhotoPicker';
 import { useSheet } from '../../hooks/useSheet';
 import type { EncodedPhoto } from '../../services/PhotoProcessor';
 import { ActionBar } from '../common/ActionBar';
@@ -14,11 +15,20 @@ import { Sheet } from '../common/Sheet';
 import { PhotoPermissionSheet } from '../items/PhotoPermissionSheet';
 import { CropEditor } from './CropEditor';
 
+interface Props {
+  draft: PhotoDraft;
+  /** Undefined for a new item. */
+  itemId: string | undefined;
+}
+
 const CROP_PREVIEW_EDGE_PX = 1024;
 
 /** The Replace, Rotate and Crop buttons, with their sheets. */
-export function PhotoTools({ draft }: { draft: PhotoDraft }): ReactElement {
-  const { photoPicker, photoProcessor } = useServices();
+export function PhotoTools({ draft, itemId }: Props): ReactElement {
+  const { photoProcessor } = useServices();
+  const photoPicker = usePhotoPicker(
+    itemId ? { type: 'existingItem', itemId } : { type: 'newItems' },
+  );
   const permission = usePhotoPermission();
   const replaceSheet = useSheet();
   const cropSheet = useSheet();

@@ -10,7 +10,7 @@ import type { ScreenProps } from '../../navigation/routes';
 
 export function ItemFormScreen({ route: { params } }: ScreenProps<'ItemForm'>): ReactElement {
   return 'itemId' in params ? (
-    <EditItemForm itemId={params.itemId} />
+    <EditItemForm {...params} />
   ) : (
     <NewItemForm photoUri={params.photoUri} />
   );
@@ -19,12 +19,12 @@ export function ItemFormScreen({ route: { params } }: ScreenProps<'ItemForm'>): 
 function NewItemForm({ photoUri }: { photoUri: string }): ReactElement {
   // The form takes its initial currency from the profile.
   if (!useProfile().isLoaded) return <Screen>{null}</Screen>;
-  return <ItemForm item={null} initialPhoto={{ uri: photoUri }} />;
+  return <ItemForm item={null} photoUri={photoUri} />;
 }
 
-function EditItemForm({ itemId }: { itemId: string }): ReactElement {
+function EditItemForm({ itemId, photoUri }: { itemId: string; photoUri?: string }): ReactElement {
   const item = useItem(itemId);
-  if (item) return <ItemForm item={item} initialPhoto={{ mediaKey: item.originalPhotoKey }} />;
+  if (item) return <ItemForm item={item} photoUri={photoUri} />;
 
   return (
     <Screen>
