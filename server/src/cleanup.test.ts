@@ -1,12 +1,14 @@
 import { randomUUID } from 'node:crypto';
-import { describe, expect } from 'vitest';
+import { describe, expect, vi } from 'vitest';
 import { createItem, createOutfit, createPhoto } from '../test/factories.js';
 import { it } from '../test/fixtures.js';
 import type { TestServer } from '../test/test-server.js';
+import { buildMutation } from '../test/test-user.js';
 import { JOB_RETENTION_MS, runCleanup } from './cleanup.js';
 import { jobs } from './modules/ai-jobs/job.table.js';
 import { signInCodes } from './modules/auth/auth.table.js';
 import { MEDIA_GRACE_PERIOD_MS } from './modules/media/media-cleanup.js';
+import { media } from './modules/media/media.table.js';
 import { DAY_MS } from './units.js';
 
 async function runCleanupAfter({ services }: TestServer, delayMs: number): Promise<void> {
@@ -100,9 +102,35 @@ describe('media cleanup', () => {
     await user.get(`/media/${originalPhotoKey}`).expect(404);
     await subscriber.get(`/media/${originalPhotoKey}`).expect(200);
   });
+
+  it('continues with the other accounts after an error', async ({ server, user, subscriber }) => {
+    const { database, mediaStore } = server.services;
+    await user.upload(await createPhoto());
+    await subscriber.upload(await createPhoto());
+    vi.spyOn(mediaStore, 'deleteDirectory').mockRejectedValueOnce(new Error('EACCES'));
+
+    await runCleanupAcrossGracePeriod(server);
+
+    expect(await database.$count(media)).toBe(1);
+  });
 });
 
 describe('row cleanup', () => {
+  it('keeps the id of a mutation that a device sends again a year later', async ({
+    server,
+    user,
+  }) => {
+    const outfitId = await createOutfit(user);
+    const rename = buildMutation('outfit.update', outfitId, { name: 'First' });
+    await user.applyAll([rename]);
+    await user.mutate('outfit.update', outfitId, { name: 'Second' });
+    await runCleanupAfter(server, 365 * DAY_MS);
+
+    await user.applyAll([rename]);
+
+    expect(await user.getRow('outfit', outfitId)).toMatchObject({ name: 'Second' });
+  });
+
   it('deletes expired sign-in codes', async ({ server }) => {
     await server.anonymous.post('/auth/code').send({ email: 'owner@pleat.test' });
 

@@ -14,7 +14,7 @@ export const JOB_RETENTION_MS = 90 * DAY_MS;
 
 /** Deletes what has expired. Several workers may run it at once. */
 export async function runCleanup(services: CoreServices, signal?: AbortSignal): Promise<void> {
-  const { database, clock } = services;
+  const { database, clock, logger } = services;
   const now = clock.now();
   await database.delete(signInCodes).where(lt(signInCodes.expiresAt, now));
   await database.delete(rateLimits).where(lt(rateLimits.expire, now.getTime()));
@@ -24,6 +24,9 @@ export async function runCleanup(services: CoreServices, signal?: AbortSignal): 
 
   for (const { id } of await database.select({ id: users.id }).from(users)) {
     if (signal?.aborted) return;
-    await removeUnreferencedMedia(services, id);
+    // An error in one account must not stop the cleanup of the others.
+    await removeUnreferencedMedia(services, id).catch((error: unknown) => {
+      logger.error({ error, userId: id }, 'media cleanup failed; the next run repeats it');
+    });
   }
 }

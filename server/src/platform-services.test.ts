@@ -7,6 +7,7 @@ const { privateKey } = generateKeyPairSync('ec', { namedCurve: 'P-256' });
 const APPLE_ENVIRONMENT = {
   APPLE_BUNDLE_ID: 'com.example.pleat',
   APPLE_APP_ID: '1234567890',
+  APPLE_ACCEPT_SANDBOX: 'false',
   APPLE_TEAM_ID: 'TEAM',
   APPLE_KEY_ID: 'KEY',
   APPLE_PRIVATE_KEY: privateKey
@@ -26,6 +27,12 @@ describe('createPlatformServices', () => {
     expect(() => createPlatformServices({ GOOGLE_PACKAGE_NAME: 'app.pleat' })).toThrow(
       'GOOGLE_CLIENT_IDS is not set',
     );
+  });
+
+  it('has no default for APPLE_ACCEPT_SANDBOX', () => {
+    const environment = { ...APPLE_ENVIRONMENT, APPLE_ACCEPT_SANDBOX: undefined };
+
+    expect(() => createPlatformServices(environment)).toThrow('APPLE_ACCEPT_SANDBOX is not set');
   });
 
   it("trusts only Apple's root certificate", async () => {

@@ -23,6 +23,7 @@ const privateKeySchema = z
 const appleConfigSchema = z.object({
   APPLE_BUNDLE_ID: textSchema,
   APPLE_APP_ID: positiveIntegerSchema,
+  APPLE_ACCEPT_SANDBOX: z.stringbool(),
   APPLE_TEAM_ID: textSchema,
   APPLE_KEY_ID: textSchema,
   APPLE_PRIVATE_KEY: privateKeySchema,
@@ -74,6 +75,7 @@ function createAppStoreGateway(config: z.output<typeof appleConfigSchema>): AppS
     bundleId: config.APPLE_BUNDLE_ID,
     appAppleId: config.APPLE_APP_ID,
     rootCertificatePem: APPLE_ROOT_CERTIFICATE,
+    acceptsSandbox: config.APPLE_ACCEPT_SANDBOX,
   });
 }
 

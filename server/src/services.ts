@@ -20,7 +20,7 @@ export interface CoreServices {
 }
 
 export interface ApiSettings {
-  /** Keys the hashes of sign-in codes and the console's CSRF tokens. */
+  /** Signs session tokens, and keys the hashes of sign-in codes and the CSRF tokens. */
   secretKey: string;
   /** Reverse proxies in front of the API, whose X-Forwarded-For entries are trusted. */
   trustedProxyCount: number;

@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { z } from 'zod';
 import { systemClock } from '../src/clock.js';
 import type { Database } from '../src/db/database.js';
-import { ReleaseProcess, type Environment } from './release-process.js';
+import { ReleaseProcess, TEST_SECRET_KEY, type Environment } from './release-process.js';
 import { createTestDatabase, type TestDatabase } from './test-database.js';
 import { createTestUser, type TestUser } from './test-user.js';
 
@@ -55,7 +55,12 @@ export class Deployment {
   }
 
   createSubscriber(api: RunningApi): Promise<TestUser> {
-    return createTestUser({ database: this.database, clock: systemClock }, api.url, 'monthly');
+    const settings = { secretKey: TEST_SECRET_KEY };
+    return createTestUser(
+      { database: this.database, clock: systemClock, settings },
+      api.url,
+      'monthly',
+    );
   }
 
   private spawn(entryPoint: 'main' | 'worker', environment: Environment = {}): ReleaseProcess {

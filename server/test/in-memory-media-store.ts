@@ -1,5 +1,7 @@
 import type { MediaStore } from '../src/modules/media/stores/media-store.js';
 
+export const DISK_FULL_ERROR = Object.assign(new Error('disk is full'), { code: 'ENOSPC' });
+
 export class InMemoryMediaStore implements MediaStore {
   readonly objects = new Map<string, Buffer>();
   /** While set, every write rejects with it. */

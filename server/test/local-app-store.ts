@@ -77,12 +77,13 @@ export class LocalAppStore {
     return new LocalAppStore(root.certificate.toString('pem'), x5c, leaf.privateKey);
   }
 
-  createGateway(): AppStoreGateway {
+  createGateway({ acceptsSandbox = false } = {}): AppStoreGateway {
     const { rootCertificatePem } = this;
     return new AppStoreGateway({
       bundleId: BUNDLE_ID,
       appAppleId: APP_APPLE_ID,
       rootCertificatePem,
+      acceptsSandbox,
     });
   }
 

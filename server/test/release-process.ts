@@ -9,10 +9,12 @@ import { parseEnv } from 'node:util';
 const SERVER_DIRECTORY = fileURLToPath(new URL('..', import.meta.url));
 const STARTED_MESSAGE = /"msg":"\w+ started"/;
 
+export const TEST_SECRET_KEY = 'test-key-of-at-least-32-characters';
+
 // Starting from the example also proves that it lists every required variable.
 const EXAMPLE_ENVIRONMENT = {
   ...parseEnv(readFileSync(new URL('../.env.example', import.meta.url), 'utf8')),
-  SECRET_KEY: 'test-key-of-at-least-32-characters',
+  SECRET_KEY: TEST_SECRET_KEY,
   SMTP_URL: 'smtp://mail.invalid',
   PORT: '0',
 };

@@ -10,7 +10,7 @@ import {
   type AiJobRequest,
 } from '../src/modules/ai-jobs/ai-job.schemas.js';
 import type { NewSession } from '../src/modules/auth/auth.schemas.js';
-import { createSession } from '../src/modules/auth/session.service.js';
+import { createSession, type SessionServices } from '../src/modules/auth/session.service.js';
 import type { Entity, RowByEntity } from '../src/modules/sync/entity.js';
 import type { MutationByType, MutationType } from '../src/modules/sync/mutation-handler.js';
 import {
@@ -20,7 +20,6 @@ import {
   type SyncRequest,
   type SyncResponse,
 } from '../src/modules/sync/sync.schemas.js';
-import type { CoreServices } from '../src/services.js';
 
 export { buildMutation };
 export type TestMutation = SeedMutation;
@@ -126,7 +125,7 @@ export class TestUser {
 }
 
 export async function createTestUser(
-  services: Pick<CoreServices, 'database' | 'clock'>,
+  services: SessionServices,
   serverUrl: string,
   plan: DevPlan = 'free',
 ): Promise<TestUser> {

@@ -1,9 +1,16 @@
+import { MediaStoreOutageError } from '../modules/media/stores/media-store.js';
+
 const OUTAGE_CODES = new Set([
   'ECONNREFUSED',
   'ECONNRESET',
   'EPIPE',
   'ETIMEDOUT',
   'ENOTFOUND',
+  'EAI_AGAIN',
+  'EHOSTUNREACH',
+  'ENETUNREACH',
+  'EIO',
+  'ESTALE',
   'ENOSPC',
   'EDQUOT',
   '53100', // PostgreSQL: disk_full
@@ -19,6 +26,7 @@ const OUTAGE_MESSAGE =
 
 /** Whether `error` or one of its causes is an outage of the database or the media store. */
 export function isOutage(error: unknown): boolean {
+  if (error instanceof MediaStoreOutageError) return true;
   if (!(error instanceof Error)) return false;
   const hasOutageCode = 'code' in error && OUTAGE_CODES.has(String(error.code));
   return hasOutageCode || OUTAGE_MESSAGE.test(error.message) || isOutage(error.cause);

@@ -2,13 +2,14 @@ import { createHash } from 'node:crypto';
 import { getTableName } from 'drizzle-orm';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import type { Database } from '../db/database.js';
+import { SECOND_MS } from '../units.js';
 import { ApiError } from './api-error.js';
 import { rateLimits } from './rate-limit.table.js';
 
 const MINUTE_SECONDS = 60;
 const DAY_SECONDS = 86_400;
 
-/** A route's limit counts per account, or per network address when the route is public. */
+/** A route's limit counts per account, or per client network when the route is public. */
 export const RATE_LIMITS = {
   // A new device downloads two sizes of every photo.
   accountRequest: { requestCount: 12_000, windowSeconds: MINUTE_SECONDS },
@@ -49,7 +50,7 @@ export class PostgresRateLimiter implements RateLimiter {
       throw new ApiError(
         'rate_limited',
         `${name} allows ${requestCount} requests in ${windowSeconds} s`,
-        { retryAfterSeconds: Math.ceil(rejection.msBeforeNext / 1000) },
+        { retryAfterSeconds: Math.ceil(rejection.msBeforeNext / SECOND_MS) },
       );
     }
   }

@@ -4,7 +4,7 @@ import { authenticateToken } from '../modules/auth/session.service.js';
 import type { ApiServices } from '../services.js';
 import type { ErrorCode } from './api-error.js';
 import { readBearerToken } from './bearer-token.js';
-import { getClientAddress } from './client-address.js';
+import { getClientNetwork } from './client-network.js';
 import type { RateLimitName } from './rate-limiter.js';
 import { createBodyReader, type BodyFormat } from './read-body.js';
 import type { ResponseSpec } from './responses.js';
@@ -66,9 +66,9 @@ export function defineRoute<Schemas extends RequestSchemas, Result>(
   spec: RouteSpec<Schemas, Result>,
   handle: Handler<Schemas, { userId: string }, Result>,
 ): Route {
-  const serve = createServe(spec, handle, async (request, { database, rateLimiter }) => {
-    const userId = await authenticateToken(database, readBearerToken(request));
-    await rateLimiter.consume(spec.rateLimit ?? 'accountRequest', userId);
+  const serve = createServe(spec, handle, async (request, services) => {
+    const userId = await authenticateToken(services, readBearerToken(request));
+    await services.rateLimiter.consume(spec.rateLimit ?? 'accountRequest', userId);
     return { userId };
   });
   return { ...spec, isPublic: false, serve };
@@ -79,7 +79,7 @@ export function definePublicRoute<Schemas extends RequestSchemas, Result>(
   handle: Handler<Schemas, object, Result>,
 ): Route {
   const serve = createServe(spec, handle, async (request, { rateLimiter }) => {
-    await rateLimiter.consume(spec.rateLimit ?? 'publicRequest', getClientAddress(request));
+    await rateLimiter.consume(spec.rateLimit ?? 'publicRequest', getClientNetwork(request));
     return {};
   });
   return { ...spec, isPublic: true, serve };

@@ -1,7 +1,7 @@
 import cookieParser from 'cookie-parser';
 import express, { Router } from 'express';
 import { ApiError } from '../http/api-error.js';
-import { getClientAddress } from '../http/client-address.js';
+import { getClientNetwork } from '../http/client-network.js';
 import { createErrorMiddleware } from '../http/error-middleware.js';
 import type { ApiServices } from '../services.js';
 import { createCsrfProtection } from './csrf.js';
@@ -17,7 +17,7 @@ export function createPageRouter(services: ApiServices, basePath: string, pages:
     basePath,
     Router()
       .use(async (request, _response, next) => {
-        await services.rateLimiter.consume('publicRequest', getClientAddress(request));
+        await services.rateLimiter.consume('publicRequest', getClientNetwork(request));
         next();
       })
       .use(cookieParser(), express.urlencoded(), createCsrfProtection(services.settings.secretKey))

@@ -1,6 +1,7 @@
 import { eq, lte } from 'drizzle-orm';
 import type { ApiServices, CoreServices } from '../../services.js';
 import { MINUTE_MS } from '../../units.js';
+import { recordUserDeletion } from '../account/lost-user.service.js';
 import { users } from '../account/user.table.js';
 import { signInCodes } from '../auth/auth.table.js';
 import { revokeAppleAccess } from '../social-auth/social-auth.service.js';
@@ -24,6 +25,7 @@ export async function deleteAccount(
   await withUserLock(services, userId, async ({ transaction, now }) => {
     // The foreign keys of the other tables cascade.
     const [{ email }] = await transaction.delete(users).where(eq(users.id, userId)).returning();
+    await recordUserDeletion(transaction, userId);
     await transaction.delete(signInCodes).where(eq(signInCodes.email, email));
     const dueAt = new Date(now.getTime() + MEDIA_PURGE_DELAY_MS);
     await transaction.insert(mediaPurges).values({ directory: userId, dueAt });

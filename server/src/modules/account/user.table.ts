@@ -12,6 +12,9 @@ export const users = pgTable('users', {
 });
 export type User = typeof users.$inferSelect;
 
+/** Distinguishes a deleted user from one that a restore has lost. */
+export const deletedUsers = pgTable('deleted_users', { idHash: text().primaryKey() });
+
 export const profiles = pgTable('profiles', {
   userId: uuid()
     .primaryKey()

@@ -1,5 +1,5 @@
-import { and, eq, gt, isNotNull, isNull, lt, max, notExists, or, sql, type SQL } from 'drizzle-orm';
-import { alias, type AnyPgColumn } from 'drizzle-orm/pg-core';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
+import type { AnyPgColumn } from 'drizzle-orm/pg-core';
 import type { Executor } from '../../db/database.js';
 import { matchRow } from '../../db/owned-rows.js';
 import type { UserTransaction } from '../sync/user-transaction.js';
@@ -7,11 +7,11 @@ import { jobs, type Job } from './job.table.js';
 
 /** A job whose worker has not renewed its lease for this long is claimed again. */
 export const LEASE_SECONDS = 40;
-// A job that hangs in a running worker process loses its lease too.
-const MAX_RUN_SECONDS = 300;
+const DEFERRAL_SECONDS = 15;
 
-// Leases use the database's clock, which all workers share.
-const NEW_LEASE_END = sql`now() + make_interval(secs => ${LEASE_SECONDS})`;
+// Leases and deferrals use the database's clock, which all workers share.
+export const NEW_LEASE_END = sql`now() + make_interval(secs => ${LEASE_SECONDS})`;
+const NEW_DEFERRAL_END = sql`now() + make_interval(secs => ${DEFERRAL_SECONDS})`;
 
 export type NewJob = Pick<
   typeof jobs.$inferInsert,
@@ -47,72 +47,21 @@ export async function enqueueJob(
   return job;
 }
 
-/**
- * Leases the next job of the user who has waited longest since their last job started, so that one
- * user's import delays another's job by at most the jobs that are running. The jobs of one item run
- * in order. A job without an item goes first, because its user is waiting at the screen.
- */
-export async function claimNextJob(executor: Executor): Promise<Job | undefined> {
-  const other = alias(jobs, 'other');
-  const earlierJobsOfItem = executor
-    .select({ id: other.id })
-    .from(other)
-    .where(
-      and(
-        eq(other.userId, jobs.userId),
-        eq(other.itemId, jobs.itemId),
-        isJobUnfinished(other),
-        lt(other.insertionOrder, jobs.insertionOrder),
-      ),
-    );
-  const lastStartOfUser = executor
-    .select({ startedAt: max(other.startedAt) })
-    .from(other)
-    .where(eq(other.userId, jobs.userId));
-  const nextJob = executor
-    .select({ userId: jobs.userId, id: jobs.id })
-    .from(jobs)
-    .where(
-      and(
-        isJobUnfinished(jobs),
-        or(isNull(jobs.leaseExpiresAt), lt(jobs.leaseExpiresAt, sql`now()`)),
-        notExists(earlierJobsOfItem),
-      ),
-    )
-    // An abandoned job has waited for its lease already.
-    .orderBy(
-      isNull(jobs.leaseExpiresAt),
-      sql`${lastStartOfUser} nulls first`,
-      isNotNull(jobs.itemId),
-      jobs.insertionOrder,
-    )
-    .limit(1)
-    .for('update', { skipLocked: true });
-
-  const claimedJobs = await executor
-    .update(jobs)
-    .set({
-      state: 'running',
-      progress: 0,
-      attemptCount: sql`${jobs.attemptCount} + 1`,
-      startedAt: sql`now()`,
-      leaseExpiresAt: NEW_LEASE_END,
-    })
-    .where(sql`(${jobs.userId}, ${jobs.id}) = ${nextJob}`)
-    .returning();
-  return claimedJobs.at(0);
+export async function renewLease(executor: Executor, job: Job): Promise<void> {
+  await executor.update(jobs).set({ leaseExpiresAt: NEW_LEASE_END }).where(matchAttempt(job));
 }
 
-export async function renewLease(executor: Executor, job: Job): Promise<void> {
+/** Returns a running job to the queue for a later run. The interrupted attempt does not count. */
+export async function deferJob(executor: Executor, job: Job): Promise<void> {
   await executor
     .update(jobs)
-    .set({ leaseExpiresAt: NEW_LEASE_END })
-    .where(
-      and(
-        matchAttempt(job),
-        gt(jobs.startedAt, sql`now() - make_interval(secs => ${MAX_RUN_SECONDS})`),
-      ),
-    );
+    .set({
+      state: 'queued',
+      progress: 0,
+      attemptCount: job.attemptCount - 1,
+      deferredUntil: NEW_DEFERRAL_END,
+    })
+    .where(matchAttempt(job));
 }
 
 export async function updateJobProgress(

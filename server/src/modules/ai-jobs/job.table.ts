@@ -39,6 +39,8 @@ export const jobs = pgTable(
     attemptCount: integer().notNull().default(0),
     startedAt: defineTimestamp(),
     leaseExpiresAt: defineTimestamp(),
+    /** Set when an outage returns the job to the queue. */
+    deferredUntil: defineTimestamp(),
     createdAt: defineTimestamp().notNull(),
   },
   (table) => [
@@ -46,6 +48,12 @@ export const jobs = pgTable(
     index('jobs_unfinished_index')
       .on(table.userId, table.itemId, table.insertionOrder)
       .where(sql`${table.state} in ('queued', 'running')`),
+    index('jobs_queued_index')
+      .on(table.userId, sql`(${table.itemId} is not null)`, table.insertionOrder)
+      .where(sql`${table.state} = 'queued'`),
+    index('jobs_running_index')
+      .on(table.leaseExpiresAt)
+      .where(sql`${table.state} = 'running'`),
     index().on(table.userId, table.startedAt),
     index().on(table.userId, table.chargedMonth),
   ],

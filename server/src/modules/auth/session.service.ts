@@ -1,13 +1,16 @@
-import { createHash, randomBytes } from 'node:crypto';
+import { createHash } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import type { Executor } from '../../db/database.js';
 import { ApiError } from '../../http/api-error.js';
-import type { CoreServices } from '../../services.js';
-import type { User } from '../account/user.table.js';
+import type { ApiSettings, CoreServices } from '../../services.js';
+import { recreateLostUser } from '../account/lost-user.service.js';
 import type { NewSession } from './auth.schemas.js';
 import { sessions } from './auth.table.js';
+import { createSessionToken, readTokenUser } from './session-token.js';
 
-const TOKEN_BYTE_COUNT = 32;
+export interface SessionServices extends Pick<CoreServices, 'database' | 'clock'> {
+  settings: Pick<ApiSettings, 'secretKey'>;
+}
 
 type Session = typeof sessions.$inferSelect;
 
@@ -17,10 +20,10 @@ function hashToken(token: string): string {
 
 /** A session does not expire, because the app works offline for any length of time. */
 export async function createSession(
-  { database, clock }: Pick<CoreServices, 'database' | 'clock'>,
-  { id, email }: Pick<User, 'id' | 'email'>,
+  { database, clock, settings }: SessionServices,
+  { id, email }: NewSession['user'],
 ): Promise<NewSession> {
-  const token = randomBytes(TOKEN_BYTE_COUNT).toString('base64url');
+  const token = await createSessionToken(settings.secretKey, { id, email });
   await database
     .insert(sessions)
     .values({ tokenHash: hashToken(token), userId: id, createdAt: clock.now() });
@@ -35,10 +38,20 @@ export async function findSession(executor: Executor, token: string): Promise<Se
   return rows.at(0);
 }
 
-/** Returns the id of the token's user. */
-export async function authenticateToken(executor: Executor, token: string): Promise<string> {
-  const session = await findSession(executor, token);
-  if (!session) throw new ApiError('unauthorized', 'session token is missing, unknown or revoked');
+/**
+ * Returns the id of the token's user. An unknown token is refused, but first recreates its account
+ * if a restore has lost it, so that the device's next sign-in returns the same user id.
+ */
+export async function authenticateToken(
+  { database, settings }: SessionServices,
+  token: string,
+): Promise<string> {
+  const session = await findSession(database, token);
+  if (!session) {
+    const tokenUser = await readTokenUser(settings.secretKey, token);
+    if (tokenUser) await recreateLostUser(database, tokenUser);
+    throw new ApiError('unauthorized', 'session token is missing, unknown or revoked');
+  }
   if (!session.userId) throw new ApiError('account_deleted', "the session's account was deleted");
   return session.userId;
 }

@@ -1,6 +1,6 @@
 import type { RequestHandler, Response } from 'express';
 import { z } from 'zod';
-import { getClientAddress } from '../../http/client-address.js';
+import { getClientNetwork } from '../../http/client-network.js';
 import { parseInput } from '../../http/validation.js';
 import { submitForm } from '../../pages/form-errors.js';
 import { renderPage } from '../../pages/render-page.js';
@@ -25,7 +25,7 @@ export function createEmailFormHandler(
   return async (request, response) => {
     const form = parseInput(emailFormSchema, request.body);
     await submitForm(response, templates.emailForm, form, async () => {
-      await services.rateLimiter.consume('signIn', getClientAddress(request));
+      await services.rateLimiter.consume('signIn', getClientNetwork(request));
       const email = parseInput(emailSchema, form.email);
       await sendSignInCode(services, email);
       renderPage(response, templates.codeForm, { email });
@@ -42,7 +42,7 @@ export function createCodeFormHandler(
   return async (request, response) => {
     const { email, code } = parseInput(codeFormSchema, request.body);
     await submitForm(response, templates.codeForm, { email }, async () => {
-      await services.rateLimiter.consume('signIn', getClientAddress(request));
+      await services.rateLimiter.consume('signIn', getClientNetwork(request));
       await consumeSignInCode(services, email, code);
       await onVerified(email, response);
     });

@@ -66,6 +66,19 @@ describe('POST /billing/purchases with an App Store transaction', () => {
     expect(response.body).toMatchObject({ plan: 'yearly', active: true });
   });
 
+  it('records a renewal whose notification never arrived', async ({ user }) => {
+    const expiredTransaction = buildTransaction(user, { expiresDate: NOW - 1 });
+    await submitPurchase(user, expiredTransaction);
+
+    await submitPurchase(user, {
+      ...expiredTransaction,
+      purchaseDate: NOW,
+      expiresDate: NOW + DAY_MS,
+    });
+
+    expect(await isActive(user)).toBe(true);
+  });
+
   it('grants nothing for a forged chain', async ({ user }) => {
     const proof = await (await LocalAppStore.create()).signTransaction(buildTransaction(user));
 

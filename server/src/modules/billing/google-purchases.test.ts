@@ -42,6 +42,18 @@ describe('POST /billing/purchases with a Google Play token', () => {
     expect(response.body).toMatchObject({ plan: 'monthly', active: true });
   });
 
+  it('records a recovered payment whose notification never arrived', async ({ user }) => {
+    const purchaseToken = playStore.createSubscription({
+      subscriptionState: 'SUBSCRIPTION_STATE_ON_HOLD',
+    });
+    await submitPurchase(user, purchaseToken);
+    playStore.updateSubscription(purchaseToken, { subscriptionState: 'SUBSCRIPTION_STATE_ACTIVE' });
+
+    const response = await submitPurchase(user, purchaseToken);
+
+    expect(response.body).toMatchObject({ active: true });
+  });
+
   it('acknowledges a purchase once', async ({ user }) => {
     const purchaseToken = buySubscription(user);
 

@@ -4,6 +4,7 @@ import { describe, expect } from 'vitest';
 import { createStandIns } from '../../../dev/stand-ins.js';
 import { createPhoto } from '../../../test/factories.js';
 import { it } from '../../../test/fixtures.js';
+import { DISK_FULL_ERROR } from '../../../test/in-memory-media-store.js';
 import type { TestUser } from '../../../test/test-user.js';
 import { media } from './media.table.js';
 
@@ -122,7 +123,7 @@ describe('POST /media', () => {
   });
 
   it('returns 503 and records nothing while the disk is full', async ({ server, user }) => {
-    server.services.mediaStore.writeError = Object.assign(new Error('full'), { code: 'ENOSPC' });
+    server.services.mediaStore.writeError = DISK_FULL_ERROR;
 
     await user
       .postMedia(await createPhoto())

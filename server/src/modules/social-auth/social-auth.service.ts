@@ -5,12 +5,12 @@ import type { ApiServices } from '../../services.js';
 import { findOrCreateUser } from '../account/user.service.js';
 import { users } from '../account/user.table.js';
 import type { NewSession } from '../auth/auth.schemas.js';
-import { createSession } from '../auth/session.service.js';
+import { createSession, type SessionServices } from '../auth/session.service.js';
 import type { Identity } from './identity-provider.js';
 import { consumeNonce } from './nonce.service.js';
 import { identities, type ProviderName } from './social-auth.table.js';
 
-type SocialServices = Pick<ApiServices, 'database' | 'clock' | 'logger' | 'identityProviders'>;
+type SocialServices = SessionServices & Pick<ApiServices, 'logger' | 'identityProviders'>;
 
 function requireProvider<Provider>(provider: Provider | undefined, name: ProviderName): Provider {
   if (!provider) throw new ApiError('service_unavailable', `provider ${name} is not configured`);

@@ -17,6 +17,10 @@ export const syncChanges = pgTable(
   ],
 );
 
+/**
+ * Kept until the account is deleted. A device that missed a response sends the mutation again after
+ * any time offline, so no age makes an id safe to delete.
+ */
 export const processedMutations = pgTable(
   'processed_mutations',
   { userId: defineOwnerColumn(), id: uuid().notNull() },

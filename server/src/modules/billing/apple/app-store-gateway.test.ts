@@ -32,16 +32,18 @@ describe('AppStoreGateway.verifyPurchase', () => {
     await expect(gateway.verifyPurchase(proof)).resolves.toMatchObject({ expiresAt: null });
   });
 
-  it('accepts the Sandbox environment, which App Review uses', async () => {
+  it('accepts a Sandbox transaction when acceptsSandbox is set', async () => {
     const proof = await appStore.signTransaction({ environment: 'Sandbox' });
+    const sandboxGateway = appStore.createGateway({ acceptsSandbox: true });
 
-    await expect(gateway.verifyPurchase(proof)).resolves.toMatchObject({ plan: 'monthly' });
+    await expect(sandboxGateway.verifyPurchase(proof)).resolves.toMatchObject({ plan: 'monthly' });
   });
 
   it.each([
     ['bundleId', 'com.example.other'],
     ['productId', 'other.product'],
     ['environment', 'Xcode'],
+    ['environment', 'Sandbox'],
   ])('rejects a transaction whose %s is %s', async (field, value) => {
     const proof = await appStore.signTransaction({ [field]: value });
 

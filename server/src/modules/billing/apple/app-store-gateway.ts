@@ -26,6 +26,8 @@ export interface AppStoreOptions {
   /** The app's numeric Apple ID in App Store Connect. */
   appAppleId: number;
   rootCertificatePem: string;
+  /** Sandbox purchases cost nothing. App Review and TestFlight make them in the release app. */
+  acceptsSandbox: boolean;
 }
 
 export class AppStoreGateway implements StoreGateway {
@@ -38,6 +40,9 @@ export class AppStoreGateway implements StoreGateway {
   async verifyPurchase(signedTransaction: string): Promise<VerifiedPurchase> {
     const transaction = await this.decode(transactionSchema, signedTransaction);
     this.assertBundleId(transaction.bundleId);
+    if (transaction.environment === 'Sandbox' && !this.options.acceptsSandbox) {
+      throw new InvalidPurchaseError('environment (Sandbox) must be Production');
+    }
     const plan = PLANS_BY_PRODUCT_ID.get(transaction.productId);
     if (!plan) throw new InvalidPurchaseError(`productId ${transaction.productId} is unknown`);
     return {

@@ -2,7 +2,6 @@ import { z } from 'zod';
 
 const epochDateSchema = z.int().transform((epochMs) => new Date(epochMs));
 
-// App Review and TestFlight buy in Sandbox, also against the production server.
 const environmentSchema = z.enum(['Production', 'Sandbox']);
 
 export const transactionSchema = z.object({

@@ -7,3 +7,8 @@ export interface MediaStore {
   /** Deletes every object below `directory`, which has no trailing slash and may not exist. */
   deleteDirectory(directory: string): Promise<void>;
 }
+
+/** The store timed out or reported a fault of its own. The same call may succeed later. */
+export class MediaStoreOutageError extends Error {
+  override readonly name = 'MediaStoreOutageError';
+}

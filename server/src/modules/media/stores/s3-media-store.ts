@@ -6,10 +6,22 @@ import {
   PutObjectCommand,
   S3Client,
 } from '@aws-sdk/client-s3';
-import type { MediaStore } from './media-store.js';
+import { z } from 'zod';
+import { MediaStoreOutageError, type MediaStore } from './media-store.js';
 
 const CONNECTION_TIMEOUT_MS = 5000;
 const SOCKET_TIMEOUT_MS = 20_000;
+
+// The errors that remain after the SDK's own retries, and that do not depend on the request.
+const outageErrorSchema = z.union([
+  z.object({ name: z.literal('TimeoutError') }),
+  z.object({ $metadata: z.object({ httpStatusCode: z.int().min(500) }) }),
+]);
+
+function rethrowS3Error(error: unknown): never {
+  if (!outageErrorSchema.safeParse(error).success) throw error;
+  throw new MediaStoreOutageError('S3 request timed out or returned 5xx', { cause: error });
+}
 
 export interface S3Options {
   endpoint: string;
@@ -45,7 +57,9 @@ export class S3MediaStore implements MediaStore {
   }
 
   async put(path: string, bytes: Buffer): Promise<void> {
-    await this.client.send(new PutObjectCommand({ Bucket: this.bucket, Key: path, Body: bytes }));
+    await this.client
+      .send(new PutObjectCommand({ Bucket: this.bucket, Key: path, Body: bytes }))
+      .catch(rethrowS3Error);
   }
 
   async get(path: string): Promise<Buffer | null> {
@@ -56,7 +70,7 @@ export class S3MediaStore implements MediaStore {
       return Body ? Buffer.from(await Body.transformToByteArray()) : null;
     } catch (error) {
       if (error instanceof NoSuchKey) return null;
-      throw error;
+      rethrowS3Error(error);
     }
   }
 

@@ -1,8 +1,10 @@
-import { describe, expect } from 'vitest';
+import { assert, describe, expect } from 'vitest';
 import { createItem, createItems } from '../../../test/factories.js';
 import { it } from '../../../test/fixtures.js';
 import { expireLeases } from '../../../test/job-leases.js';
-import { claimNextJob, renewLease } from './job-queue.js';
+import { withUserLock } from '../sync/user-transaction.js';
+import { claimNextJob } from './claim-job.js';
+import { deferJob, enqueueJob, renewLease } from './job-queue.js';
 
 describe('claimNextJob', () => {
   it("claims another user's job next during an import of 50 photos", async ({
@@ -39,6 +41,43 @@ describe('claimNextJob', () => {
     expect(await claimNextJob(server.services.database)).toBeUndefined();
   });
 
+  it('skips a user whose queued jobs all wait for a running one', async ({
+    server,
+    user,
+    subscriber,
+  }) => {
+    const { database } = server.services;
+    await subscriber.startJob({ kind: 'removeBg', itemId: await createItem(subscriber) });
+    await createItems(user, 2);
+    await claimNextJob(database);
+    await claimNextJob(database);
+
+    expect(await claimNextJob(database)).toMatchObject({ userId: user.id });
+  });
+
+  it("claims a user's job without an item before their earlier item jobs", async ({
+    server,
+    user,
+  }) => {
+    await createItem(user);
+    await withUserLock(server.services, user.id, (context) =>
+      enqueueJob(context, { kind: 'suggest', input: {} }),
+    );
+
+    expect(await claimNextJob(server.services.database)).toMatchObject({ kind: 'suggest' });
+  });
+
+  it('claims an abandoned job before a queued one', async ({ server, user, subscriber }) => {
+    const { database } = server.services;
+    await createItem(user);
+    await claimNextJob(database);
+    await createItem(subscriber);
+
+    await expireLeases(database);
+
+    expect(await claimNextJob(database)).toMatchObject({ userId: user.id });
+  });
+
   it('gives each job to one of several concurrent workers', async ({ server, user }) => {
     const itemIds = await createItems(user, 5);
 
@@ -65,9 +104,21 @@ describe('claimNextJob', () => {
     const { database } = server.services;
     await createItem(user);
     const job = await claimNextJob(database);
+    assert(job);
     await expireLeases(database);
 
-    if (job) await renewLease(database, job);
+    await renewLease(database, job);
+
+    expect(await claimNextJob(database)).toBeUndefined();
+  });
+
+  it('does not claim a job before its deferral ends', async ({ server, user }) => {
+    const { database } = server.services;
+    await createItem(user);
+    const job = await claimNextJob(database);
+    assert(job);
+
+    await deferJob(database, job);
 
     expect(await claimNextJob(database)).toBeUndefined();
   });
