@@ -58,6 +58,19 @@ describe('shopping links', () => {
     expect(onChange).not.toHaveBeenCalled();
   });
 
+  it('changes the title of a link and keeps its address and position', async () => {
+    const [firstLink, secondLink] = buildLinks(2);
+    const { onChange } = await renderInspiration({ shoppingLinks: [firstLink, secondLink] });
+    await pressButton('Edit Link 0');
+    fireEvent.changeText(screen.getByLabelText('Title (optional)'), 'Camel coat');
+
+    await pressButton('Save link');
+
+    expect(onChange).toHaveBeenCalledWith({
+      shoppingLinks: [{ ...firstLink, title: 'Camel coat' }, secondLink],
+    });
+  });
+
   it('opens a pressed link', async () => {
     const services = createTestServices();
     await renderInspiration({ shoppingLinks: buildLinks(1) }, services);

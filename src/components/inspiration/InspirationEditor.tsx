@@ -12,7 +12,7 @@ import { Button } from '../common/Button';
 import { Text } from '../common/Text';
 import { InspirationGallery } from './InspirationGallery';
 import { ShoppingLinkRow } from './ShoppingLinkRow';
-import { ShoppingLinkSheet } from './ShoppingLinkSheet';
+import { ShoppingLinkSheet, type LinkFields } from './ShoppingLinkSheet';
 
 interface Props {
   details: OutfitDetails;
@@ -60,6 +60,12 @@ export function InspirationEditor({ details, onChange, onPermissionDenied }: Pro
     });
   }
 
+  function updateLink(linkId: string, fields: LinkFields): void {
+    onChange({
+      shoppingLinks: links.map((link) => (link.id === linkId ? { ...link, ...fields } : link)),
+    });
+  }
+
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
       <View style={styles.section}>
@@ -96,7 +102,10 @@ export function InspirationEditor({ details, onChange, onPermissionDenied }: Pro
           <ShoppingLinkRow
             key={link.id}
             link={link}
-            onRemove={() => onChange({ shoppingLinks: links.filter(({ id }) => id !== link.id) })}
+            editing={{
+              onChange: (fields) => updateLink(link.id, fields),
+              onRemove: () => onChange({ shoppingLinks: links.filter(({ id }) => id !== link.id) }),
+            }}
           />
         ))}
         {links.length < MAX_LINK_COUNT && (
@@ -110,8 +119,8 @@ export function InspirationEditor({ details, onChange, onPermissionDenied }: Pro
       </View>
       <ShoppingLinkSheet
         controller={linkSheet}
-        onAdd={(link) =>
-          onChange({ shoppingLinks: [...links, { id: account.createId(), ...link }] })
+        onSubmit={(fields) =>
+          onChange({ shoppingLinks: [...links, { id: account.createId(), ...fields }] })
         }
       />
     </ScrollView>

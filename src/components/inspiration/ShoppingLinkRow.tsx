@@ -5,21 +5,25 @@ import { useServices } from '../../contexts/ServicesContext';
 import type { Outfit } from '../../domain/entities';
 import { getDisplayHost } from '../../domain/shoppingUrl';
 import { useAction } from '../../hooks/useAction';
+import { useSheet } from '../../hooks/useSheet';
 import { sizes, spacing } from '../../styles/layout';
 import { FadingPressable } from '../common/FadingPressable';
 import { Icon } from '../common/Icon';
 import { IconButton } from '../common/IconButton';
 import { IconCircle } from '../common/IconCircle';
 import { Text } from '../common/Text';
+import { ShoppingLinkSheet, type LinkFields } from './ShoppingLinkSheet';
 
 interface Props {
   link: Outfit['shoppingLinks'][number];
-  onRemove?: () => void;
+  /** Undefined makes the row read-only. */
+  editing?: { onChange: (fields: LinkFields) => void; onRemove: () => void };
 }
 
-export function ShoppingLinkRow({ link, onRemove }: Props): ReactElement {
+export function ShoppingLinkRow({ link, editing }: Props): ReactElement {
   const { links } = useServices();
   const openLink = useAction(() => links.openUrl(link.url));
+  const editSheet = useSheet();
   const host = getDisplayHost(link.url);
   const title = link.title ?? host;
 
@@ -39,16 +43,26 @@ export function ShoppingLinkRow({ link, onRemove }: Props): ReactElement {
             {link.title ? host : link.url}
           </Text>
         </View>
-        {!onRemove && <Icon name="open-in-new" size={20} color="foregroundMuted" />}
+        {!editing && <Icon name="open-in-new" size={20} color="foregroundMuted" />}
       </FadingPressable>
-      {onRemove && (
-        <IconButton
-          icon="trash-can-outline"
-          iconSize={20}
-          color="foregroundMuted"
-          label={`Remove ${title}`}
-          onPress={onRemove}
-        />
+      {editing && (
+        <>
+          <IconButton
+            icon="pencil-outline"
+            iconSize={20}
+            color="foregroundMuted"
+            label={`Edit ${title}`}
+            onPress={editSheet.open}
+          />
+          <IconButton
+            icon="trash-can-outline"
+            iconSize={20}
+            color="foregroundMuted"
+            label={`Remove ${title}`}
+            onPress={editing.onRemove}
+          />
+          <ShoppingLinkSheet controller={editSheet} link={link} onSubmit={editing.onChange} />
+        </>
       )}
     </View>
   );

@@ -9,20 +9,27 @@ import { Button } from '../common/Button';
 import { ControlledTextField } from '../common/ControlledTextField';
 import { Sheet } from '../common/Sheet';
 
+export interface LinkFields {
+  url: string;
+  title: string | null;
+}
+
 interface Props {
   controller: SheetController;
-  onAdd: (link: { url: string; title: string | null }) => void;
+  /** The link to edit. Without it the sheet adds one. */
+  link?: LinkFields;
+  onSubmit: (fields: LinkFields) => void;
 }
 
 /** Closing the sheet keeps the typed text for the next time that it opens. */
-export function ShoppingLinkSheet({ controller, onAdd }: Props): ReactElement {
+export function ShoppingLinkSheet({ controller, link, onSubmit }: Props): ReactElement {
   const { control, handleSubmit, reset, setFocus } = useForm({
     resolver: zodResolver(shoppingLinkFormSchema),
-    defaultValues: { url: '', title: '' },
+    values: { url: link?.url ?? '', title: link?.title ?? '' },
   });
 
-  const submit = handleSubmit((link) => {
-    onAdd(link);
+  const submit = handleSubmit((fields) => {
+    onSubmit(fields);
     reset();
     controller.close();
   });
@@ -30,8 +37,8 @@ export function ShoppingLinkSheet({ controller, onAdd }: Props): ReactElement {
   return (
     <Sheet
       controller={controller}
-      title="Add a shopping link"
-      footer={<Button label="Add link" onPress={() => submit()} />}
+      title={link ? 'Edit shopping link' : 'Add a shopping link'}
+      footer={<Button label={link ? 'Save link' : 'Add link'} onPress={() => submit()} />}
     >
       <ControlledTextField
         control={control}

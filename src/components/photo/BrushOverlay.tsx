@@ -5,7 +5,8 @@ import Svg, { Circle, Path } from 'react-native-svg';
 
 import { useTheme } from '../../contexts/ThemeContext';
 import type { Point, Size } from '../../domain/canvas/geometry';
-import { formatStrokePath, type Viewport } from '../../domain/cutoutRepair';
+import { formatStrokePath } from '../../domain/cutoutRepair';
+import type { Viewport } from '../../domain/viewport';
 
 interface Props {
   photo: Size;

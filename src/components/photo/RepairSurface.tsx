@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 
-import type { StageLayout } from '../../domain/cutoutRepair';
 import type { BrushStroke } from '../../domain/entities';
+import type { StageLayout } from '../../domain/viewport';
+import { useViewportStyle } from '../../hooks/useViewportStyle';
 import { BrushOverlay } from './BrushOverlay';
 import { MaskedPhoto, type CutoutSources } from './MaskedPhoto';
 import { useRepairGestures } from './useRepairGestures';
@@ -20,10 +21,7 @@ interface Props {
 export function RepairSurface({ session, layout, sources, unsentStrokes }: Props): ReactElement {
   const { viewport, brush, cursor, strokes, paint } = session;
   const { gesture, activePoints } = useRepairGestures({ layout, viewport, onStrokeEnd: paint });
-  const viewportStyle = useAnimatedStyle(() => {
-    const { x, y, zoom } = viewport.get();
-    return { transform: [{ translateX: x }, { translateY: y }, { scale: zoom }] };
-  });
+  const viewportStyle = useViewportStyle(viewport);
 
   return (
     <GestureDetector gesture={gesture}>

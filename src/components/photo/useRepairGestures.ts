@@ -5,11 +5,12 @@ import { scheduleOnRN } from 'react-native-worklets';
 import type { Point } from '../../domain/canvas/geometry';
 import {
   convertToPhotoPoint,
+  convertToStagePoint,
   panViewport,
   zoomViewport,
   type StageLayout,
   type Viewport,
-} from '../../domain/cutoutRepair';
+} from '../../domain/viewport';
 
 interface Options {
   layout: StageLayout;
@@ -28,14 +29,10 @@ export function useRepairGestures({ layout, viewport, onStrokeEnd }: Options): R
   const activePoints = useSharedValue<Point[]>([]);
   const isMultiTouch = useSharedValue(false);
 
-  const toStagePoint = (x: number, y: number): Point => {
-    'worklet';
-    return { x: x - layout.stage.width / 2, y: y - layout.stage.height / 2 };
-  };
-
   const addPoint = (x: number, y: number): void => {
     'worklet';
-    const point = convertToPhotoPoint(toStagePoint(x, y), viewport.get(), layout.photo);
+    const stagePoint = convertToStagePoint(x, y, layout.stage);
+    const point = convertToPhotoPoint(stagePoint, viewport.get(), layout.photo);
     activePoints.set([...activePoints.get(), point]);
   };
 
@@ -63,9 +60,10 @@ export function useRepairGestures({ layout, viewport, onStrokeEnd }: Options): R
 
   const pinch = Gesture.Pinch()
     .withTestId('repair-pinch')
-    .onChange(({ scaleChange, focalX, focalY }) =>
-      viewport.set(zoomViewport(viewport.get(), scaleChange, toStagePoint(focalX, focalY), layout)),
-    );
+    .onChange(({ scaleChange, focalX, focalY }) => {
+      const focus = convertToStagePoint(focalX, focalY, layout.stage);
+      viewport.set(zoomViewport(viewport.get(), scaleChange, focus, layout));
+    });
 
   return { gesture: Gesture.Simultaneous(pan, pinch), activePoints };
 }

@@ -3,16 +3,16 @@ import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 
 import { fitInside, type Point, type Size } from '../../domain/canvas/geometry';
 import { createHistory, pushState, redoStep, undoStep } from '../../domain/canvas/undoHistory';
+import { clampToPhoto, normalizeStroke } from '../../domain/cutoutRepair';
+import type { BrushStroke } from '../../domain/entities';
 import {
   centerViewport,
-  clampToPhoto,
   FITTED_VIEWPORT,
-  normalizeStroke,
+  STAGE_CENTER,
   zoomViewport,
   type StageLayout,
   type Viewport,
-} from '../../domain/cutoutRepair';
-import type { BrushStroke } from '../../domain/entities';
+} from '../../domain/viewport';
 
 /** Radii in screen points, so that zooming in gives a finer brush. */
 export const BRUSH_SIZES = [
@@ -48,7 +48,6 @@ export interface RepairSession {
 }
 
 const PHOTO_CENTER = { x: 0.5, y: 0.5 };
-const STAGE_CENTER = { x: 0, y: 0 };
 
 export function useRepairSession(aspectRatio: number): RepairSession {
   const [stage, setStage] = useState<Size | null>(null);
