@@ -7,6 +7,8 @@ import { useForecast } from './useForecasts';
 
 interface SuggestionForecast {
   latitude: number | null;
+  /** The location or its first forecast is still being read. */
+  isLoading: boolean;
   /** Null for a date without a forecast. The user then gives a temperature. */
   getWeather: (date: string) => DayWeather | null;
 }
@@ -20,9 +22,11 @@ export function useSuggestionForecast(trip?: Collection): SuggestionForecast {
   const calendarWeather = useCalendarWeather();
   const tripForecast = useForecast(trip?.destination);
   const location = trip ? trip.destination : calendarWeather.home;
+  const forecast = trip ? tripForecast : calendarWeather.homeForecast;
 
   return {
     latitude: location ? roundCoordinate(location.lat) : null,
+    isLoading: location === undefined || forecast?.isLoading === true,
     getWeather(date) {
       const day = trip ? tripForecast?.daysByDate.get(date) : calendarWeather.getDayWeather(date);
       return day ? toDayWeather(day) : null;

@@ -39,7 +39,7 @@ export function PlanReview({ header, period, proposals, onStartOver }: Props): R
   const optionItemIds = proposals.flatMap(({ options }) =>
     options.flatMap(({ itemIds }) => itemIds),
   );
-  const items = useItemsByIds([...new Set(optionItemIds)]) ?? [];
+  const items = useItemsByIds([...new Set(optionItemIds)]);
 
   const selectedOutfits = proposals.flatMap((day) => {
     const option = getSelectedOption(day, optionIndexes);
@@ -62,7 +62,9 @@ export function PlanReview({ header, period, proposals, onStartOver }: Props): R
     navigation.goBack();
   });
 
-  function renderDay({ date, forecast, plannedOutfit }: PeriodDay): ReactElement {
+  if (!items) return <Screen>{header}</Screen>;
+
+  const renderDay = ({ date, forecast, plannedOutfit }: PeriodDay): ReactElement => {
     if (plannedOutfit) {
       return <PlannedDayRow key={date} date={date} weather={forecast} outfit={plannedOutfit} />;
     }
@@ -86,7 +88,7 @@ export function PlanReview({ header, period, proposals, onStartOver }: Props): R
         onToggleSkipped={() => setSkippedDates(toggleValue(skippedDates, date))}
       />
     );
-  }
+  };
 
   const dayCount = formatCount(selectedOutfits.length, 'day');
   const footer = (

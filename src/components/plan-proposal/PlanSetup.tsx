@@ -74,7 +74,12 @@ export function PlanSetup({ header, period, controller }: Props): ReactElement {
   }
 
   const footer = needsTemperature ? (
-    <Button icon="thermometer" label="Set the temperature" onPress={temperatureSheet.open} />
+    <Button
+      icon="thermometer"
+      label="Set the temperature"
+      isLoading={period.isForecastLoading}
+      onPress={temperatureSheet.open}
+    />
   ) : (
     <Button
       icon="creation"

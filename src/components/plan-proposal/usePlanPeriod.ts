@@ -18,6 +18,7 @@ export interface PlanPeriod {
   /** Undefined for the week that starts today. */
   trip: Collection | undefined;
   latitude: number | null;
+  isForecastLoading: boolean;
   /** Empty for a trip that has no dates or is over. */
   days: PeriodDay[];
 }
@@ -31,7 +32,7 @@ function listDates(trip: Collection | undefined, today: string): string[] {
 
 export function usePlanPeriod(trip: Collection | undefined): PlanPeriod | undefined {
   const dates = listDates(trip, useToday());
-  const { latitude, getWeather } = useSuggestionForecast(trip);
+  const { latitude, isLoading: isForecastLoading, getWeather } = useSuggestionForecast(trip);
   const plannedOutfits = useLocalQuery({
     key: ['plannedOutfitsByDate', dates],
     tables: [planEntries, ...OUTFIT_VIEW_TABLES],
@@ -44,5 +45,5 @@ export function usePlanPeriod(trip: Collection | undefined): PlanPeriod | undefi
     forecast: getWeather(date),
     plannedOutfit: plannedOutfits[date],
   }));
-  return { trip, latitude, days };
+  return { trip, latitude, isForecastLoading, days };
 }

@@ -48,7 +48,7 @@ export function SuggestionWorkspace({ header, controller }: Props): ReactElement
       <Button
         icon="creation"
         label={errorMessage ? 'Retry' : 'Suggest outfits'}
-        isLoading={isPending}
+        isLoading={isPending || (form.isForecastLoading && !form.weather)}
         isDisabled={!canRequest}
         onPress={requestSuggestions}
       />

@@ -20,6 +20,7 @@ export interface SuggestionForm {
   occasion: Occasion;
   setOccasion: (occasion: Occasion) => void;
   forecast: DayWeather | null;
+  isForecastLoading: boolean;
   /** A temperature that the user chose in place of the forecast. */
   manualTemperatureC: number | null;
   setManualTemperatureC: (temperatureC: number | null) => void;
@@ -53,7 +54,7 @@ function getInputKey(
 /** The inputs of the Suggestions screen. They start from the request of today's latest job. */
 export function useSuggestionForm({ job, start }: SuggestJobController): SuggestionForm {
   const today = useToday();
-  const { latitude, getWeather } = useSuggestionForecast();
+  const { latitude, isLoading: isForecastLoading, getWeather } = useSuggestionForecast();
   const ownedCategories = useOwnedCategories() ?? [];
   const request = job?.request;
   const [occasion, setOccasion] = useState(request?.days[0].occasion ?? 'casual');
@@ -71,6 +72,7 @@ export function useSuggestionForm({ job, start }: SuggestJobController): Suggest
     occasion,
     setOccasion,
     forecast,
+    isForecastLoading,
     manualTemperatureC,
     setManualTemperatureC,
     weather: getInputWeather(manualTemperatureC),

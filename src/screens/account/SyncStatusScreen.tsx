@@ -6,6 +6,7 @@ import { Button } from '../../components/common/Button';
 import { FormScreen } from '../../components/common/FormScreen';
 import type { IconName } from '../../components/common/Icon';
 import { IconCircle } from '../../components/common/IconCircle';
+import { Screen } from '../../components/common/Screen';
 import { StackHeader } from '../../components/common/StackHeader';
 import { Text } from '../../components/common/Text';
 import { ValueRow } from '../../components/common/ValueRow';
@@ -39,10 +40,12 @@ export function SyncStatusScreen(): ReactElement {
   const pendingChangeCount = usePendingChangeCount() ?? 0;
   const rejectedChanges = useRejectedChanges() ?? [];
   const hiddenChangeCount = rejectedChanges.length - MAX_VISIBLE_CHANGE_COUNT;
+  const header = <StackHeader title="Sync" />;
+  if (lastSyncedAt === undefined) return <Screen>{header}</Screen>;
 
   return (
     <FormScreen
-      header={<StackHeader title="Sync" />}
+      header={header}
       footer={
         <Button variant="secondary" icon="sync" label="Sync now" onPress={syncEngine.requestSync} />
       }

@@ -1,5 +1,6 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 
+import { pressButton, pressControl } from '../../../test/controls';
 import {
   buildCollection,
   buildItem,
@@ -33,12 +34,8 @@ function renderPlan(trip: Collection | null, data: AccountData = {}) {
   });
 }
 
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
-
 async function requestPlan() {
-  await pressButton('Set the temperature');
+  await pressControl('Set the temperature');
   await pressButton('Done');
   await pressButton(/^Plan \d days$/);
 }

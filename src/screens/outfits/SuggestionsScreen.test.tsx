@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
+import { pressButton, pressControl } from '../../../test/controls';
 import { createTestServices } from '../../../test/createTestServices';
 import {
   buildEntitlement,
@@ -37,13 +38,9 @@ function renderSuggestions(data: AccountData = {}, services?: Services) {
   });
 }
 
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
-
 /** Asks for outfits without a forecast, and accepts the temperature that the prompt offers. */
 async function requestOutfits() {
-  await pressButton('Suggest outfits');
+  await pressControl('Suggest outfits');
   await pressButton('Done');
 }
 
@@ -113,7 +110,7 @@ describe('SuggestionsScreen before a request', () => {
     );
     await screen.findByText('3–8°C today');
 
-    await pressButton('Suggest outfits');
+    await pressControl('Suggest outfits');
 
     expect((await waitForSuggestJob(account)).request).toMatchObject({
       latitude: 52.4,
@@ -121,10 +118,20 @@ describe('SuggestionsScreen before a request', () => {
     });
   });
 
+  it('accepts no request while the forecast is loading', async () => {
+    const fetch = jest.fn(() => new Promise<Response>(() => {}));
+    const profile = { homeCity: 'Amsterdam', homeLat: 52.37, homeLon: 4.89 };
+
+    await renderSuggestions({ profile }, createTestServices({ fetch }));
+
+    await waitFor(() => expect(fetch).toHaveBeenCalled());
+    expect(screen.getByLabelText('Suggest outfits')).toBeBusy();
+  });
+
   it('sends the temperature that the user chooses', async () => {
     const { account } = await renderSuggestions();
 
-    await pressButton('Suggest outfits');
+    await pressControl('Suggest outfits');
     await userEvent.press(await screen.findByRole('radio', { name: 'Cold' }));
     await pressButton('Warmer');
     await pressButton('Done');
