@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { Modal, Platform, Pressable, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -26,6 +26,7 @@ export function Sheet({ controller, ...content }: Props): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isTablet = useIsTablet();
+  const [panelTop, setPanelTop] = useState<number | null>(null);
 
   useEffect(() => {
     // Android closes a modal at once and never calls `onDismiss`.
@@ -54,9 +55,14 @@ export function Sheet({ controller, ...content }: Props): ReactElement {
             { paddingTop: insets.top + spacing.xl },
           ]}
         >
-          <SheetPanel {...content} isOpen={isOpen} onClose={close} />
+          <SheetPanel
+            {...content}
+            isOpen={isOpen}
+            onClose={close}
+            onLayout={({ nativeEvent }) => setPanelTop(nativeEvent.layout.y)}
+          />
         </KeyboardAvoidingView>
-        {isOpen && <SheetToastOverlay />}
+        {isOpen && <SheetToastOverlay panelTop={panelTop} />}
       </GestureHandlerRootView>
     </Modal>
   );

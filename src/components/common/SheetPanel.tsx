@@ -1,5 +1,5 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, View, type ViewProps } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -23,6 +23,7 @@ export interface SheetContent {
 interface Props extends SheetContent {
   isOpen: boolean;
   onClose: () => void;
+  onLayout: ViewProps['onLayout'];
 }
 
 const SLIDE_DISTANCE = 240;
@@ -36,6 +37,7 @@ export function SheetPanel({
   layout = 'scroll',
   isOpen,
   onClose,
+  onLayout,
 }: Props): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -60,6 +62,7 @@ export function SheetPanel({
   return (
     <Animated.View
       onAccessibilityEscape={onClose}
+      onLayout={onLayout}
       style={[
         styles.panel,
         isTablet ? styles.dialog : { paddingBottom: Math.max(insets.bottom, spacing.lg) },

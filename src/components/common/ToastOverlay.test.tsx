@@ -58,3 +58,15 @@ it('moves the toast to the screen when the sheet closes', async () => {
 
   expect(screen.getByText('Save failed')).toBeOnTheScreen();
 });
+
+it.each([
+  ['above a short sheet', 500, 8],
+  ['below the header of a full-height sheet', 24, 84],
+])('positions the toast %s', async (_title, panelTop, expectedTop) => {
+  await renderComponent(<ScreenWithSheet />);
+  fireEvent(screen.getByText('Day'), 'layout', { nativeEvent: { layout: { y: panelTop } } });
+
+  fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+
+  expect(screen.getByTestId('sheet-toast')).toHaveStyle({ top: expectedTop });
+});
