@@ -12,9 +12,33 @@ interface Props {
   formatAmount: (amount: number) => string;
 }
 
+/** What to do when no item has a price in the main currency; otherwise null. */
+function getMissingValueHint({
+  itemCount,
+  unpricedCount,
+  otherCurrencyCount,
+}: Insights): string | null {
+  if (unpricedCount + otherCurrencyCount < itemCount) return null;
+  return otherCurrencyCount > 0
+    ? 'Your prices are in another currency. Make it your main currency in Settings to see the total.'
+    : 'Add prices to your items to see what your closet is worth and what each wear costs.';
+}
+
 export function ValueCard({ insights, formatAmount }: Props): ReactElement {
   const styles = useStyles();
   const { totalValue, itemCount, otherCurrencyCount, unpricedCount } = insights;
+  const hint = getMissingValueHint(insights);
+
+  if (hint) {
+    return (
+      <View accessible style={styles.card}>
+        <Text variant="heading">{formatCount(itemCount, 'item')}</Text>
+        <Text variant="detail" style={styles.hint}>
+          {hint}
+        </Text>
+      </View>
+    );
+  }
 
   return (
     <View accessible style={styles.card}>
@@ -51,5 +75,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radii.lg,
     backgroundColor: colors.accentSoft,
   },
+  hint: { width: '100%' },
   counts: { flexGrow: 1, alignItems: 'flex-end', paddingBottom: spacing.xs },
 }));

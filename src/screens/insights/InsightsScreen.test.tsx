@@ -23,6 +23,22 @@ describe('InsightsScreen', () => {
   });
 
   it.each([
+    ['no item has a price', buildItem({ price: null }), /^Add prices to your items/],
+    ['every price is in another currency', scarf, /^Your prices are in another currency/],
+  ])('renders a hint instead of the total when %s', async (_title, item, hint) => {
+    await renderScreen('Insights', { data: { ...data, items: [item] } });
+
+    expect(await screen.findByText(hint)).toBeOnTheScreen();
+    expect(screen.queryByText('€0')).toBeNull();
+  });
+
+  it('renders a total of zero for a price of zero', async () => {
+    await renderScreen('Insights', { data: { ...data, items: [buildItem({ price: '0' })] } });
+
+    expect(await screen.findByText('€0')).toBeOnTheScreen();
+  });
+
+  it.each([
     ['Shoes, 1 item', { category: 'shoes' }],
     ['White, 2 items', { colorNames: ['white'] }],
     ['Winter, 2 items', { seasons: ['winter'] }],
