@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { useRef, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { useServices } from '../../contexts/ServicesContext';
@@ -30,6 +31,8 @@ export function InsightsReport({ insights, onOpenCloset }: Props): ReactElement 
   const { locale } = useServices();
   const { mainCurrency } = useProfile();
   const isTablet = useIsTablet();
+  const scrollViewRef = useRef<ScrollView>(null);
+  useScrollToTop(scrollViewRef);
   const columnStyle = [styles.column, isTablet && styles.tabletColumn];
 
   const formatAmount = (amount: number): string =>
@@ -41,7 +44,10 @@ export function InsightsReport({ insights, onOpenCloset }: Props): ReactElement 
   }
 
   return (
-    <ScrollView contentContainerStyle={[styles.content, isTablet && styles.tabletContent]}>
+    <ScrollView
+      ref={scrollViewRef}
+      contentContainerStyle={[styles.content, isTablet && styles.tabletContent]}
+    >
       <View style={columnStyle}>
         <ValueCard insights={insights} formatAmount={formatAmount} />
         <ColorChart
@@ -85,12 +91,14 @@ export function InsightsReport({ insights, onOpenCloset }: Props): ReactElement 
           getLabel={(season) => SEASON_LABELS[season]}
           onPress={(season) => onOpenCloset({ seasons: [season] })}
         />
-        <BarChart
-          title="By price"
-          segments={insights.priceBands}
-          getLabel={(priceBand) => formatPriceBand(priceBand, formatAmount)}
-          onPress={(priceBand) => onOpenCloset({ priceBand })}
-        />
+        {insights.unpricedCount < insights.itemCount && (
+          <BarChart
+            title="By price"
+            segments={insights.priceBands}
+            getLabel={(priceBand) => formatPriceBand(priceBand, formatAmount)}
+            onPress={(priceBand) => onOpenCloset({ priceBand })}
+          />
+        )}
       </View>
     </ScrollView>
   );

@@ -1,5 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { OutfitView } from '../../db/outfitRepository';
@@ -36,11 +37,14 @@ export function OutfitGrid({
   paddingBottom = 0,
 }: Props): ReactElement {
   const { columnCount, onLayout } = useGridColumns({ minTileWidth: minCardWidth });
+  const listRef = useRef<FlashListRef<OutfitView>>(null);
+  useScrollToTop(listRef);
 
   return (
     <View onLayout={onLayout} style={styles.grid}>
       {outfits ? (
         <FlashList
+          ref={listRef}
           data={outfits}
           numColumns={columnCount}
           keyExtractor={(outfit) => outfit.id}

@@ -1,4 +1,5 @@
-import { useState, type ReactElement } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { useRef, useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { DayDetails } from '../../components/calendar/DayDetails';
@@ -35,6 +36,8 @@ export function CalendarScreen({ navigation }: ScreenProps<'Calendar'>): ReactEl
   const weather = useCalendarWeather();
   const daySheet = useSheet();
   const outfitPicker = useSheet();
+  const scrollViewRef = useRef<ScrollView>(null);
+  useScrollToTop(scrollViewRef);
   // Both follow today, across midnight too, until the user chooses otherwise.
   const [monthOverride, setMonthOverride] = useState<string | null>(null);
   const [dateOverride, setDateOverride] = useState<string | null>(null);
@@ -94,7 +97,7 @@ export function CalendarScreen({ navigation }: ScreenProps<'Calendar'>): ReactEl
             />
             <IconButton icon="chevron-right" label="Next month" onPress={() => changeMonth(1)} />
           </TabHeader>
-          <ScrollView keyboardShouldPersistTaps="handled">
+          <ScrollView ref={scrollViewRef} keyboardShouldPersistTaps="handled">
             <WeatherBar weather={weather}>
               {monthStart === currentMonth ? (
                 <Chip

@@ -1,5 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CollectionCard } from '../../components/collections/CollectionCard';
@@ -10,6 +11,7 @@ import { Skeleton } from '../../components/common/Skeleton';
 import { TabHeader } from '../../components/common/TabHeader';
 import { Illustration } from '../../components/illustrations/Illustration';
 import { listMemberOutfits } from '../../domain/collections';
+import type { Collection } from '../../domain/entities';
 import { useCollections } from '../../hooks/useCollections';
 import { useGridColumns } from '../../hooks/useGridColumns';
 import { useOutfits } from '../../hooks/useOutfits';
@@ -28,6 +30,8 @@ export function CollectionsScreen({ navigation }: ScreenProps<'Collections'>): R
     minTileWidth: MIN_CARD_WIDTH,
     minColumnCount: 1,
   });
+  const listRef = useRef<FlashListRef<Collection>>(null);
+  useScrollToTop(listRef);
   const isEmpty = collections?.length === 0;
   const createCollection = (): void => navigation.navigate('CollectionForm');
 
@@ -47,6 +51,7 @@ export function CollectionsScreen({ navigation }: ScreenProps<'Collections'>): R
     }
     return (
       <FlashList
+        ref={listRef}
         data={collections}
         numColumns={columnCount}
         keyExtractor={(collection) => collection.id}
