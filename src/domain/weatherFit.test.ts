@@ -1,26 +1,28 @@
 import { getWeatherFit, sortByWeatherFit } from './weatherFit';
 
-const DAY = { minC: 0.4, maxC: 9.6 };
+/** Its daytime temperature is 18 °C. */
+const DAY = { minC: 10, maxC: 22 };
 
 it.each([
   [null, null, 'unknown'],
-  [5, 15, 'suitable'],
-  [10, 20, 'suitable'],
-  [11, 20, 'tooLight'],
-  [11, null, 'tooLight'],
-  [-10, 0, 'suitable'],
-  [null, -1, 'tooWarm'],
-])('rates the range %s to %s as %s on a day shown as 10/0', (tempMinC, tempMaxC, fit) => {
+  [15, 25, 'suitable'],
+  [20, 30, 'suitable'],
+  [21, 30, 'tooLight'],
+  [21, null, 'tooLight'],
+  [8, 16, 'suitable'],
+  [5, 15, 'tooWarm'],
+  [null, 10, 'tooWarm'],
+])('rates the range %s to %s as %s on a day from 10 to 22 °C', (tempMinC, tempMaxC, fit) => {
   expect(getWeatherFit({ tempMinC, tempMaxC }, DAY)).toBe(fit);
 });
 
-it('sorts by fit, and then by distance from the high', () => {
+it('sorts by fit, and then by distance from the daytime temperature', () => {
   const expectedOrder = [
-    { tempMinC: 5, tempMaxC: 15 },
-    { tempMinC: -5, tempMaxC: 3 },
+    { tempMinC: 15, tempMaxC: 25 },
+    { tempMinC: 8, tempMaxC: 16 },
     { tempMinC: null, tempMaxC: null },
-    { tempMinC: 14, tempMaxC: 20 },
-    { tempMinC: 25, tempMaxC: 35 },
+    { tempMinC: 24, tempMaxC: 35 },
+    { tempMinC: -5, tempMaxC: 3 },
   ];
 
   expect(sortByWeatherFit([...expectedOrder].reverse(), DAY)).toEqual(expectedOrder);
