@@ -5,6 +5,7 @@ import { useAccount } from '../contexts/AccountContext';
 import { useServices } from '../contexts/ServicesContext';
 import { readLocalValue, writeLocalValue, type LocalValue } from '../db/localValueRepository';
 import { MAX_IMPORT_PHOTO_COUNT } from '../domain/bulkImport';
+import { waitForFocus } from '../navigation/waitForFocus';
 import type { PhotoPickResult } from '../services/PhotoPicker';
 import { useAction } from './useAction';
 import { usePhotoPermission, type PhotoPermission } from './usePhotoPermission';
@@ -17,8 +18,8 @@ interface AddItems {
   permission: PhotoPermission;
 }
 
-/** The photos of an unfinished series. Android may destroy the app while the camera is open. */
-const SERIES_URIS: LocalValue<string[]> = { key: 'closet.seriesUris', defaultValue: [] };
+/** The photos of an unfinished series or an open review, which exist nowhere else after a restart. */
+export const UNREVIEWED_URIS: LocalValue<string[]> = { key: 'closet.seriesUris', defaultValue: [] };
 
 /** Picks photos and opens the item form for one, or the import review for several. */
 export function useAddItems(): AddItems {
@@ -28,26 +29,31 @@ export function useAddItems(): AddItems {
   const navigation = useNavigation();
   const permission = usePhotoPermission();
 
-  function storeSeries(uris: string[]): Promise<void> {
-    return database.write((transaction) => writeLocalValue(transaction, SERIES_URIS, uris));
+  function storeUris(uris: string[]): Promise<void> {
+    return database.write((transaction) => writeLocalValue(transaction, UNREVIEWED_URIS, uris));
   }
 
-  function openPhotos(photoUris: string[]): void {
-    if (photoUris.length === 1) navigation.navigate('ItemForm', { photoUri: photoUris[0] });
-    if (photoUris.length > 1) navigation.navigate('BulkImport', { photoUris });
+  async function openPhotos(photoUris: string[]): Promise<void> {
+    if (photoUris.length > 1) {
+      await storeUris(photoUris);
+      navigation.navigate('BulkImport', { photoUris });
+      await waitForFocus(navigation);
+    } else {
+      navigation.navigate('ItemForm', { photoUri: photoUris[0] });
+    }
+    await storeUris([]);
   }
 
-  /** Opens the camera again after each photo, until the user closes it. */
+  /** Opens the camera again after each photo, until the user closes it. Continues a failed series. */
   async function takeSeries(): Promise<PhotoPickResult> {
-    const uris: string[] = [];
+    const uris = [...(await readLocalValue(database.reader, UNREVIEWED_URIS))];
     while (uris.length < MAX_IMPORT_PHOTO_COUNT) {
       const result = await photoPicker.takePhoto();
       if (result.status !== 'picked' && uris.length === 0) return result;
       if (result.status !== 'picked') break;
       uris.push(...result.uris);
-      await storeSeries(uris);
+      await storeUris(uris);
     }
-    await storeSeries([]);
     return { status: 'picked', uris };
   }
 
@@ -58,24 +64,24 @@ export function useAddItems(): AddItems {
       library: () => photoPicker.pickFromLibrary(MAX_IMPORT_PHOTO_COUNT),
     };
     const result = await pickers[source]();
-    if (result.status === 'picked') openPhotos(result.uris);
+    if (result.status === 'picked') await openPhotos(result.uris);
     if (result.status === 'permissionDenied')
       permission.explainDenial(source === 'library' ? 'photos' : 'camera');
   });
 
   const resume = useAction(async () => {
-    const seriesUris = await readLocalValue(database.reader, SERIES_URIS);
-    if (seriesUris.length > 0) await storeSeries([]);
-    const uris = [...seriesUris, ...(await services.photoPicker.getPendingUris())];
-    if (uris.length === 0) return;
-
-    // An outfit's images need no resumption: they are still in the library, and its draft is stored.
+    const pendingUris = await services.photoPicker.getPendingUris();
     const target = await readLocalValue(database.reader, PICK_TARGET);
-    if (target.type === 'newItems') openPhotos(uris);
-    if (target.type === 'existingItem') {
+    if (target.type === 'existingItem' && pendingUris.length > 0) {
       navigation.navigate('Item', { itemId: target.itemId });
-      navigation.navigate('ItemForm', { itemId: target.itemId, photoUri: uris[0] });
+      navigation.navigate('ItemForm', { itemId: target.itemId, photoUri: pendingUris[0] });
+      return;
     }
+
+    // An outfit's images are dropped: they are still in the library, and its draft is stored.
+    const storedUris = await readLocalValue(database.reader, UNREVIEWED_URIS);
+    const uris = target.type === 'newItems' ? [...storedUris, ...pendingUris] : storedUris;
+    if (uris.length > 0) await openPhotos(uris);
   });
   const resumeInterruptedPick = useEffectEvent(() => resume.run());
   useEffect(() => resumeInterruptedPick(), []);

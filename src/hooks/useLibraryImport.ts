@@ -20,8 +20,7 @@ export function useLibraryImport(onPermissionDenied: () => void): LibraryImport 
     if (result.status === 'permissionDenied') onPermissionDenied();
     if (result.status !== 'picked') return;
 
-    // Some Android pickers ignore the selection limit.
-    const uris = result.uris.slice(0, selectionLimit);
+    const { uris } = result;
     const imports = await Promise.allSettled(uris.map((uri) => media.importPhoto(uri)));
     const photoKeys = imports.flatMap((outcome) =>
       outcome.status === 'fulfilled' ? outcome.value.photoKey : [],

@@ -7,6 +7,7 @@ import { useShowToast } from '../contexts/ToastContext';
 import { isRowReadOnly, readPlan } from '../db/planRepository';
 import type { Plan } from '../domain/plan';
 import type { PaywallReason } from '../navigation/routes';
+import { waitForFocus } from '../navigation/waitForFocus';
 
 /** Each check opens the Paywall when necessary, and resolves true when the action may continue. */
 interface PlanGate {
@@ -25,22 +26,13 @@ export function usePlanGate(): PlanGate {
 
   const readCurrentPlan = (): Promise<Plan> => readPlan(database.reader, clock.now());
 
-  function showPaywallUntilClosed(reason: PaywallReason): Promise<void> {
-    return new Promise((resolve) => {
-      const unsubscribe = navigation.addListener('focus', () => {
-        unsubscribe();
-        resolve();
-      });
-      navigation.navigate('Paywall', { reason });
-    });
-  }
-
   async function requireAllowed(
     reason: PaywallReason,
     isAllowed: () => Promise<boolean>,
   ): Promise<boolean> {
     if (await isAllowed()) return true;
-    await showPaywallUntilClosed(reason);
+    navigation.navigate('Paywall', { reason });
+    await waitForFocus(navigation);
     return isAllowed();
   }
 
