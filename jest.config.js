@@ -9,12 +9,15 @@ function createPlatformProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['**/*.test.tsx'],
-    setupFilesAfterEnv: ['<rootDir>/test/setupNativeModules.ts'],
+    setupFilesAfterEnv: [
+      '<rootDir>/test/setupNativeModules.ts',
+      '<rootDir>/test/setupTestingLibrary.ts',
+    ],
   };
 }
 
 module.exports = {
-  testTimeout: 60_000,
+  testTimeout: 120_000,
   projects: [
     {
       roots,

@@ -1,4 +1,5 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import type { Role } from 'react-native';
 
 /**
  * Waits until the control is rendered and enabled, then presses it. It is found by its label, because
@@ -10,9 +11,17 @@ export async function pressControl(label: string | RegExp) {
   fireEvent.press(control);
 }
 
-export async function pressButton(name: string | RegExp) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
+/** Waits until the control is rendered and enabled, then presses it. */
+export async function pressByRole(role: Role, name: string | RegExp) {
+  await fireEventAsync.press(await screen.findByRole(role, { name, disabled: false }));
+}
+
+export function pressButton(name: string | RegExp) {
+  return pressByRole('button', name);
+}
+
+export function findButton(name: string | RegExp) {
+  return screen.findByRole('button', { name });
 }
 
 export async function enterText(label: string, text: string) {

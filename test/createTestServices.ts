@@ -62,3 +62,5 @@ export function createTestServices<Overrides extends Partial<Services> = object>
 
   return Object.assign(fakes, overrides);
 }
+
+export type TestServices = ReturnType<typeof createTestServices<object>>;

@@ -18,7 +18,7 @@ export function findCapturedPhotos(expectedCount: number) {
     const images = within(
       screen.getByTestId('outfit-capture', { includeHiddenElements: true }),
     ).UNSAFE_getAllByType(Image);
-    expect(images).toHaveLength(expectedCount);
+    expect(images.length).toBe(expectedCount);
     return images.map((image) => () => act(async () => image.props.onDisplay()));
   });
 }

@@ -24,7 +24,7 @@ export async function renderEditor(
 
 export async function saveOutfit() {
   await pressButton('Save');
-  await waitFor(() => expect(screen.queryByTestId('canvas-stage')).toBeNull());
+  await waitFor(() => expect(screen.queryByTestId('canvas-stage')).not.toBeOnTheScreen());
 }
 
 export const findPiece = (itemName: string) =>

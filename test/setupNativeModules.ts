@@ -1,6 +1,4 @@
 import 'react-native-gesture-handler/jestSetup';
-import { notifyManager } from '@tanstack/react-query';
-import { act, configure } from '@testing-library/react-native';
 import { Dimensions, NativeModules } from 'react-native';
 
 // Each library's own Jest mock replaces its native module.
@@ -37,12 +35,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 100, height: 100 }),
 }));
-
-// The first render of a screen loads its modules, which exceeds the default of 1 s on a busy machine.
-configure({ asyncUtilTimeout: 10_000 });
-
-// Queries deliver their results from a timer, outside the `act` scope of any test step.
-notifyManager.setNotifyFunction((notify) => void act(notify));
 
 // Jest's default window is 750 pt wide, which no phone is.
 const PHONE_WINDOW = { width: 390, height: 844, scale: 3, fontScale: 1 };

@@ -33,6 +33,11 @@ export interface AccountData {
   catalogEntries?: CatalogEntry[];
 }
 
+function getRowId(row: EntityRows[EntityName]) {
+  if ('id' in row) return row.id;
+  return 'date' in row ? row.date : PROFILE_ROW_ID;
+}
+
 /** Stores `data` as if a complete sync had delivered it. */
 export function seedAccount(account: Account, data: AccountData) {
   return account.database.write(async (transaction) => {
@@ -43,7 +48,7 @@ export function seedAccount(account: Account, data: AccountData) {
       for (let start = 0; start < rows.length; start += ROWS_PER_STATEMENT) {
         const entries = rows
           .slice(start, start + ROWS_PER_STATEMENT)
-          .map((row: any) => [row.id ?? row.date ?? PROFILE_ROW_ID, row] as const);
+          .map((row) => [getRowId(row), row] as const);
         await replaceEntityRows(transaction, entity, new Map(entries));
       }
     }

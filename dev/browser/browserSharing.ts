@@ -1,6 +1,6 @@
 import type { Sharing } from '../../src/services/Sharing';
 
-/** Downloads a shared file and displays shared text. */
+/** Downloads the shared file. */
 export const browserSharing: Sharing = {
   async shareFile({ uri, title }) {
     const link = document.createElement('a');

@@ -1,4 +1,5 @@
 import { createProblemResponse, FakeApi } from '../../test/fakes/FakeApi';
+import type { Services } from '../services/Services';
 import { createApiClient } from './client';
 import { ApiError, isRefusal } from './errors';
 
@@ -27,8 +28,8 @@ describe('createApiClient', () => {
   });
 
   it('rejects with a timeout when the server does not answer', async () => {
-    const fetch = (_request, { signal }) =>
-      new Promise((_resolve, reject) => signal.addEventListener('abort', reject));
+    const fetch: Services['fetch'] = (_request, options) =>
+      new Promise((_resolve, reject) => options?.signal?.addEventListener('abort', reject));
     const api = createApiClient({ apiUrl, fetch }, { timeoutMs: 1 });
     await expect(api.GET('/catalog')).rejects.toMatchObject({
       name: 'NetworkError',
@@ -45,7 +46,7 @@ describe('isRefusal', () => {
     [429, 'rate_limited', false],
     [401, 'unauthorized', false],
     [503, 'service_unavailable', false],
-  ])('for %d %s returns %s', (status, code, expected) => {
+  ] as const)('for %d %s returns %s', (status, code, expected) => {
     expect(isRefusal(new ApiError(status, code, ''))).toBe(expected);
   });
 });

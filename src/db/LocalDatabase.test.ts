@@ -8,7 +8,7 @@ async function openDatabase() {
   return LocalDatabase.open(await new SqlJsDriver().open('test.db'));
 }
 
-function writeAndFail(database) {
+function writeAndFail(database: LocalDatabase) {
   return database.write(async (transaction) => {
     await transaction.insert(planEntries).values(PLAN_ENTRY);
     throw new Error('write failed');
@@ -24,7 +24,7 @@ describe('LocalDatabase', () => {
 
   it('hides uncommitted rows from a concurrent read', async () => {
     const database = await openDatabase();
-    let concurrentCount;
+    let concurrentCount: Promise<number> | undefined;
     const write = database.write(async (transaction) => {
       await transaction.insert(planEntries).values(PLAN_ENTRY);
       concurrentCount = database.reader.$count(planEntries).then(Number);

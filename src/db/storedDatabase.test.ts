@@ -7,14 +7,14 @@ import { listCatalogOptions } from './catalogRepository';
 import { listCollections } from './collectionRepository';
 import { readEntityRow } from './entityTables';
 import { listItemViews } from './itemRepository';
-import { LocalDatabase } from './LocalDatabase';
+import { LocalDatabase, type Sql } from './LocalDatabase';
 import { listUnappliedEntries } from './outboxRepository';
 import { listOutfitViews } from './outfitRepository';
 import { readPlan } from './planRepository';
 
 // Each release that changes the schema adds a fixture, and every later migration must carry them all.
 describe.each(['phone-database-v1.sql'])('after migrating %s', (fileName) => {
-  let sql;
+  let sql: Sql;
 
   beforeAll(async () => {
     const connection = await new SqlJsDriver().open('stored.db');

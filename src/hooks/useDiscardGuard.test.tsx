@@ -1,7 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { fireEventAsync, screen } from '@testing-library/react-native';
 import { View } from 'react-native';
 
+import { pressButton } from '../../test/controls';
 import { createTestServices } from '../../test/createTestServices';
 import { renderNavigator } from '../../test/renderComponent';
 import { Button } from '../components/common/Button';
@@ -31,10 +31,6 @@ async function renderForm({ hasChanges = true, shouldConfirm = false }) {
     { routes: [{ name: 'List' }, { name: 'Form' }] },
   );
   return navigation;
-}
-
-function pressButton(name: string) {
-  return fireEventAsync.press(screen.getByRole('button', { name }));
 }
 
 it('stays on a changed form when the dialog is cancelled', async () => {

@@ -1,5 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
+import { pressButton } from '../../test/controls';
 import { createTestServices } from '../../test/createTestServices';
 import { renderApp } from '../../test/renderApp';
 
@@ -8,7 +9,7 @@ it('offers Retry when the stored session cannot be read', async () => {
   jest.spyOn(services.secureStore, 'get').mockRejectedValueOnce(new Error('Keychain is locked'));
   await renderApp(services);
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Retry' }));
+  await pressButton('Retry');
 
   expect(await screen.findByLabelText('E-mail address')).toBeOnTheScreen();
 });

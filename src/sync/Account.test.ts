@@ -1,4 +1,4 @@
-import { createTestServices } from '../../test/createTestServices';
+import { createTestServices, type TestServices } from '../../test/createTestServices';
 import { buildItem, buildItemCreate } from '../../test/factories';
 import { listOutboxMutations, openTestAccount } from '../../test/testAccount';
 import { getErrorMessage } from '../api/errorMessages';
@@ -6,7 +6,7 @@ import { listItemViews } from '../db/itemRepository';
 import { Account } from './Account';
 
 /** Limits the database to its current size, so that SQLite itself reports a full disk. */
-function setPageLimit(services, pageCount) {
+function setPageLimit(services: TestServices, pageCount: number) {
   const [database] = services.sqliteDriver.databases.values();
   database.run(`PRAGMA max_page_count = ${pageCount}`);
 }

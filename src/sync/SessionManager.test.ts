@@ -1,19 +1,28 @@
-import { createTestServices } from '../../test/createTestServices';
+import { createTestServices, type TestServices } from '../../test/createTestServices';
 import { buildItemCreate, buildSession } from '../../test/factories';
 import { createProblemResponse, FakeApi } from '../../test/fakes/FakeApi';
 import { listOutboxMutations } from '../../test/testAccount';
 import { listItemViews } from '../db/itemRepository';
-import { SessionManager } from './SessionManager';
+import type { Session } from '../domain/entities';
+import { SessionManager, type SessionEndReason } from './SessionManager';
 
-let api, services, session, manager;
+let api: FakeApi;
+let services: TestServices;
+let session: Session;
+let manager: SessionManager;
 
-const getAccount = () => manager.getState().account;
+function getAccount() {
+  const state = manager.getState();
+  if (state.status !== 'signedIn') throw new Error(`status is ${state.status}, not signedIn`);
+  return state.account;
+}
+
 const listItems = () => listItemViews(getAccount().database.reader);
 
 /** Makes the next sync fail with a 401 and waits until the session has ended. */
-async function receiveUnauthorized(code) {
+async function receiveUnauthorized(code: SessionEndReason) {
   api.handle('POST /sync', () => createProblemResponse(401, code));
-  await new Promise((resolve) => {
+  await new Promise<void>((resolve) => {
     manager.subscribe(resolve);
     getAccount().syncEngine.requestSync();
   });

@@ -51,7 +51,7 @@ export class SessionManager {
     if (this.state.status !== 'signedIn') return;
     const api = createApiClient(this.services, { token: this.state.account.session.token });
     await this.endSession(null);
-    // Signing out works offline. A token that the server never hears about expires there.
+    // Signing out works offline. The token then stays valid on the server, but no device holds it.
     void Promise.allSettled([api.POST('/auth/sign-out')]);
   };
 

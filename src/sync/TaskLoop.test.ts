@@ -1,9 +1,9 @@
-import { TaskLoop } from './TaskLoop';
+import { TaskLoop, type StepOutcome } from './TaskLoop';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
-function startLoop(runStep) {
+function startLoop(runStep: () => Promise<StepOutcome>) {
   const loop = new TaskLoop(runStep, () => {});
   loop.start();
   return loop;

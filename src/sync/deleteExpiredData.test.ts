@@ -1,14 +1,17 @@
 import { addDays } from 'date-fns/addDays';
 
-import { createTestServices } from '../../test/createTestServices';
+import { createTestServices, type TestServices } from '../../test/createTestServices';
 import { buildItemCreate } from '../../test/factories';
 import { openTestAccount } from '../../test/testAccount';
 import { writeLocalValue } from '../db/localValueRepository';
+import type { Account } from './Account';
 import { deleteExpiredData } from './deleteExpiredData';
 
-let services, account, photoKey;
+let services: TestServices;
+let account: Account;
+let photoKey: string;
 
-async function runWeeklyCleanups(runCount) {
+async function runWeeklyCleanups(runCount: number) {
   for (let run = 0; run < runCount; run++) {
     await deleteExpiredData(account.syncContext);
     services.clock.currentTime = addDays(services.clock.currentTime, 7);

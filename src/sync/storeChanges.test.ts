@@ -2,19 +2,24 @@ import { createTestServices } from '../../test/createTestServices';
 import { buildItem } from '../../test/factories';
 import { openTestAccount } from '../../test/testAccount';
 import { listItemViews } from '../db/itemRepository';
+import type { Change, MutationInput } from '../domain/mutations/mutation';
 import { storeChanges } from './storeChanges';
 
 const item = buildItem({ name: 'Shirt' });
 
-async function receiveAfter(mutation, changes) {
+async function receiveAfter(mutation: MutationInput, changes: Change[]) {
   const account = await openTestAccount(createTestServices(), { items: [item] });
-  await account.mutate({ rowId: item.id, ...mutation });
+  await account.mutate(mutation);
   await account.database.write((transaction) => storeChanges(transaction, changes));
   return listItemViews(account.database.reader);
 }
 
-const RENAME = { type: 'item.update', args: { name: 'Oxford shirt' } };
-const LABEL_CHANGE = { entity: 'item', rowId: item.id, row: { ...item, labels: ['work'] } };
+const RENAME: MutationInput = {
+  type: 'item.update',
+  rowId: item.id,
+  args: { name: 'Oxford shirt' },
+};
+const LABEL_CHANGE: Change = { entity: 'item', rowId: item.id, row: { ...item, labels: ['work'] } };
 
 describe('storeChanges', () => {
   it('reapplies a pending edit over the received row', async () => {
@@ -24,11 +29,16 @@ describe('storeChanges', () => {
   });
 
   it('keeps a row deleted while its delete is pending', async () => {
-    expect(await receiveAfter({ type: 'item.delete', args: {} }, [LABEL_CHANGE])).toEqual([]);
+    expect(
+      await receiveAfter({ type: 'item.delete', rowId: item.id, args: {} }, [LABEL_CHANGE]),
+    ).toEqual([]);
   });
 
   it('stores a page that includes an entity of a newer server', async () => {
-    const changes = [{ entity: 'wishlist', rowId: '1', row: {} }, LABEL_CHANGE];
-    expect(await receiveAfter(RENAME, changes)).toMatchObject([{ labels: ['work'] }]);
+    // The generated type cannot name an entity that this app does not know.
+    const unknownChange = { entity: 'wishlist', rowId: '1', row: {} } as unknown as Change;
+    expect(await receiveAfter(RENAME, [unknownChange, LABEL_CHANGE])).toMatchObject([
+      { labels: ['work'] },
+    ]);
   });
 });

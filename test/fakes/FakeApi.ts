@@ -1,7 +1,7 @@
 interface RecordedRequest {
   route: string;
   query: Record<string, string>;
-  body: any;
+  body: Record<string, unknown> | null;
 }
 
 type Handler = (request: RecordedRequest) => unknown;

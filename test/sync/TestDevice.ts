@@ -12,6 +12,7 @@ import {
   wearDays,
 } from '../../src/db/schema';
 import type { Item, Outfit, Session } from '../../src/domain/entities';
+import type { Services } from '../../src/services/Services';
 import { Account } from '../../src/sync/Account';
 import { runSyncStep } from '../../src/sync/runSyncStep';
 import { createTestServices } from '../createTestServices';
@@ -38,13 +39,13 @@ export class TestDevice {
   account!: Account;
   readonly faults = new FaultInjector();
   readonly sqliteDriver = new SqlJsDriver();
-  readonly services;
+  readonly services: Services;
 
   private constructor(
     readonly session: Session,
     clockOffsetMs: number,
   ) {
-    this.services = createTestServices({
+    this.services = createTestServices<Partial<Services>>({
       apiUrl: API_URL,
       fetch: (input, init) => this.faults.fetch(input, init),
       sqliteDriver: this.faults.wrapDriver(this.sqliteDriver),
@@ -131,6 +132,8 @@ export class TestDevice {
     };
   }
 }
+
+export type SyncedRows = Awaited<ReturnType<TestDevice['readRows']>>;
 
 export async function openTwoDevices() {
   const session = await createAccount('free');

@@ -1,6 +1,9 @@
 import { randomUUID } from 'node:crypto';
+import { listOutfitViews } from '../../src/db/outfitRepository';
+import type { ItemFields, Outfit } from '../../src/domain/entities';
+import type { MutationInput } from '../../src/domain/mutations/mutation';
 import { buildCollectionCreate, buildPieces } from '../factories';
-import { openTwoDevices, syncInOrder } from './TestDevice';
+import { openTwoDevices, syncInOrder, type TestDevice } from './TestDevice';
 
 const DATE = '2027-01-11';
 
@@ -13,18 +16,18 @@ async function openSyncedDevices() {
   return { phone, tablet, itemIds, outfitId };
 }
 
-function updateItem(device, rowId, args) {
+function updateItem(device: TestDevice, rowId: string, args: Partial<ItemFields>) {
   return device.account.mutate({ type: 'item.update', rowId, args });
 }
 
-async function findItem(device, itemId) {
+async function findItem(device: TestDevice, itemId: string) {
   return (await device.listItems()).find((item) => item.id === itemId);
 }
 
-async function saveCanvas(device, outfitId, itemIds) {
-  const { canvasRevision, background } = (await device.readRows()).outfits.find(
-    (outfit) => outfit.id === outfitId,
-  );
+async function saveCanvas(device: TestDevice, outfitId: string, itemIds: string[]) {
+  const [{ canvasRevision, background }] = await listOutfitViews(device.sql, {
+    outfitIds: [outfitId],
+  });
   const args = {
     baseCanvasRevision: canvasRevision,
     canvasRevision: randomUUID(),
@@ -34,11 +37,11 @@ async function saveCanvas(device, outfitId, itemIds) {
   await device.account.mutate({ type: 'outfit.saveCanvas', rowId: outfitId, args });
 }
 
-async function listOutfitItemIds(device, outfitId) {
+async function listOutfitItemIds(device: TestDevice, outfitId: string) {
   const { outfits } = await device.readRows();
-  const getItemIds = (outfit) => outfit.pieces.map((piece) => piece.itemId);
+  const getItemIds = (outfit: Outfit) => outfit.pieces.map((piece) => piece.itemId);
   return {
-    original: getItemIds(outfits.find((outfit) => outfit.id === outfitId)),
+    original: outfits.filter((outfit) => outfit.id === outfitId).flatMap(getItemIds),
     copies: outfits.filter((outfit) => outfit.id !== outfitId).map(getItemIds),
   };
 }
@@ -62,7 +65,7 @@ describe('concurrent edits on two devices', () => {
     await updateItem(phone, itemIds[0], { name: 'From the phone' });
     await syncInOrder(phone, tablet);
 
-    expect((await findItem(phone, itemIds[0])).name).toBe('From the tablet');
+    expect((await findItem(phone, itemIds[0]))?.name).toBe('From the tablet');
   });
 
   it('saves the later canvas as a copy', async () => {
@@ -163,7 +166,7 @@ describe('concurrent edits on two devices', () => {
 
   it('counts one wear for a day that was marked twice', async () => {
     const { phone, tablet, itemIds, outfitId } = await openSyncedDevices();
-    const mutation = {
+    const mutation: MutationInput = {
       type: 'wearDay.mark',
       rowId: DATE,
       args: { outfitId, itemIds: [itemIds[0]] },
@@ -172,6 +175,6 @@ describe('concurrent edits on two devices', () => {
     await tablet.account.mutate(mutation);
     await syncInOrder(phone, tablet);
 
-    expect((await findItem(phone, itemIds[0])).wearCount).toBe(1);
+    expect((await findItem(phone, itemIds[0]))?.wearCount).toBe(1);
   });
 });

@@ -6,13 +6,13 @@ import {
   buildOutfitCreate,
   buildPieces,
 } from '../factories';
-import { createPhotoUri, type TestDevice } from './TestDevice';
+import { createPhotoUri, type SyncedRows, type TestDevice } from './TestDevice';
 
 const DATES = ['2027-01-11', '2027-01-12', '2027-01-13'];
 const BRAND_NAMES = ['Nordhaven', 'NORDHAVEN', 'Linnea Works'];
 
 interface EditContext {
-  rows: Awaited<ReturnType<TestDevice['readRows']>>;
+  rows: SyncedRows;
   /** A generated number that selects rows and values. */
   choice: number;
   createdAt: string;
@@ -35,14 +35,15 @@ function pickItemIds({ rows, choice }: EditContext) {
 }
 
 /** Builds a mutation of a random row of `table`, or nothing when the device has no such row. */
-function editRow(
-  table: 'items' | 'outfits' | 'collections' | 'catalogRequests',
+function editRow<Table extends 'items' | 'outfits' | 'collections' | 'catalogRequests'>(
+  table: Table,
   type: MutationInput['type'],
-  buildArgs: (context: EditContext, row: any) => unknown = () => ({}),
+  buildArgs: (context: EditContext, row: SyncedRows[Table][number]) => unknown = () => ({}),
 ): BuildMutation {
   return async (context) => {
-    const row = pick<{ id: string }>(context.rows[table], context.choice);
+    const row = pick<SyncedRows[Table][number]>(context.rows[table], context.choice);
     const args = row && (await buildArgs(context, row));
+    // The server validates `args` against `type`.
     return args ? ({ type, rowId: row.id, args } as MutationInput) : undefined;
   };
 }
@@ -117,7 +118,7 @@ export const RANDOM_EDITS: Record<string, BuildMutation> = {
   requestBrand: ({ choice, createdAt }) => ({
     type: 'catalogRequest.create',
     rowId: randomUUID(),
-    args: { kind: 'brand', name: pick(BRAND_NAMES, choice), note: null, createdAt },
+    args: { kind: 'brand', name: BRAND_NAMES[choice % BRAND_NAMES.length], note: null, createdAt },
   }),
   withdrawRequest: editRow('catalogRequests', 'catalogRequest.delete'),
   setUnit: ({ choice }) => ({

@@ -7,7 +7,7 @@ import { TestDevice } from './TestDevice';
  * Stands in for a restore from a backup that predates the account's data: the device keeps its
  * database, its token now names an empty account, and its cursor belongs to another epoch.
  */
-async function simulateRestore(device) {
+async function simulateRestore(device: TestDevice) {
   const emptySession = await createAccount('free');
   device.session.token = emptySession.token;
   await device.restart();

@@ -2,9 +2,11 @@ import fc from 'fast-check';
 import { ApiError, NetworkError } from '../../src/api/errors';
 import { listUnappliedEntries } from '../../src/db/outboxRepository';
 import { createAccount, setPlan } from '../../e2e/support/devApi';
-import { FAULT_KINDS, InjectedCrash } from './FaultInjector';
+import type { Session } from '../../src/domain/entities';
+import type { MutationInput } from '../../src/domain/mutations/mutation';
+import { FAULT_KINDS, InjectedCrash, type Fault } from './FaultInjector';
 import { makeEdit, RANDOM_EDITS } from './randomEdits';
-import { syncInOrder, TestDevice } from './TestDevice';
+import { syncInOrder, TestDevice, type SyncedRows } from './TestDevice';
 
 const FIRST_SEED = Number(process.env.FIRST_SEED ?? 1);
 const SEED_COUNT = Number(process.env.SEED_COUNT ?? 20);
@@ -13,11 +15,28 @@ const YEAR_MS = 365 * 24 * 60 * 60 * 1000;
 /** One below the free limit, so that most scenarios cross it. */
 const INITIAL_OUTFIT_COUNT = 9;
 
+type Action =
+  | { editName: string }
+  | { syncFault: Fault | null }
+  | { plan: 'monthly' | 'expired' }
+  | { retriesRejected: true };
+
+interface Step {
+  deviceChoice: number;
+  choice: number;
+  action: Action;
+}
+
+interface RecordedEdit {
+  device: TestDevice;
+  mutation: MutationInput;
+}
+
 const faultArbitrary = fc.record({
   kind: fc.constantFrom(...FAULT_KINDS),
   successCount: fc.nat(5),
 });
-const actionArbitrary = fc.oneof(
+const actionArbitrary: fc.Arbitrary<Action> = fc.oneof(
   { weight: 14, arbitrary: fc.record({ editName: fc.constantFrom(...Object.keys(RANDOM_EDITS)) }) },
   { weight: 2, arbitrary: fc.constant({ editName: 'createItem' }) },
   { weight: 2, arbitrary: fc.constant({ editName: 'createOutfit' }) },
@@ -37,7 +56,7 @@ const scenarioArbitrary = fc.record({
 });
 
 /** Syncs until the fault occurs, then restarts the app. */
-async function syncWithFault(device, fault) {
+async function syncWithFault(device: TestDevice, fault: Fault | null) {
   device.faults.fault = fault && { ...fault };
   try {
     await device.sync();
@@ -52,16 +71,16 @@ async function syncWithFault(device, fault) {
 }
 
 /** Returns the mutations that the steps made, each with its device. */
-async function runSteps(session, devices, steps) {
-  const edits = [];
+async function runSteps(session: Session, devices: TestDevice[], steps: Step[]) {
+  const edits: RecordedEdit[] = [];
   for (const { deviceChoice, choice, action } of steps) {
     const device = devices[deviceChoice % devices.length];
-    if (action.editName) {
+    if ('editName' in action) {
       const mutation = await makeEdit(device, action.editName, choice);
       if (mutation) edits.push({ device, mutation });
-    } else if (action.plan) {
+    } else if ('plan' in action) {
       await setPlan(session.user.email, action.plan);
-    } else if (action.retriesRejected) {
+    } else if ('retriesRejected' in action) {
       for (const entry of await device.listRejectedChanges())
         await device.account.retryRejectedChange(entry);
     } else {
@@ -72,11 +91,11 @@ async function runSteps(session, devices, steps) {
 }
 
 /** A created row is on the server, or was deleted by a user, or is still on its own device. */
-async function expectNoLostRow(edits, serverRows) {
+async function expectNoLostRow(edits: RecordedEdit[], serverRows: SyncedRows) {
   const serverIds = new Set(
     Object.values(serverRows)
       .flat()
-      .map((row) => row.id),
+      .flatMap((row) => ('id' in row ? row.id : [])),
   );
   const deletedIds = new Set(
     edits
@@ -96,25 +115,28 @@ async function expectNoLostRow(edits, serverRows) {
 }
 
 /** The server's name of a row is some device's last rename, unless a rename of it is unapplied. */
-async function expectNoLostRename(edits, devices, serverRows) {
+async function expectNoLostRename(
+  edits: RecordedEdit[],
+  devices: TestDevice[],
+  serverRows: SyncedRows,
+) {
   const unappliedEntries = (
     await Promise.all(devices.map((device) => listUnappliedEntries(device.sql)))
   ).flat();
   for (const row of [...serverRows.items, ...serverRows.outfits, ...serverRows.collections]) {
-    const renames = edits.filter(
-      ({ mutation }) =>
-        mutation.rowId === row.id && mutation.type.endsWith('.update') && mutation.args.name,
+    const renames = edits.flatMap(({ device, mutation: { rowId, type, args } }) =>
+      rowId === row.id && type.endsWith('.update') && 'name' in args
+        ? [[device, args.name] as const]
+        : [],
     );
     if (renames.length === 0 || unappliedEntries.some((entry) => entry.rowId === row.id)) continue;
-    const lastNamesByDevice = new Map(
-      renames.map(({ device, mutation }) => [device, mutation.args.name]),
-    );
+    const lastNamesByDevice = new Map(renames);
     expect([...lastNamesByDevice.values()]).toContain(row.name);
   }
 }
 
 /** Discarding a create releases the changes that it held, and those may be rejected in turn. */
-async function discardRejectedChanges(device) {
+async function discardRejectedChanges(device: TestDevice) {
   await device.syncUntilIdle();
   const entries = await device.listRejectedChanges();
   for (const entry of entries) await device.account.discardRejectedChange(entry);

@@ -22,7 +22,7 @@ describe('SocialSignInButtons', () => {
     await continueWith('Apple', api);
 
     expect(await screen.findByRole('tab', { name: 'Closet' })).toBeOnTheScreen();
-    expect(api.requests[1].body.idToken).toContain('nonce=nonce-1');
+    expect(api.requests[1].body?.idToken).toContain('nonce=nonce-1');
   });
 
   it('asks for an e-mail code when Google does not vouch for the address', async () => {

@@ -1,34 +1,36 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { useState } from 'react';
 
+import { enterText, pressButton, pressByRole } from '../../../test/controls';
 import { renderComponent } from '../../../test/renderComponent';
 import { listOutboxMutations } from '../../../test/testAccount';
+import type { CatalogKind } from '../../domain/catalog';
+import type { CatalogEntry } from '../../domain/entities';
 import { CatalogField } from './CatalogField';
 
-const catalogEntries = [
+const catalogEntries: CatalogEntry[] = [
   { id: 'hermes', kind: 'brand', name: 'Hermès', aliasIds: ['merged-id'] },
   { id: 'uniqlo', kind: 'brand', name: 'Uniqlo', aliasIds: [] },
   { id: 'wool', kind: 'material', name: 'Wool', aliasIds: [] },
   { id: 'silk', kind: 'material', name: 'Silk', aliasIds: [] },
 ];
 
-function StatefulField({ kind, initialIds }) {
+function StatefulField({ kind, initialIds }: { kind: CatalogKind; initialIds: string[] }) {
   const [selectedIds, setSelectedIds] = useState(initialIds);
   return <CatalogField kind={kind} selectedIds={selectedIds} onChange={setSelectedIds} />;
 }
 
-function renderField(kind, initialIds = []) {
+function renderField(kind: CatalogKind, initialIds: string[] = []) {
   return renderComponent(<StatefulField kind={kind} initialIds={initialIds} />, {
     data: { catalogEntries },
   });
 }
 
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
-
-async function requestBrand(name) {
+async function requestBrand(name: string) {
   await pressButton(/^Brand,/);
+  await screen.findByRole('radio', { name: 'Uniqlo' });
   await pressButton("Can't find it? Request");
-  await userEvent.paste(screen.getByLabelText('Brand name'), name);
+  await enterText('Brand name', name);
   await pressButton('Send request');
 }
 
@@ -36,7 +38,7 @@ describe('CatalogField', () => {
   it('searches without case and accents', async () => {
     await renderField('brand');
     await pressButton(/^Brand,/);
-    await userEvent.paste(screen.getByLabelText('Search brands'), 'HERMES');
+    await enterText('Search brands', 'HERMES');
 
     expect(await screen.findByRole('radio', { name: 'Hermès' })).toBeOnTheScreen();
     expect(screen.queryByRole('radio', { name: 'Uniqlo' })).toBeNull();
@@ -50,7 +52,7 @@ describe('CatalogField', () => {
   it('selects several materials', async () => {
     await renderField('material', ['wool']);
     await pressButton(/^Materials,/);
-    await userEvent.press(await screen.findByRole('checkbox', { name: 'Silk' }));
+    await pressByRole('checkbox', 'Silk');
     await pressButton('Done');
 
     expect(await screen.findByText('Wool, Silk')).toBeVisible();

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { enterText, pressControl } from '../../../test/controls';
 import { createTestServices } from '../../../test/createTestServices';
@@ -12,6 +12,7 @@ import {
 } from '../../../test/factories';
 import { renderScreen } from '../../../test/renderScreen';
 import { listOutboxMutations, type AccountData } from '../../../test/testAccount';
+import { waitForMutations, waitForRoute } from '../../../test/waitForState';
 import { listAiJobs } from '../../db/aiJobRepository';
 import { replaceItemPhoto } from '../../sync/itemEdits';
 
@@ -135,15 +136,12 @@ it('opens the outfit editor with the selected items', async () => {
 
   await pressControl('Make an outfit');
 
-  await waitFor(() =>
-    expect(navigation.getCurrentRoute()).toMatchObject({
-      name: 'OutfitEditor',
-      params: { itemIds: [SHIRT.id, JEANS.id] },
-    }),
-  );
+  await waitForRoute(navigation, 'OutfitEditor', { itemIds: [SHIRT.id, JEANS.id] });
 });
 
 describe('deletion', () => {
+  afterEach(() => jest.useRealTimers());
+
   it('restores the items on Undo without a mutation', async () => {
     const { account } = await selectBothItems();
     await pressControl('Delete');
@@ -162,12 +160,7 @@ describe('deletion', () => {
 
     await act(async () => navigation.navigate('Labels'));
 
-    await waitFor(async () =>
-      expect(await listOutboxMutations(account)).toMatchObject([
-        { type: 'item.delete' },
-        { type: 'item.delete' },
-      ]),
-    );
+    await waitForMutations(account, [{ type: 'item.delete' }, { type: 'item.delete' }]);
   });
 
   it('is written when the undo period ends', async () => {
@@ -179,7 +172,6 @@ describe('deletion', () => {
     await act(() => jest.advanceTimersByTimeAsync(10_000));
 
     expect(await listOutboxMutations(account)).toHaveLength(2);
-    jest.useRealTimers();
   });
 
   it('names the affected outfits first', async () => {

@@ -1,5 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
+import { pressButton } from '../../../test/controls';
 import { renderComponent } from '../../../test/renderComponent';
 import { useSheet } from '../../hooks/useSheet';
 import { Button } from './Button';
@@ -15,16 +16,12 @@ function Menu({ onEdit }: { onEdit: () => void }) {
   );
 }
 
-function pressButton(name: string) {
-  fireEvent.press(screen.getByRole('button', { name }));
-}
-
 it('runs the chosen option only after the sheet has closed', async () => {
   const readSheetTitle = jest.fn(() => screen.queryByText('Item'));
   await renderComponent(<Menu onEdit={readSheetTitle} />);
 
-  pressButton('More');
-  pressButton('Edit');
+  await pressButton('More');
+  await pressButton('Edit');
 
   expect(readSheetTitle.mock.results).toEqual([{ type: 'return', value: null }]);
 });
@@ -32,11 +29,11 @@ it('runs the chosen option only after the sheet has closed', async () => {
 it('does not repeat the previous option when the sheet is closed without a choice', async () => {
   const onEdit = jest.fn();
   await renderComponent(<Menu onEdit={onEdit} />);
-  pressButton('More');
-  pressButton('Edit');
+  await pressButton('More');
+  await pressButton('Edit');
 
-  pressButton('More');
-  pressButton('Close');
+  await pressButton('More');
+  await pressButton('Close');
 
   expect(onEdit).toHaveBeenCalledTimes(1);
 });

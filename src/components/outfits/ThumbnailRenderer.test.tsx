@@ -9,6 +9,7 @@ import {
 } from '../../../test/outfitPhotos';
 import { renderComponent } from '../../../test/renderComponent';
 import { clearLastSyncTime, listOutboxMutations, seedAccount } from '../../../test/testAccount';
+import { waitForMutations } from '../../../test/waitForState';
 import { computeThumbnailSignature } from '../../domain/canvas/thumbnailSignature';
 import type { Item, Outfit } from '../../domain/entities';
 import { ThumbnailRenderer } from './ThumbnailRenderer';
@@ -42,7 +43,9 @@ async function displayPhotos(count: number) {
 async function expectNoCapture() {
   await waitForNextFrames();
   await waitFor(() =>
-    expect(screen.queryByTestId('outfit-capture', { includeHiddenElements: true })).toBeNull(),
+    expect(
+      screen.queryByTestId('outfit-capture', { includeHiddenElements: true }),
+    ).not.toBeOnTheScreen(),
   );
 }
 
@@ -51,11 +54,9 @@ it('stores the thumbnail with the signature of the canvas', async () => {
 
   await displayPhotos(3);
 
-  await waitFor(async () =>
-    expect(await listOutboxMutations(account)).toMatchObject([
-      { type: 'outfit.setThumbnail', args: { thumbnailSignature: signature } },
-    ]),
-  );
+  await waitForMutations(account, [
+    { type: 'outfit.setThumbnail', args: { thumbnailSignature: signature } },
+  ]);
 });
 
 it('captures only after the last photo is displayed', async () => {
@@ -71,10 +72,16 @@ it('captures only after the last photo is displayed', async () => {
   await waitFor(() => expect(services.viewCapture.capture).toHaveBeenCalledTimes(1));
 });
 
-it('does not capture an outfit whose thumbnail is current', async () => {
-  await renderThumbnails([renderedOutfit]);
+it('skips an outfit whose thumbnail is current', async () => {
+  const olderOutfit = buildOutfit({
+    pieces: buildPieces([items[0].id]),
+    createdAt: '2020-01-01T00:00:00.000Z',
+  });
+  const { account } = await renderThumbnails([renderedOutfit, olderOutfit]);
 
-  await expectNoCapture();
+  await displayPhotos(1);
+
+  await waitForMutations(account, [{ type: 'outfit.setThumbnail', rowId: olderOutfit.id }]);
 });
 
 it('renders again after the photo of a piece changes', async () => {

@@ -1,11 +1,12 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
-import { createTestServices } from '../../../test/createTestServices';
+import { pressButton } from '../../../test/controls';
+import { createTestServices, type TestServices } from '../../../test/createTestServices';
 import { FakeApi } from '../../../test/fakes/FakeApi';
 import { renderScreen } from '../../../test/renderScreen';
 
 let api: FakeApi;
-let services: ReturnType<typeof createTestServices<{ fetch: typeof fetch }>>;
+let services: TestServices;
 
 beforeEach(() => {
   api = new FakeApi();
@@ -14,7 +15,7 @@ beforeEach(() => {
 
 async function pressDelete() {
   await renderScreen('DeleteAccount', { services });
-  fireEvent.press(await screen.findByRole('button', { name: 'Delete my account' }));
+  await pressButton('Delete my account');
 }
 
 describe('DeleteAccountScreen', () => {

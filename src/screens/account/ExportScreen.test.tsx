@@ -1,9 +1,10 @@
-import { fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { createTestServices } from '../../../test/createTestServices';
+import { pressButton } from '../../../test/controls';
+import { createTestServices, type TestServices } from '../../../test/createTestServices';
 import { renderScreen } from '../../../test/renderScreen';
 
-let services: ReturnType<typeof createTestServices<object>>;
+let services: TestServices;
 
 beforeEach(() => {
   services = createTestServices();
@@ -11,7 +12,7 @@ beforeEach(() => {
 
 async function startExport() {
   await renderScreen('Export', { services });
-  await fireEventAsync.press(await screen.findByRole('button', { name: 'Export' }));
+  await pressButton('Export');
 }
 
 function stallDownload() {

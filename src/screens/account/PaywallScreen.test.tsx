@@ -1,6 +1,7 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { createTestServices } from '../../../test/createTestServices';
+import { pressButton, pressByRole } from '../../../test/controls';
+import { createTestServices, type TestServices } from '../../../test/createTestServices';
 import { buildEntitlement, buildSubscription } from '../../../test/factories';
 import { STORE_PURCHASE } from '../../../test/fakes/createFakeBilling';
 import { createProblemResponse, FakeApi } from '../../../test/fakes/FakeApi';
@@ -11,7 +12,7 @@ import type { PaywallReason } from '../../navigation/routes';
 const PURCHASE_ROUTE = 'POST /billing/purchases';
 
 let api: FakeApi;
-let services: ReturnType<typeof createTestServices<{ fetch: typeof fetch }>>;
+let services: TestServices;
 
 beforeEach(() => {
   api = new FakeApi().handle(PURCHASE_ROUTE, () => buildSubscription());
@@ -20,10 +21,6 @@ beforeEach(() => {
 
 function openPaywall(reason: PaywallReason = 'itemLimit', data?: AccountData) {
   return renderScreen('Paywall', { params: { reason }, services, data });
-}
-
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
 }
 
 describe('offer', () => {
@@ -71,7 +68,7 @@ describe('offer', () => {
   it("opens the server's terms page", async () => {
     await openPaywall();
 
-    fireEvent.press(await screen.findByRole('link', { name: 'Terms of Use' }));
+    await pressByRole('link', 'Terms of Use');
 
     expect(services.links.openUrl).toHaveBeenCalledWith('http://api.test/terms');
   });
@@ -80,7 +77,7 @@ describe('offer', () => {
 describe('purchase', () => {
   it('buys the selected plan for the signed-in account', async () => {
     const { account } = await openPaywall();
-    fireEvent.press(await screen.findByRole('radio', { name: /^Monthly/ }));
+    await pressByRole('radio', /^Monthly/);
 
     await pressButton('Subscribe');
 

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { pressButton, pressByRole } from '../../../test/controls';
 import { createTestServices } from '../../../test/createTestServices';
 import { buildCollectionCreate, buildItem, buildSubscription } from '../../../test/factories';
 import { renderScreen } from '../../../test/renderScreen';
@@ -32,7 +33,7 @@ describe('subscription', () => {
     const services = createTestServices();
     await renderScreen('Settings', { services, data: { entitlement: buildSubscription() } });
 
-    fireEvent.press(await screen.findByRole('button', { name: 'Manage subscription' }));
+    await pressButton('Manage subscription');
 
     await waitFor(() => expect(services.billing.openSubscriptionPage).toHaveBeenCalled());
   });
@@ -42,7 +43,7 @@ describe('preferences', () => {
   it('saves the temperature unit offline', async () => {
     const { account } = await renderScreen('Settings');
 
-    fireEvent.press(await screen.findByRole('radio', { name: '°F' }));
+    await pressByRole('radio', '°F');
 
     await screen.findByRole('radio', { name: '°F', checked: true });
     expect(await listOutboxMutations(account)).toMatchObject([
@@ -52,9 +53,9 @@ describe('preferences', () => {
 
   it('saves the main currency', async () => {
     await renderScreen('Settings');
-    fireEvent.press(await screen.findByRole('button', { name: 'Main currency, EUR' }));
+    await pressButton('Main currency, EUR');
 
-    fireEvent.press(await screen.findByRole('radio', { name: /US Dollar|USD/i }));
+    await pressByRole('radio', /US Dollar|USD/i);
 
     expect(await screen.findByRole('button', { name: 'Main currency, USD' })).toBeOnTheScreen();
   });

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { pressButton } from '../../../test/controls';
 import { createTestServices } from '../../../test/createTestServices';
 import { buildSession } from '../../../test/factories';
 import { createProblemResponse, FakeApi } from '../../../test/fakes/FakeApi';
@@ -11,7 +12,7 @@ function createAuthApi() {
   return new FakeApi()
     .handle('POST /auth/code', () => undefined)
     .handle('POST /auth/verify', ({ body }) =>
-      body.code === VALID_CODE ? buildSession() : createProblemResponse(400, 'invalid_code'),
+      body?.code === VALID_CODE ? buildSession() : createProblemResponse(400, 'invalid_code'),
     );
 }
 
@@ -92,7 +93,7 @@ describe('code form', () => {
     const api = createAuthApi();
     await submitEmail(api);
 
-    fireEvent.press(await screen.findByRole('button', { name: 'Send a new code' }));
+    await pressButton('Send a new code');
 
     await screen.findByText('We sent you a new code.');
     expect(api.requests.map(({ route }) => route)).toEqual(['POST /auth/code', 'POST /auth/code']);

@@ -2,7 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { pressButton } from '../../../test/controls';
+import { findButton, pressButton } from '../../../test/controls';
 import { createTestServices } from '../../../test/createTestServices';
 import { buildItem, buildOutfit, buildPieces } from '../../../test/factories';
 import { FakeClock } from '../../../test/fakes/FakeClock';
@@ -45,7 +45,6 @@ function expectWearCounts(account: Account, expectedCounts: number[]) {
 }
 
 const findHeading = (name: string | RegExp) => screen.findByRole('heading', { name });
-const findButton = (name: string | RegExp) => screen.findByRole('button', { name });
 
 describe('month view', () => {
   it('labels a day with its outfit and worn state', async () => {

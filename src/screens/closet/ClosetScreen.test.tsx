@@ -6,6 +6,7 @@ import { buildEntitlement, buildItem, buildItemCreate } from '../../../test/fact
 import { createProblemResponse, FakeApi } from '../../../test/fakes/FakeApi';
 import { renderScreen } from '../../../test/renderScreen';
 import { clearLastSyncTime, seedAccount } from '../../../test/testAccount';
+import { waitForRoute } from '../../../test/waitForState';
 
 const SHIRT = buildItem({
   name: 'Linen shirt',
@@ -156,12 +157,7 @@ describe('adding', () => {
 
     await pressControl('Add item');
 
-    await waitFor(() =>
-      expect(navigation.getCurrentRoute()).toMatchObject({
-        name: 'Paywall',
-        params: { reason: 'itemLimit' },
-      }),
-    );
+    await waitForRoute(navigation, 'Paywall', { reason: 'itemLimit' });
   });
 
   it('keeps the add menu open when a sync fills the closet', async () => {
@@ -192,12 +188,7 @@ describe('adding', () => {
 
     const { navigation } = await renderScreen('Closet', { services });
 
-    await waitFor(() =>
-      expect(navigation.getCurrentRoute()).toMatchObject({
-        name: 'ItemForm',
-        params: { photoUri: 'file:///pending.jpg' },
-      }),
-    );
+    await waitForRoute(navigation, 'ItemForm', { photoUri: 'file:///pending.jpg' });
   });
 
   it('opens the camera again until a series is cancelled', async () => {

@@ -2,11 +2,13 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
+import { pressButton, pressByRole } from '../../../test/controls';
 import { createTestServices } from '../../../test/createTestServices';
 import { buildItem, createMediaKey } from '../../../test/factories';
 import { FakeApi } from '../../../test/fakes/FakeApi';
 import { renderScreen } from '../../../test/renderScreen';
 import { listOutboxMutations } from '../../../test/testAccount';
+import { waitForMutations } from '../../../test/waitForState';
 import type { Item } from '../../domain/entities';
 
 const STAGE = { width: 280, height: 400 };
@@ -48,10 +50,6 @@ async function openRepair(overrides?: Partial<Item>) {
   return { ...rendered, save };
 }
 
-function pressByRole(name: string | RegExp, role = 'button') {
-  fireEvent.press(screen.getByRole(role, { name }));
-}
-
 async function paintDot(x: number, y: number) {
   // The gesture detector receives the callbacks of the latest render asynchronously.
   await act(() => new Promise((resolve) => setTimeout(resolve)));
@@ -80,8 +78,8 @@ describe('CutoutRepairScreen', () => {
   it('paints with the chosen mode and size', async () => {
     const { save } = await openRepair();
 
-    pressByRole('Restore', 'radio');
-    pressByRole('Large brush', 'radio');
+    await pressByRole('radio', 'Restore');
+    await pressByRole('radio', 'Large brush');
     await paintDot(70, 300);
 
     expect(await save()).toMatchObject([{ args: { strokes: [{ mode: 'restore', radius: 0.1 }] } }]);
@@ -90,7 +88,7 @@ describe('CutoutRepairScreen', () => {
   it('paints a finer stroke after zooming in', async () => {
     const { save } = await openRepair();
 
-    pressByRole('Zoom in');
+    await pressButton('Zoom in');
     await paintDot(70, 300);
 
     expect(await save()).toMatchObject([{ args: { strokes: [{ radius: 0.025 }] } }]);
@@ -100,7 +98,7 @@ describe('CutoutRepairScreen', () => {
     const { save } = await openRepair();
 
     await paintDot(70, 300);
-    pressByRole('Undo');
+    await pressButton('Undo');
 
     expect(await save()).toEqual([]);
   });
@@ -108,9 +106,9 @@ describe('CutoutRepairScreen', () => {
   it('paints with buttons alone', async () => {
     const { save } = await openRepair();
 
-    pressByRole('Show brush buttons');
-    pressByRole('Move brush right');
-    pressByRole(/^Erase here/);
+    await pressButton('Show brush buttons');
+    await pressButton('Move brush right');
+    await pressButton(/^Erase here/);
 
     expect(await save()).toMatchObject([
       { args: { strokes: [{ points: [{ x: 0.55, y: 0.5 }] }] } },
@@ -139,13 +137,11 @@ describe('CutoutRepairScreen', () => {
   it('returns to the original photo', async () => {
     const { account } = await openRepair();
 
-    pressByRole('Use original');
+    await pressButton('Use original');
 
-    await waitFor(async () =>
-      expect(await listOutboxMutations(account)).toMatchObject([
-        { type: 'item.setPhotoOptions', args: { isBackgroundRemoved: false } },
-      ]),
-    );
+    await waitForMutations(account, [
+      { type: 'item.setPhotoOptions', args: { isBackgroundRemoved: false } },
+    ]);
   });
 
   it('explains a photo that cannot be downloaded', async () => {

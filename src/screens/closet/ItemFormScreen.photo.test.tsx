@@ -31,7 +31,7 @@ async function rotateSavedPhoto(data?: AccountData) {
 
 async function saveForm() {
   await pressControl('Save');
-  await waitFor(() => expect(screen.queryByText('Edit item')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Edit item')).not.toBeOnTheScreen());
 }
 
 describe('changing a processed photo', () => {

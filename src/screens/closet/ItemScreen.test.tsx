@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { pressControl } from '../../../test/controls';
 import { createTestServices } from '../../../test/createTestServices';
@@ -9,9 +9,11 @@ import {
   buildOutfit,
   buildPieces,
   buildSubscription,
+  createMediaKey,
 } from '../../../test/factories';
 import { renderScreen } from '../../../test/renderScreen';
 import { listOutboxMutations, type AccountData } from '../../../test/testAccount';
+import { waitForMutations, waitForRoute } from '../../../test/waitForState';
 import { listAiJobs } from '../../db/aiJobRepository';
 import { listUnappliedEntries, updateEntries } from '../../db/outboxRepository';
 import type { Item } from '../../domain/entities';
@@ -69,12 +71,7 @@ it('opens the outfit editor with the item', async () => {
 
   await pressControl('Use in outfit');
 
-  await waitFor(() =>
-    expect(navigation.getCurrentRoute()).toMatchObject({
-      name: 'OutfitEditor',
-      params: { itemIds: [ITEM.id] },
-    }),
-  );
+  await waitForRoute(navigation, 'OutfitEditor', { itemIds: [ITEM.id] });
 });
 
 it('deletes the item after a warning that names its outfits', async () => {
@@ -104,12 +101,7 @@ it('opens the Paywall in place of the form for a read-only item', async () => {
 
   await pressControl('Edit item');
 
-  await waitFor(() =>
-    expect(navigation.getCurrentRoute()).toMatchObject({
-      name: 'Paywall',
-      params: { reason: 'readOnly' },
-    }),
-  );
+  await waitForRoute(navigation, 'Paywall', { reason: 'readOnly' });
 });
 
 it('explains an item that was added beyond the free limit', async () => {
@@ -144,16 +136,32 @@ describe('Retry', () => {
     ]);
   });
 
+  it('requests no AI job when the monthly quota is exhausted', async () => {
+    // With both results stored, no banner states the quota before the press.
+    const { account } = await renderItem(
+      {
+        processingState: 'failed',
+        processingError: 'enhance',
+        maskKey: createMediaKey(),
+        hasEnhancement: true,
+      },
+      { entitlement: buildSubscription({ usedJobCount: 100, usageMonth: '2027-03' }) },
+    );
+
+    await pressControl('Retry');
+
+    await screen.findByText(/Limit resets on the 1st/);
+    expect(await listAiJobs(account.database.reader, ['unsent'])).toEqual([]);
+  });
+
   it('sends the unchanged photo key after failed processing', async () => {
     const { account } = await renderItem({ processingState: 'failed', processingError: 'analyze' });
 
     await pressControl('Retry');
 
-    await waitFor(async () =>
-      expect(await listOutboxMutations(account)).toMatchObject([
-        { type: 'item.replacePhoto', args: { originalPhotoKey: ITEM.originalPhotoKey } },
-      ]),
-    );
+    await waitForMutations(account, [
+      { type: 'item.replacePhoto', args: { originalPhotoKey: ITEM.originalPhotoKey } },
+    ]);
   });
 });
 

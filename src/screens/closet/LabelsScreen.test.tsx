@@ -1,28 +1,30 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
+import { enterText, pressButton } from '../../../test/controls';
 import { buildEntitlement, buildItem } from '../../../test/factories';
 import { renderScreen } from '../../../test/renderScreen';
+import type { AccountData } from '../../../test/testAccount';
 import { listItemViews } from '../../db/itemRepository';
+import type { Account } from '../../sync/Account';
 
 const items = [
   buildItem({ labels: ['Office', 'Work'], createdAt: '2027-01-01T00:00:00.000Z' }),
   buildItem({ labels: ['Office'], createdAt: '2027-01-02T00:00:00.000Z' }),
 ];
 
-async function editOfficeLabel(data = {}) {
+async function editOfficeLabel(data: AccountData = {}) {
   const { account } = await renderScreen('Labels', { data: { items, ...data } });
-  await userEvent.press(await screen.findByRole('button', { name: 'Office' }));
+  await pressButton('Office');
   return account;
 }
 
-async function renameTo(name, buttonName) {
-  await userEvent.clear(screen.getByLabelText('Name'));
-  await userEvent.paste(screen.getByLabelText('Name'), name);
-  await userEvent.press(screen.getByRole('button', { name: buttonName }));
+async function renameTo(name: string, buttonName: string) {
+  await enterText('Name', name);
+  await pressButton(buttonName);
 }
 
 /** `expectedLabels` lists the newest item first. */
-function waitForLabels(account, expectedLabels) {
+function waitForLabels(account: Account, expectedLabels: string[][]) {
   return waitFor(async () => {
     expect((await listItemViews(account.database.reader)).map((item) => item.labels)).toEqual(
       expectedLabels,
@@ -50,7 +52,7 @@ describe('LabelsScreen', () => {
 
   it('deletes a label from every item', async () => {
     const account = await editOfficeLabel();
-    await userEvent.press(screen.getByRole('button', { name: 'Delete label' }));
+    await pressButton('Delete label');
     await waitForLabels(account, [[], ['Work']]);
   });
 

@@ -4,6 +4,7 @@ import { pressButton } from '../../../test/controls';
 import { buildCollection, buildOutfit } from '../../../test/factories';
 import { renderScreen } from '../../../test/renderScreen';
 import { listOutboxMutations } from '../../../test/testAccount';
+import { waitForMutations } from '../../../test/waitForState';
 
 const trip = buildCollection({ startDate: '2027-03-12', endDate: '2027-03-19' });
 
@@ -44,12 +45,10 @@ it('adds the outfit that the form was opened from', async () => {
 
   await saveWithName('Rome');
 
-  await waitFor(async () =>
-    expect(await listOutboxMutations(account)).toMatchObject([
-      { type: 'collection.create' },
-      { type: 'collection.addOutfit', args: { outfitId: outfit.id } },
-    ]),
-  );
+  await waitForMutations(account, [
+    { type: 'collection.create' },
+    { type: 'collection.addOutfit', args: { outfitId: outfit.id } },
+  ]);
 });
 
 it('rejects an end date before the start date', async () => {

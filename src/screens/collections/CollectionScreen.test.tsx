@@ -1,11 +1,12 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
-import { pressButton } from '../../../test/controls';
+import { pressButton, pressByRole } from '../../../test/controls';
 import { createTestServices } from '../../../test/createTestServices';
 import { buildCollection, buildItem, buildOutfit, buildPieces } from '../../../test/factories';
 import { FakeApi } from '../../../test/fakes/FakeApi';
 import { renderScreen } from '../../../test/renderScreen';
 import { listOutboxMutations } from '../../../test/testAccount';
+import { waitForMutations, waitForRoute } from '../../../test/waitForState';
 import { buildWeatherDays } from '../../../test/weather';
 import type { Collection } from '../../domain/entities';
 
@@ -30,10 +31,6 @@ function renderCollection(overrides: Partial<Collection> = {}, api = new FakeApi
   });
 }
 
-async function pressControl(role: 'checkbox' | 'radio', name: string | RegExp) {
-  fireEvent.press(await screen.findByRole(role, { name }));
-}
-
 it('offers only the outfits that are not members', async () => {
   await renderCollection();
 
@@ -46,7 +43,7 @@ it('lists an added outfit', async () => {
   await renderCollection();
 
   await pressButton('Add outfits');
-  await pressControl('checkbox', /^Dinner/);
+  await pressByRole('checkbox', /^Dinner/);
   await pressButton('Add 1 outfit');
 
   expect(await screen.findByRole('button', { name: /^Dinner/ })).toBeOnTheScreen();
@@ -57,20 +54,18 @@ it('removes only the membership of an outfit', async () => {
 
   await pressButton('More actions');
   await pressButton('Remove outfits');
-  await pressControl('checkbox', /^Museum/);
+  await pressByRole('checkbox', /^Museum/);
   await pressButton('Remove 1 outfit');
 
-  await waitFor(async () =>
-    expect(await listOutboxMutations(account)).toMatchObject([
-      { type: 'collection.removeOutfit', rowId: trip.id, args: { outfitId: museum.id } },
-    ]),
-  );
+  await waitForMutations(account, [
+    { type: 'collection.removeOutfit', rowId: trip.id, args: { outfitId: museum.id } },
+  ]);
 });
 
 it('lists each item to pack once, by category', async () => {
   await renderCollection();
 
-  await pressControl('radio', 'Packing list');
+  await pressByRole('radio', 'Packing list');
 
   const rows = await screen.findAllByText(/^(Tops|Bottoms|Shoes|Shirt|Blouse|Jeans|Skirt)$/);
   expect(rows.map((row) => row.children[0])).toEqual([
@@ -89,16 +84,16 @@ it("shows the destination's forecast for the days of the trip above the packing 
   }));
   await renderCollection({ destination, startDate: '2027-03-12', endDate: '2027-03-14' }, api);
 
-  await pressControl('radio', 'Packing list');
+  await pressByRole('radio', 'Packing list');
 
   expect(await screen.findAllByText('12°/8°, rain')).toHaveLength(3);
 });
 
 it('packs the last item', async () => {
   await renderCollection({ packedItemIds: [shirt.id, blouse.id] });
-  await pressControl('radio', 'Packing list');
+  await pressByRole('radio', 'Packing list');
 
-  await pressControl('checkbox', 'Jeans');
+  await pressByRole('checkbox', 'Jeans');
 
   expect(await screen.findByText('All packed')).toBeOnTheScreen();
 });
@@ -126,7 +121,7 @@ it('deletes the collection and closes', async () => {
   await pressButton('More actions');
   await pressButton('Delete collection');
 
-  await waitFor(() => expect(navigation.getCurrentRoute()?.name).toBe('Closet'));
+  await waitForRoute(navigation, 'Closet');
   expect(await listOutboxMutations(account)).toMatchObject([{ type: 'collection.delete' }]);
 });
 

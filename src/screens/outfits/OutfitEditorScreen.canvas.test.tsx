@@ -23,6 +23,14 @@ const renderSavedOutfit = () =>
   renderEditor({ outfitId: outfit.id }, { data: { items, outfits: [outfit] } });
 const findTile = (name: string) => screen.findByRole('checkbox', { name });
 
+function expectTiles(expectedNames: string[]) {
+  return waitFor(() =>
+    expect(screen.getAllByRole('checkbox').map((tile) => tile.props.accessibilityLabel)).toEqual(
+      expectedNames,
+    ),
+  );
+}
+
 async function expectPiece(itemName: string, description: string) {
   expect(await findPiece(itemName)).toHaveAccessibilityValue({ text: new RegExp(description) });
 }
@@ -68,8 +76,7 @@ describe('tray', () => {
 
     fireEvent.press(screen.getByRole('radio', { name: 'Shoes' }));
 
-    await waitFor(() => expect(screen.getAllByRole('checkbox')).toHaveLength(1));
-    expect(await findTile('Boots')).toBeOnTheScreen();
+    await expectTiles(['Boots']);
   });
 
   it('filters by search text', async () => {
@@ -78,8 +85,7 @@ describe('tray', () => {
     await pressButton('Search your closet');
     fireEvent.changeText(screen.getByRole('searchbox'), 'SWEA');
 
-    await waitFor(() => expect(screen.getAllByRole('checkbox')).toHaveLength(1));
-    expect(await findTile('Sweater')).toBeOnTheScreen();
+    await expectTiles(['Sweater']);
   });
 });
 

@@ -12,6 +12,7 @@ import {
 } from '../../../test/factories';
 import { dragOnCanvas, findPiece, renderEditor, saveOutfit } from '../../../test/renderEditor';
 import { listOutboxMutations } from '../../../test/testAccount';
+import { waitForRoute } from '../../../test/waitForState';
 import { readLocalValue } from '../../db/localValueRepository';
 import { OUTFIT_DRAFTS } from '../../db/outfitDraftRepository';
 import type { Account } from '../../sync/Account';
@@ -127,7 +128,7 @@ describe('saving', () => {
     const { account } = await renderEditor({ itemIds: [shirt.id, jeans.id] }, { data: { items } });
     await act(() => account.mutate({ type: 'item.delete', rowId: jeans.id, args: {} }));
     await waitFor(() =>
-      expect(screen.queryByRole('button', { name: 'Jeans on canvas' })).toBeNull(),
+      expect(screen.queryByRole('button', { name: 'Jeans on canvas' })).not.toBeOnTheScreen(),
     );
 
     await saveOutfit();
@@ -160,12 +161,7 @@ describe('saving', () => {
 
     await pressButton('Save');
 
-    await waitFor(() =>
-      expect(navigation.getCurrentRoute()).toMatchObject({
-        name: 'Paywall',
-        params: { reason: 'outfitLimit' },
-      }),
-    );
+    await waitForRoute(navigation, 'Paywall', { reason: 'outfitLimit' });
   });
 });
 

@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { pressButton } from '../../../test/controls';
+import { pressButton, pressByRole } from '../../../test/controls';
 import { createTestServices } from '../../../test/createTestServices';
 import {
   buildCollection,
@@ -13,6 +13,7 @@ import { createMediaFetch, findCapturedPhotos } from '../../../test/outfitPhotos
 import { dragOnCanvas, layOutCanvas, saveOutfit } from '../../../test/renderEditor';
 import { renderScreen } from '../../../test/renderScreen';
 import { listOutboxMutations, type AccountData } from '../../../test/testAccount';
+import { waitForMutations, waitForRoute } from '../../../test/waitForState';
 import { listOutfitViews } from '../../db/outfitRepository';
 
 const shirt = buildItem({ name: 'Shirt' });
@@ -70,7 +71,7 @@ it('shows a missing piece until the outfit is saved again', async () => {
   await layOutCanvas();
   await saveOutfit();
 
-  await waitFor(() => expect(screen.queryByText('Missing piece')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Missing piece')).not.toBeOnTheScreen());
 });
 
 it('plans the outfit for the selected date', async () => {
@@ -79,11 +80,9 @@ it('plans the outfit for the selected date', async () => {
   await pressButton('Plan for a day');
   fireEvent.changeText(screen.getByLabelText('Date'), '2027-03-12');
 
-  await waitFor(async () =>
-    expect(await listOutboxMutations(account)).toMatchObject([
-      { type: 'planEntry.assign', rowId: '2027-03-12', args: { outfitId: outfit.id } },
-    ]),
-  );
+  await waitForMutations(account, [
+    { type: 'planEntry.assign', rowId: '2027-03-12', args: { outfitId: outfit.id } },
+  ]);
 });
 
 it('adds the outfit to a collection', async () => {
@@ -91,13 +90,9 @@ it('adds the outfit to a collection', async () => {
   const { account } = await renderOutfit({ collections: [collection] });
 
   await pressButton('Add to a collection');
-  fireEvent.press(await screen.findByRole('checkbox', { name: 'Lisbon' }));
+  await pressByRole('checkbox', 'Lisbon');
 
-  await waitFor(async () =>
-    expect(await listOutboxMutations(account)).toMatchObject([
-      { type: 'collection.addOutfit', rowId: collection.id },
-    ]),
-  );
+  await waitForMutations(account, [{ type: 'collection.addOutfit', rowId: collection.id }]);
 });
 
 it('shares the flattened canvas', async () => {
@@ -139,11 +134,7 @@ it('deletes the outfit after a confirmation', async () => {
 
   await chooseMenuAction('Delete');
 
-  await waitFor(async () =>
-    expect(await listOutboxMutations(account)).toMatchObject([
-      { type: 'outfit.delete', rowId: outfit.id },
-    ]),
-  );
+  await waitForMutations(account, [{ type: 'outfit.delete', rowId: outfit.id }]);
 });
 
 it('keeps the outfit when the confirmation is declined', async () => {
@@ -167,12 +158,7 @@ it('opens the Paywall instead of the editor for a read-only outfit', async () =>
 
   await pressButton('Edit outfit');
 
-  await waitFor(() =>
-    expect(navigation.getCurrentRoute()).toMatchObject({
-      name: 'Paywall',
-      params: { reason: 'readOnly' },
-    }),
-  );
+  await waitForRoute(navigation, 'Paywall', { reason: 'readOnly' });
 });
 
 it('explains that an unknown outfit was deleted', async () => {

@@ -1,6 +1,6 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { pressButton } from '../../../test/controls';
+import { pressButton, pressByRole } from '../../../test/controls';
 import {
   buildCollection,
   buildEntitlement,
@@ -11,6 +11,7 @@ import {
 import { findPiece, layOutCanvas } from '../../../test/renderEditor';
 import { renderScreen } from '../../../test/renderScreen';
 import type { AccountData } from '../../../test/testAccount';
+import { waitForRoute } from '../../../test/waitForState';
 import { storeDraft } from '../../db/outfitDraftRepository';
 import { listCanvasItems } from '../../db/outfitRepository';
 import { createArrangedDraft } from '../../domain/outfitDraft';
@@ -25,12 +26,10 @@ const renderOutfits = (data: AccountData = {}) =>
     data: { items: [shirt], outfits: [office, beach], collections: [trip], ...data },
   });
 const queryCard = (name: string) => screen.queryByRole('button', { name: new RegExp(`^${name},`) });
-const chooseOption = async (name: string | RegExp) =>
-  fireEvent.press(await screen.findByRole('radio', { name }));
 
 async function filterByTrip() {
   await pressButton(/^Filter by collection/);
-  await chooseOption('Lisbon');
+  await pressByRole('radio', 'Lisbon');
 }
 
 it('opens the editor from the empty state', async () => {
@@ -39,7 +38,7 @@ it('opens the editor from the empty state', async () => {
 
   await pressButton('New outfit');
 
-  await waitFor(() => expect(navigation.getCurrentRoute()?.name).toBe('OutfitEditor'));
+  await waitForRoute(navigation, 'OutfitEditor');
 });
 
 it('opens Suggestions', async () => {
@@ -53,7 +52,7 @@ it('opens Suggestions', async () => {
 it('filters by occasion', async () => {
   await renderOutfits();
 
-  await chooseOption('Work, 1');
+  await pressByRole('radio', 'Work, 1');
 
   await waitFor(() => expect(queryCard('Office')).toBeOnTheScreen());
   expect(queryCard('Beach')).toBeNull();
@@ -64,13 +63,13 @@ it('filters by collection', async () => {
 
   await filterByTrip();
 
-  await waitFor(() => expect(queryCard('Office')).toBeNull());
+  await waitFor(() => expect(queryCard('Office')).not.toBeOnTheScreen());
   expect(queryCard('Beach')).toBeOnTheScreen();
 });
 
 it('clears filters that match no outfit', async () => {
   await renderOutfits();
-  await chooseOption('Work, 1');
+  await pressByRole('radio', 'Work, 1');
   await filterByTrip();
 
   await pressButton('Clear filters');
@@ -96,12 +95,7 @@ it('opens the Paywall when the free outfits are used up', async () => {
 
   await pressButton('New outfit');
 
-  await waitFor(() =>
-    expect(navigation.getCurrentRoute()).toMatchObject({
-      name: 'Paywall',
-      params: { reason: 'outfitLimit' },
-    }),
-  );
+  await waitForRoute(navigation, 'Paywall', { reason: 'outfitLimit' });
 });
 
 it('continues a stored draft', async () => {
