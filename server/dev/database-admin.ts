@@ -12,7 +12,7 @@ export function replaceDatabaseName(url: string, name: string): string {
 /** A database is created and dropped from a connection to another one on the same server. */
 async function withMaintenanceClient(
   url: string,
-  work: (client: pg.Client, name: string) => Promise<unknown>,
+  operation: (client: pg.Client, name: string) => Promise<unknown>,
 ): Promise<void> {
   const client = new pg.Client(replaceDatabaseName(url, 'postgres'));
   try {
@@ -21,7 +21,7 @@ async function withMaintenanceClient(
     throw createConnectionError(url, error);
   }
   try {
-    await work(client, decodeURIComponent(new URL(url).pathname.slice(1)));
+    await operation(client, decodeURIComponent(new URL(url).pathname.slice(1)));
   } finally {
     await client.end();
   }
@@ -35,7 +35,12 @@ export function createDatabaseIfMissing(url: string): Promise<void> {
 }
 
 export function dropDatabase(url: string): Promise<void> {
-  return withMaintenanceClient(url, (client, name) =>
-    client.query(`drop database if exists ${pg.escapeIdentifier(name)} with (force)`),
-  );
+  return withMaintenanceClient(url, async (client, name) => {
+    // WITH (FORCE) fails for a role without pg_signal_backend while autovacuum is in the database.
+    await client.query(
+      'select pg_terminate_backend(pid) from pg_stat_activity where datname = $1 and usename = current_user',
+      [name],
+    );
+    await client.query(`drop database if exists ${pg.escapeIdentifier(name)}`);
+  });
 }

@@ -1,7 +1,7 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { applyMutations } from '../src/modules/sync/apply-mutations.js';
 import type { MutationByType, MutationType } from '../src/modules/sync/mutation-handler.js';
-import type { SyncRequest } from '../src/modules/sync/sync.schemas.js';
+import type { MutationResult, SyncRequest } from '../src/modules/sync/sync.schemas.js';
 import type { CoreServices } from '../src/services.js';
 
 export type SeedMutation = SyncRequest['mutations'][number];
@@ -20,13 +20,15 @@ export function deriveRowId(name: string): string {
   return hash.replace(/^(.{8})(.{4})(.{3})(.{3})(.{12}).*/, '$1-$2-4$3-8$4-$5');
 }
 
+export function assertAllApplied(results: MutationResult[]): void {
+  const rejection = results.find((result) => result.status === 'rejected');
+  if (rejection) throw new Error(`mutation rejected with ${rejection.code}: ${rejection.detail}`);
+}
+
 export async function applySeedMutations(
   services: CoreServices,
   userId: string,
   mutations: SeedMutation[],
 ): Promise<void> {
-  const results = await applyMutations(services, userId, mutations);
-  const rejection = results.find((result) => result.status === 'rejected');
-  if (rejection)
-    throw new Error(`seed mutation rejected with ${rejection.code}: ${rejection.detail}`);
+  assertAllApplied(await applyMutations(services, userId, mutations));
 }

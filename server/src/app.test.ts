@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { describe, expect } from 'vitest';
 import { it } from '../test/fixtures.js';
-import { TestUser } from '../test/test-user.js';
+import { signInWithCode } from '../test/sign-in.js';
 import { createLogger } from './process/logger.js';
 
 function createCapturingLogger() {
@@ -10,7 +10,7 @@ function createCapturingLogger() {
 }
 
 describe('errors', () => {
-  it('answers an unknown path with a problem document', async ({ server }) => {
+  it('returns a problem document for an unknown path', async ({ server }) => {
     const response = await server.anonymous
       .get('/unknown')
       .expect('Content-Type', /^application\/problem\+json/);
@@ -45,16 +45,12 @@ describe('errors', () => {
 });
 
 describe('logs', () => {
-  it('hold no sign-in code, token, e-mail address or location', async ({ startServer }) => {
+  it('contain no sign-in code, token, e-mail address or location', async ({ startServer }) => {
     const { lines, logger } = createCapturingLogger();
     const server = await startServer({ logger });
     const email = 'owner@pleat.test';
-    await server.anonymous.post('/auth/code').send({ email });
+    const user = await signInWithCode(server, email);
     const code = server.services.mailSender.getLatestCode(email);
-    const user = new TestUser(
-      server.url,
-      (await server.anonymous.post('/auth/verify').send({ email, code })).body,
-    );
 
     await user.mutate('profile.update', 'profile', { homeLat: 52.3731, homeLon: 4.8922 });
     await user.get('/weather?lat=52.3731&lon=4.8922');
@@ -65,7 +61,7 @@ describe('logs', () => {
     );
   });
 
-  it('hold a failed query without its parameters', async ({ testDatabase }) => {
+  it('contain a failed query without its parameters', async ({ testDatabase }) => {
     const { lines, logger } = createCapturingLogger();
 
     await testDatabase.database

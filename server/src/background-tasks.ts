@@ -1,4 +1,4 @@
-import { purgeDeletedMedia } from './modules/account-deletion/account-deletion.service.js';
+import { purgeDeletedMedia } from './modules/account-deletion/media-purge.js';
 import { runCleanup } from './cleanup.js';
 import { runNextJob } from './modules/ai-jobs/job-runner.js';
 import { startRepeatedTask, type RepeatedTask } from './process/repeat.js';

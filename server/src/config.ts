@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { StartupError } from './process/startup-error.js';
 import { GIBIBYTE } from './units.js';
 
+const MIN_SECRET_KEY_LENGTH = 32;
 export const DEFAULT_ACCOUNT_STORAGE_LIMIT_BYTES = 20 * GIBIBYTE;
 
 export const textSchema = z.string().min(1);
@@ -32,7 +33,7 @@ export type CoreConfig = z.infer<typeof coreConfigSchema>;
 export const apiConfigSchema = coreConfigSchema.and(
   z.object({
     PORT: portSchema.default(4000),
-    SECRET_KEY: z.string().min(32),
+    SECRET_KEY: z.string().min(MIN_SECRET_KEY_LENGTH),
     TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0),
     SMTP_URL: z.url({ protocol: /^smtps?$/ }),
     MAIL_FROM: textSchema,

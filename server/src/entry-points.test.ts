@@ -2,7 +2,7 @@ import { describe, expect } from 'vitest';
 import { findUserByEmail } from './modules/account/user.service.js';
 import { readEpoch } from './modules/sync/cursor.js';
 import { it } from '../test/fixtures.js';
-import { startDatabaseProxy } from '../test/network.js';
+import { startDatabaseProxy } from '../test/database-proxy.js';
 import { ReleaseProcess } from '../test/release-process.js';
 
 describe('the API process', () => {
@@ -17,7 +17,7 @@ describe('the API process', () => {
 
   it('exits with one line when the database is unreachable', async ({ testDatabase }) => {
     const proxy = await startDatabaseProxy(testDatabase.url);
-    await proxy.stop();
+    proxy.disconnect();
 
     const api = new ReleaseProcess('main', { DATABASE_URL: proxy.url });
 

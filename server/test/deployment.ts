@@ -25,14 +25,14 @@ export class Deployment {
     this.database = testDatabase.database;
   }
 
-  /** Removes everything when `work` ends, with or without an error. */
-  static async run(work: (deployment: Deployment) => Promise<void>): Promise<void> {
+  /** Removes everything when `operation` ends, with or without an error. */
+  static async run(operation: (deployment: Deployment) => Promise<void>): Promise<void> {
     const deployment = new Deployment(
       await createTestDatabase(),
       await mkdtemp(join(tmpdir(), 'pleat-media-')),
     );
     try {
-      await work(deployment);
+      await operation(deployment);
     } finally {
       await Promise.all(deployment.processes.map((process) => process.kill()));
       await deployment.testDatabase.drop();

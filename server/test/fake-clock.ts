@@ -2,7 +2,7 @@ import type { Clock } from '../src/clock.js';
 
 /** Returns a fixed time until a test calls `set` or `advance`. */
 export class FakeClock implements Clock {
-  private time = new Date();
+  private time = new Date('2027-01-10T12:00:00Z');
 
   now(): Date {
     return this.time;

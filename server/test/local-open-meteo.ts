@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import type { Clock } from '../src/clock.js';
 import { DAY_MS } from '../src/units.js';
-import { getPort } from './network.js';
+import { getPort } from './get-port.js';
 
 const AMSTERDAM_UTC_OFFSET_SECONDS = 3600;
 

@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import express, { type Express } from 'express';
 import { SignJWT, type JWTPayload } from 'jose';
 import { onTestFinished } from 'vitest';
-import { getPort } from './network.js';
+import { getPort } from './get-port.js';
 
 const KEY_ID = 'test-key';
 const { publicKey, privateKey } = generateKeyPairSync('rsa', { modulusLength: 2048 });

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import request, { type Response, type Test } from 'supertest';
 import { z } from 'zod';
 import { setDevPlan, type DevPlan } from '../dev/dev-plans.js';
-import { buildMutation, type SeedMutation } from '../dev/seed-mutations.js';
+import { assertAllApplied, buildMutation, type SeedMutation } from '../dev/seed-mutations.js';
 import { findOrCreateUser } from '../src/modules/account/user.service.js';
 import {
   aiJobSchema,
@@ -95,8 +95,7 @@ export class TestUser {
   /** Sends one batch, and throws unless every mutation is applied. */
   async applyAll(mutations: TestMutation[]): Promise<void> {
     const { results } = await this.sync({ mutations });
-    const rejection = results.find((result) => result.status === 'rejected');
-    if (rejection) throw new Error(`mutation rejected with ${rejection.code}: ${rejection.detail}`);
+    assertAllApplied(results);
   }
 
   /** Returns the changes of every page after `cursor`. */

@@ -58,8 +58,8 @@ function computeScoreGradients(items: BatchItem[], scores: Matrix): Matrix {
     const probabilities = computeSoftmax(
       candidates.map((candidate) => scale * computeSum(context, (row) => scores[row][candidate])),
     );
-    for (const [position, candidate] of candidates.entries()) {
-      const error = probabilities[position] - Number(candidate === answer);
+    for (const [candidateIndex, candidate] of candidates.entries()) {
+      const error = probabilities[candidateIndex] - Number(candidate === answer);
       for (const row of context) gradients[row][candidate] += scale * error;
     }
   }

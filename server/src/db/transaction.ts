@@ -8,12 +8,12 @@ import type { Database, Executor } from './database.js';
  */
 export async function runTransaction<Result>(
   database: Database,
-  work: (transaction: Executor) => Promise<Result>,
+  operation: (transaction: Executor) => Promise<Result>,
   config?: PgTransactionConfig,
 ): Promise<Result> {
   const client = await database.$client.connect();
   try {
-    return await drizzle({ client, casing: 'snake_case' }).transaction(work, config);
+    return await drizzle({ client, casing: 'snake_case' }).transaction(operation, config);
   } finally {
     client.release();
   }

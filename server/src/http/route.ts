@@ -2,6 +2,7 @@ import type { Request, Response } from 'express';
 import { z } from 'zod';
 import { authenticateToken } from '../modules/auth/session.service.js';
 import type { ApiServices } from '../services.js';
+import { KIBIBYTE } from '../units.js';
 import type { ErrorCode } from './api-error.js';
 import { readBearerToken } from './bearer-token.js';
 import { getClientNetwork } from './client-network.js';
@@ -10,7 +11,7 @@ import { createBodyReader, type BodyFormat } from './read-body.js';
 import type { ResponseSpec } from './responses.js';
 import { parseInput } from './validation.js';
 
-const DEFAULT_MAX_BODY_BYTES = 100 * 1024;
+const DEFAULT_MAX_BODY_BYTES = 100 * KIBIBYTE;
 
 type RequestSchemas = Partial<{ params: z.ZodObject; query: z.ZodObject; body: z.ZodType }>;
 
@@ -42,7 +43,7 @@ export interface Route extends RouteSpec<RequestSchemas, never> {
   serve: (request: Request, response: Response, services: ApiServices) => Promise<void>;
 }
 
-function createServe<Schemas extends RequestSchemas, Caller, Result>(
+function createRequestHandler<Schemas extends RequestSchemas, Caller, Result>(
   spec: RouteSpec<Schemas, Result>,
   handle: Handler<Schemas, Caller, Result>,
   authorizeCaller: (request: Request, services: ApiServices) => Promise<Caller>,
@@ -66,7 +67,7 @@ export function defineRoute<Schemas extends RequestSchemas, Result>(
   spec: RouteSpec<Schemas, Result>,
   handle: Handler<Schemas, { userId: string }, Result>,
 ): Route {
-  const serve = createServe(spec, handle, async (request, services) => {
+  const serve = createRequestHandler(spec, handle, async (request, services) => {
     const userId = await authenticateToken(services, readBearerToken(request));
     await services.rateLimiter.consume(spec.rateLimit ?? 'accountRequest', userId);
     return { userId };
@@ -78,7 +79,7 @@ export function definePublicRoute<Schemas extends RequestSchemas, Result>(
   spec: RouteSpec<Schemas, Result>,
   handle: Handler<Schemas, object, Result>,
 ): Route {
-  const serve = createServe(spec, handle, async (request, { rateLimiter }) => {
+  const serve = createRequestHandler(spec, handle, async (request, { rateLimiter }) => {
     await rateLimiter.consume(spec.rateLimit ?? 'publicRequest', getClientNetwork(request));
     return {};
   });

@@ -3,12 +3,13 @@ import { text } from 'node:stream/consumers';
 import { SMTPServer, type SMTPServerOptions } from 'smtp-server';
 import { describe, expect, onTestFinished } from 'vitest';
 import { it } from '../../test/fixtures.js';
-import { getPort } from '../../test/network.js';
+import { getPort } from '../../test/get-port.js';
+import { MINUTE_MS } from '../units.js';
 import { SmtpMailSender } from './smtp-mail-sender.js';
 
-async function createSenderFor(
+async function createSenderWithLocalServer(
   options: SMTPServerOptions,
-  timeoutMs?: number,
+  timeoutMs = MINUTE_MS,
 ): Promise<SmtpMailSender> {
   const smtpServer = new SMTPServer({
     authOptional: true,
@@ -27,7 +28,7 @@ async function createSenderFor(
 describe('SmtpMailSender', () => {
   it('delivers the sign-in code over SMTP', async ({ startServer }) => {
     let message = '';
-    const mailSender = await createSenderFor({
+    const mailSender = await createSenderWithLocalServer({
       onData(stream, _session, accept) {
         void text(stream).then((content) => {
           message = content;
@@ -48,11 +49,13 @@ describe('SmtpMailSender', () => {
     ['never greets', { onConnect: () => undefined }],
     ['never acknowledges the message', { onData: (stream) => stream.resume() }],
     [
-      'refuses the recipient',
-      { onRcptTo: (_address, _session, refuse) => refuse(new Error('no')) },
+      'rejects the recipient',
+      { onRcptTo: (_address, _session, reject) => reject(new Error('unknown recipient')) },
     ],
-  ])('gives 503 mail_unavailable when the server %s', async ([, options], { startServer }) => {
-    const server = await startServer({ mailSender: await createSenderFor(options, 500) });
+  ])('returns 503 mail_unavailable when the server %s', async ([, options], { startServer }) => {
+    const server = await startServer({
+      mailSender: await createSenderWithLocalServer(options, 500),
+    });
 
     const response = await server.anonymous.post('/auth/code').send({ email: 'owner@pleat.test' });
 

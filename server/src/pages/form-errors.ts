@@ -4,7 +4,7 @@ import { getErrorText } from './error-text.js';
 import { renderPage } from './render-page.js';
 
 /** Runs `submit`. When that is refused, shows the form again with `data` and an `errorMessage`. */
-export async function submitForm(
+export async function handleFormSubmission(
   response: Response,
   templateName: string,
   data: object,

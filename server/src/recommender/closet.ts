@@ -30,13 +30,15 @@ export function createCloset(
 ): Closet {
   const garments = wardrobe.items.map(createGarment);
   const garmentsById = new Map(garments.map((garment) => [garment.id, garment]));
-  const noise = new Map(garments.map((garment) => [garment, getRandom() * MAX_TIE_BREAKER]));
+  const tieBreakerByGarment = new Map(
+    garments.map((garment) => [garment, getRandom() * MAX_TIE_BREAKER]),
+  );
   return {
     garments,
     history: createHistory(wardrobe),
     scorePair: createPairScorer(model),
     tieBreakers: {
-      getGarmentPenalty: (garment) => noise.get(garment) ?? 0,
+      getGarmentPenalty: (garment) => tieBreakerByGarment.get(garment) ?? 0,
       getCombinationPenalty: () => 0,
       excludedKeys: new Set(),
     },

@@ -10,6 +10,7 @@ const DRESSED_UP_OCCASIONS: readonly Occasion[] = ['work', 'formal', 'party'];
 
 /** An extra is left out when the best one lowers the score by more than this, as a clash does. */
 const MAX_SCORE_LOSS = 0.8;
+const FREEZING_C = 0;
 
 interface ExtraOptions {
   day: Day;
@@ -51,7 +52,7 @@ function groupAccessories(outfit: readonly Garment[], options: ExtraOptions): Ga
   ];
 }
 
-function addBestOf(
+function addBestGarment(
   outfit: readonly Garment[],
   group: readonly Garment[],
   getScore: ExtraOptions['getScore'],
@@ -59,8 +60,10 @@ function addBestOf(
 ): readonly Garment[] {
   if (group.some((garment) => outfit.includes(garment))) return outfit;
   const extendedOutfits = group.map((garment) => [...outfit, garment]);
-  const best = selectBest(extendedOutfits, 1, getScore).at(0);
-  return best && getScore(best) >= getScore(outfit) - maxScoreLoss ? best : outfit;
+  const bestOutfit = selectBest(extendedOutfits, 1, getScore).at(0);
+  return bestOutfit && getScore(bestOutfit) >= getScore(outfit) - maxScoreLoss
+    ? bestOutfit
+    : outfit;
 }
 
 /** Adds a bag, and the accessories that the weather or the occasion calls for. */
@@ -68,10 +71,11 @@ export function addExtras(outfit: readonly Garment[], options: ExtraOptions): re
   const { day, getScore } = options;
   const accessoryGroups = groupAccessories(outfit, options);
   // In frost, one warm accessory is included even if its color is not ideal.
-  const required = day.minC <= 0 ? accessoryGroups.flat().filter(({ clo }) => clo > 0) : [];
+  const requiredAccessories =
+    day.minC <= FREEZING_C ? accessoryGroups.flat().filter(({ clo }) => clo > 0) : [];
   const bags = day.occasion === 'sport' ? [] : options.bags;
   return [bags, ...accessoryGroups].reduce(
-    (current, group) => addBestOf(current, group, getScore, MAX_SCORE_LOSS),
-    addBestOf(outfit, required, getScore, Infinity),
+    (partialOutfit, group) => addBestGarment(partialOutfit, group, getScore, MAX_SCORE_LOSS),
+    addBestGarment(outfit, requiredAccessories, getScore, Infinity),
   );
 }

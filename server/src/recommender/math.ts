@@ -42,6 +42,6 @@ export function selectBest<Value>(
 }
 
 /** Days since 1970-01-01. A `YYYY-MM-DD` string always parses as UTC, so no time zone applies. */
-export function toDayNumber(date: string): number {
+export function getDayNumber(date: string): number {
   return Date.parse(date) / DAY_MS;
 }

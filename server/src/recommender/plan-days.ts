@@ -1,7 +1,7 @@
 import { findCandidates, type Candidates } from './candidates.js';
 import { createCloset, type Closet, type RecommenderDependencies } from './closet.js';
 import { coversTorso, isMainPiece } from './garment.js';
-import { toDayNumber } from './math.js';
+import { getDayNumber } from './math.js';
 import { createSuggestion } from './reasons/create-suggestion.js';
 import { requiresLayer } from './rules.js';
 import type { ScoringContext } from './score.js';
@@ -48,18 +48,23 @@ function penalizePacking(
   request: PlanRequest,
 ): Penalties {
   const scheduledGarments = request.days.flatMap(
-    ({ date }) => schedule.get(toDayNumber(date)) ?? [],
+    ({ date }) => schedule.get(getDayNumber(date)) ?? [],
   );
-  const packed = new Set([...scheduledGarments, ...closet.getGarments(request.packedItemIds)]);
-  const packedSlots = new Set([...packed].map(({ slot }) => slot));
+  const packedGarments = new Set([
+    ...scheduledGarments,
+    ...closet.getGarments(request.packedItemIds),
+  ]);
+  const packedSlots = new Set([...packedGarments].map(({ slot }) => slot));
   const nearbyBaseKeys = [...schedule]
-    .filter(([dayNumber]) => Math.abs(dayNumber - toDayNumber(day.date)) < MIN_REPEAT_INTERVAL_DAYS)
+    .filter(
+      ([dayNumber]) => Math.abs(dayNumber - getDayNumber(day.date)) < MIN_REPEAT_INTERVAL_DAYS,
+    )
     .map(([, outfit]) => getBaseKey(outfit));
   const wearLimit = requiresLayer(day) ? WEARS_PER_TOP.cold : WEARS_PER_TOP.warm;
   const wornTops = scheduledGarments.filter(coversTorso);
   return {
     getGarmentPenalty: (garment) => {
-      if (!packed.has(garment)) {
+      if (!packedGarments.has(garment)) {
         const isFirstExtra = !isMainPiece(garment) && !packedSlots.has(garment.slot);
         const penalty = isFirstExtra ? FIRST_EXTRA_PENALTY : UNPACKED_PIECE_PENALTY;
         return penalty + closet.tieBreakers.getGarmentPenalty(garment);
@@ -79,11 +84,11 @@ function createSearch(
   schedule: Schedule,
   request: PlanRequest,
 ): { candidates: Candidates; context: ScoringContext; penalties: Penalties } {
-  const dayNumber = toDayNumber(day.date);
+  const dayNumber = getDayNumber(day.date);
   const adjacentTops = [dayNumber - 1, dayNumber + 1]
     .flatMap((adjacentDay) => schedule.get(adjacentDay) ?? [])
     .filter(coversTorso);
-  const available = closet.garments.filter((garment) => !adjacentTops.includes(garment));
+  const availableGarments = closet.garments.filter((garment) => !adjacentTops.includes(garment));
   const context = { day, history: closet.history, scorePair: closet.scorePair };
   const penalties =
     request.goal === 'trip'
@@ -93,7 +98,7 @@ function createSearch(
           ...penalizeRepetition(closet.tieBreakers, [...schedule.values()], 1),
           excludedKeys: new Set<string>(),
         };
-  return { candidates: findCandidates(available, [], context), context, penalties };
+  return { candidates: findCandidates(availableGarments, [], context), context, penalties };
 }
 
 /** Proposes an outfit for each day. No top or dress appears on two consecutive days. */
@@ -105,22 +110,22 @@ export function planDays(
   const closet = createCloset(wardrobe, dependencies);
   const schedule: Schedule = new Map(
     request.plannedOutfits.map(({ date, itemIds }) => [
-      toDayNumber(date),
+      getDayNumber(date),
       closet.getGarments(itemIds),
     ]),
   );
   // A trip gets a second pass, in which each day can reuse what the later days have packed.
   const dayOrder = request.goal === 'trip' ? [...request.days, ...request.days] : request.days;
   for (const day of dayOrder) {
-    schedule.delete(toDayNumber(day.date));
+    schedule.delete(getDayNumber(day.date));
     const { candidates, context, penalties } = createSearch(closet, day, schedule, request);
     const outfit = findBestOutfit(candidates, context, penalties);
-    if (outfit) schedule.set(toDayNumber(day.date), outfit);
+    if (outfit) schedule.set(getDayNumber(day.date), outfit);
   }
 
   // Alternatives need the complete schedule, because they have to fit both adjacent days.
   return request.days.map((day, dayIndex) => {
-    const outfit = schedule.get(toDayNumber(day.date));
+    const outfit = schedule.get(getDayNumber(day.date));
     if (!outfit) return { date: day.date, options: [] };
     const search = createSearch(closet, day, schedule, request);
     const options = addAlternatives(outfit, OPTION_COUNT, search).map((option) =>

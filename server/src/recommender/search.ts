@@ -33,7 +33,9 @@ function listLayerSets(base: Outfit, midLayers: Outfit, shells: Outfit, day: Day
   const shellSets = shells.map((shell) => [shell]);
   if (requiresShell(day) && shells.length > 0) {
     const stackedSets = shells.flatMap((shell) =>
-      fittingMidLayers.filter((layer) => canStackLayers(layer, shell)).map((mid) => [mid, shell]),
+      fittingMidLayers
+        .filter((layer) => canStackLayers(layer, shell))
+        .map((layer) => [layer, shell]),
     );
     return [...shellSets, ...stackedSets];
   }
@@ -64,10 +66,10 @@ export function findBestOutfit(
 
   function fillSlot(beam: Outfit[], slot: Slot): Outfit[] {
     const shortlist = getShortlist(slot);
-    const extended = beam.flatMap((outfit) =>
-      shortlist.map((next) => mergeGarments(outfit, [next])),
+    const extendedOutfits = beam.flatMap((outfit) =>
+      shortlist.map((garment) => mergeGarments(outfit, [garment])),
     );
-    return selectBest(extended, BEAM_WIDTH, getPartialScore);
+    return selectBest(extendedOutfits, BEAM_WIDTH, getPartialScore);
   }
 
   const midLayers = getShortlist('midLayer');
@@ -84,8 +86,8 @@ export function findBestOutfit(
     .flatMap((form) => form.reduce(fillSlot, [seeds]))
     .flatMap(listLayeredOutfits)
     .filter((outfit) => !penalties.excludedKeys.has(getOutfitKey(outfit)));
-  const best = selectBest(outfits, 1, getScore).at(0);
-  if (!best) return null;
+  const bestOutfit = selectBest(outfits, 1, getScore).at(0);
+  if (!bestOutfit) return null;
   const bags = getShortlist('bag');
-  return addExtras(best, { day, bags, accessories: getShortlist('accessory'), getScore });
+  return addExtras(bestOutfit, { day, bags, accessories: getShortlist('accessory'), getScore });
 }

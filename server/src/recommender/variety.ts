@@ -20,6 +20,7 @@ const REPEATED_BASE_PENALTY = 1;
 
 /** A further outfit is dropped when it scores this much less than the first. */
 const MAX_SCORE_GAP = 1.5;
+const ATTEMPTS_PER_OUTFIT = 2;
 
 /** Identifies the top and bottom, or the dress. */
 export function getBaseKey(outfit: Outfit): string {
@@ -48,10 +49,10 @@ export function penalizeRepetition(
   };
 }
 
-/** Extends `firstOutfit` to at most `count` outfits that differ from each other. */
+/** Extends `firstOutfit` to at most `outfitCount` outfits that differ from each other. */
 export function addAlternatives(
   firstOutfit: Outfit,
-  count: number,
+  outfitCount: number,
   search: { candidates: Candidates; context: ScoringContext; penalties: Penalties },
 ): Outfit[] {
   const { candidates, context, penalties } = search;
@@ -59,11 +60,11 @@ export function addAlternatives(
   const outfits = [firstOutfit];
   const isAcceptable = (outfit: Outfit): boolean => scoreOutfit(outfit, context) >= minScore;
   // A dropped outfit still counts as a repetition, so that the next attempt finds another one.
-  for (let attempt = 1; attempt < 2 * count; attempt += 1) {
+  for (let attempt = 1; attempt < ATTEMPTS_PER_OUTFIT * outfitCount; attempt += 1) {
     const outfit = findBestOutfit(candidates, context, penalizeRepetition(penalties, outfits, 1));
     if (!outfit) break;
     outfits.push(outfit);
-    if (outfits.filter(isAcceptable).length === count) break;
+    if (outfits.filter(isAcceptable).length === outfitCount) break;
   }
   return outfits.filter(isAcceptable);
 }

@@ -15,7 +15,7 @@ export interface GeneratedRequest {
 const MAX_ARRAY_LENGTH = 3;
 const VALID_TO_INVALID_RATIO = 25;
 
-const HOSTILE_VALUES: unknown[] = [
+const INVALID_VALUES: unknown[] = [
   ...[null, true, [], {}, [[null]], { length: 1e9 }],
   ...[-1, 0.5, 2 ** 31, 1e308],
   ...['', ' ', '\0', '\ud800', "'; --", '../..', '__proto__', 'x'.repeat(3000)],
@@ -30,23 +30,24 @@ const HOSTILE_VALUES: unknown[] = [
 
 function createStringArbitrary(
   { format, pattern, maxLength = 20 }: JsonSchema,
-  known: KnownValues,
+  knownValues: KnownValues,
 ): Arbitrary<string> {
   if (format === 'uuid')
     return fc.oneof(
-      { weight: 3, arbitrary: fc.constantFrom(...known.ids) },
+      { weight: 3, arbitrary: fc.constantFrom(...knownValues.ids) },
       { weight: 1, arbitrary: fc.uuid() },
     );
   if (format === 'date') return fc.constantFrom('1900-01-01', '2027-01-11');
   if (format === 'date-time')
     return fc.constantFrom('1900-01-01T00:00:00Z', '2027-01-11T10:00:00.123Z');
   if (format === 'email') return fc.constant('owner@pleat.test');
-  if (pattern && new RegExp(pattern).test(known.mediaKey)) return fc.constant(known.mediaKey);
+  if (pattern && new RegExp(pattern).test(knownValues.mediaKey))
+    return fc.constant(knownValues.mediaKey);
   if (pattern) return fc.stringMatching(new RegExp(pattern));
   return fc.string({ unit: 'binary', minLength: 1, maxLength: Math.ceil(maxLength / 2) });
 }
 
-function createValidArbitrary(schema: JsonSchema, known: KnownValues): Arbitrary<unknown> {
+function createValidArbitrary(schema: JsonSchema, knownValues: KnownValues): Arbitrary<unknown> {
   const { type, properties = {}, minimum: min = -100, maximum: max = 100 } = schema;
   const variants = Array.isArray(type)
     ? type.map((each) => ({ ...schema, type: each }))
@@ -54,26 +55,26 @@ function createValidArbitrary(schema: JsonSchema, known: KnownValues): Arbitrary
   if (schema.enum) return fc.constantFrom(...schema.enum);
   if (variants)
     return fc.oneof(
-      ...variants.map((variant) => createValidArbitrary(resolveSchema(variant), known)),
+      ...variants.map((variant) => createValidArbitrary(resolveSchema(variant), knownValues)),
     );
 
   switch (type) {
     case 'object': {
       const fields = Object.entries(properties).map(([name, field]) => [
         name,
-        createArbitrary(field, known),
+        createArbitrary(field, knownValues),
       ]);
       return fc.record<Record<string, unknown>>(Object.fromEntries(fields), {
         requiredKeys: schema.required ?? [],
       });
     }
     case 'array':
-      return fc.array(createArbitrary(schema.items ?? {}, known), {
+      return fc.array(createArbitrary(schema.items ?? {}, knownValues), {
         minLength: schema.minItems,
         maxLength: Math.max(schema.minItems ?? 0, MAX_ARRAY_LENGTH),
       });
     case 'string':
-      return createStringArbitrary(schema, known);
+      return createStringArbitrary(schema, knownValues);
     case 'integer':
       return fc.integer({ min, max });
     case 'number':
@@ -85,28 +86,28 @@ function createValidArbitrary(schema: JsonSchema, known: KnownValues): Arbitrary
   }
 }
 
-/** Follows `schema`, but now and then puts a hostile value at any depth. */
-function createArbitrary(schema: JsonSchema, known: KnownValues): Arbitrary<unknown> {
+/** Follows `schema`, but occasionally substitutes an invalid value at any depth. */
+function createArbitrary(schema: JsonSchema, knownValues: KnownValues): Arbitrary<unknown> {
   return fc.oneof(
     {
       weight: VALID_TO_INVALID_RATIO,
-      arbitrary: createValidArbitrary(resolveSchema(schema), known),
+      arbitrary: createValidArbitrary(resolveSchema(schema), knownValues),
     },
-    { weight: 1, arbitrary: fc.constantFrom(...HOSTILE_VALUES) },
+    { weight: 1, arbitrary: fc.constantFrom(...INVALID_VALUES) },
   );
 }
 
 export function createRequestArbitrary(
   operation: Operation,
-  known: KnownValues,
+  knownValues: KnownValues,
 ): Arbitrary<GeneratedRequest> {
   const parameters = (operation.parameters ?? []).map(({ name, schema }) => [
     name,
-    fc.oneof(createArbitrary(schema, known), fc.constantFrom(...HOSTILE_VALUES)),
+    fc.oneof(createArbitrary(schema, knownValues), fc.constantFrom(...INVALID_VALUES)),
   ]);
   const bodySchema = operation.requestBody?.content['application/json']?.schema;
   return fc.record({
     parameters: fc.record<Record<string, unknown>>(Object.fromEntries(parameters)),
-    body: bodySchema ? createArbitrary(bodySchema, known) : fc.constant(undefined),
+    body: bodySchema ? createArbitrary(bodySchema, knownValues) : fc.constant(undefined),
   });
 }

@@ -77,10 +77,10 @@ function sendRequest(
     .send(JSON.stringify(body));
 }
 
-function generateRequests(operation: Operation, known: KnownValues): GeneratedRequest[] {
+function generateRequests(operation: Operation, knownValues: KnownValues): GeneratedRequest[] {
   const hasInput = operation.parameters ?? operation.requestBody;
   const requestCount = operation.path === '/sync' ? SYNC_REQUEST_COUNT : REQUESTS_PER_OPERATION;
-  return fc.sample(createRequestArbitrary(operation, known), {
+  return fc.sample(createRequestArbitrary(operation, knownValues), {
     seed: SEED,
     numRuns: hasInput ? requestCount : 1,
   });
@@ -96,7 +96,7 @@ describe('generated requests', { timeout: 240_000 }, () => {
   });
 
   it.for(['jpeg', 'png'] as const)(
-    'POST /media stores a readable image or refuses a damaged %s',
+    'POST /media stores a readable image or rejects a damaged %s',
     async (format, { user }) => {
       const image = await sharp(await createPhoto())
         .toFormat(format)

@@ -6,17 +6,13 @@ import { createLogger } from '../../src/process/logger.js';
 import { buildOutfit, createItem } from '../factories.js';
 import { it as baseIt } from '../fixtures.js';
 import { expireLeases } from '../job-leases.js';
-import { startDatabaseProxy, type DatabaseProxy } from '../network.js';
+import { startDatabaseProxy, type DatabaseProxy } from '../database-proxy.js';
 import { buildMutation } from '../test-user.js';
 import { waitUntil } from '../wait-until.js';
 import { interruptWrite } from './blocked-queries.js';
 
 const it = baseIt.extend<{ proxy: DatabaseProxy; proxiedDatabase: Database }>({
-  proxy: async ({ testDatabase }, use) => {
-    const proxy = await startDatabaseProxy(testDatabase.url);
-    await use(proxy);
-    await proxy.stop();
-  },
+  proxy: async ({ testDatabase }, use) => use(await startDatabaseProxy(testDatabase.url)),
   proxiedDatabase: async ({ proxy }, use) => {
     const database = await connectDatabase({ url: proxy.url, logger: createLogger('silent') });
     await use(database);
@@ -25,17 +21,17 @@ const it = baseIt.extend<{ proxy: DatabaseProxy; proxiedDatabase: Database }>({
 });
 
 describe('an outage of the database', () => {
-  it('makes /health return 503 until the database is back', async ({
+  it('makes /health return 503 until the database is reachable', async ({
     startServer,
     proxy,
     proxiedDatabase,
   }) => {
     const server = await startServer({ database: proxiedDatabase });
 
-    await proxy.stop();
+    proxy.disconnect();
     await server.anonymous.get('/health').expect(503);
 
-    await proxy.start();
+    proxy.restore();
     await server.anonymous.get('/health').expect(200);
   });
 
@@ -52,9 +48,9 @@ describe('an outage of the database', () => {
       testDatabase.database,
       user.id,
       () => user.post('/sync', { cursor: null, mutations }),
-      proxy.stop,
+      proxy.disconnect,
     );
-    await proxy.start();
+    proxy.restore();
 
     expect(response.body).toMatchObject({ status: 503, code: 'service_unavailable' });
     expect(await user.sync({ mutations })).toMatchObject({
@@ -76,10 +72,10 @@ describe('an outage of the database', () => {
       onTestFinished(tasks.stop);
     };
 
-    await interruptWrite(database, subscriber.id, startWorker, proxy.stop);
+    await interruptWrite(database, subscriber.id, startWorker, proxy.disconnect);
     await waitUntil(async () => proxiedDatabase.$client.totalCount === 0);
     await expireLeases(database);
-    await proxy.start();
+    proxy.restore();
 
     await waitUntil(
       async () => (await subscriber.getRow('item', itemId)).processingState !== 'processing',

@@ -19,7 +19,7 @@ const it = test.extend<{ deployment: Deployment }>({
 });
 
 // Each test starts several Node processes, which compile the sources first.
-const SLOW = { timeout: 240_000 };
+const SLOW_TEST_OPTIONS = { timeout: 240_000 };
 
 /** Has a mask of its own, so the outcome does not depend on the segmentation model. */
 async function createTransparentPhoto(): Promise<Buffer> {
@@ -54,7 +54,7 @@ async function signalWorkerDuringJob(
   );
 }
 
-describe('a killed process', SLOW, () => {
+describe('a killed process', SLOW_TEST_OPTIONS, () => {
   it('has its job finished by another worker, and charged once', async ({ deployment }) => {
     const user = await deployment.createSubscriber(await deployment.startApi());
     const itemId = await createItem(user, {
@@ -74,9 +74,7 @@ describe('a killed process', SLOW, () => {
     expect((await user.sync()).entitlement.usedJobCount).toBe(1);
   });
 
-  it('leaves nothing of an upload in progress, and another API accepts the retry', async ({
-    deployment,
-  }) => {
+  it('records no partial upload, and another API accepts the retry', async ({ deployment }) => {
     const [api, otherApi] = await Promise.all([deployment.startApi(), deployment.startApi()]);
     const user = await deployment.createSubscriber(api);
     const photo = await createPhoto();
@@ -99,7 +97,7 @@ describe('a killed process', SLOW, () => {
   });
 });
 
-describe('SIGTERM', SLOW, () => {
+describe('SIGTERM', SLOW_TEST_OPTIONS, () => {
   it('lets the API finish a request in progress', async ({ deployment }) => {
     const api = await deployment.startApi();
     const user = await deployment.createSubscriber(api);
@@ -128,7 +126,7 @@ describe('SIGTERM', SLOW, () => {
   });
 });
 
-describe('two API processes and two workers', SLOW, () => {
+describe('two API processes and two workers', SLOW_TEST_OPTIONS, () => {
   it('apply a mutation that both APIs receive once, and run each job once', async ({
     deployment,
   }) => {

@@ -28,7 +28,7 @@ describe('/delete-account', () => {
     expect((await user.get('/catalog')).body).toMatchObject({ code: 'account_deleted' });
   });
 
-  it('keeps the account after a wrong code', async ({ server, user }) => {
+  it('keeps the account after an incorrect code', async ({ server, user }) => {
     const response = await confirmDeletion(server, user.email, 'abcdef');
 
     expect(response.status).toBe(400);

@@ -16,11 +16,11 @@ import { waitUntil } from '../../../test/wait-until.js';
 import { startBackgroundTasks } from '../../background-tasks.js';
 import type { Database } from '../../db/database.js';
 import type { MediaStore } from '../media/stores/media-store.js';
-import { MEDIA_PURGE_DELAY_MS, purgeDeletedMedia } from './account-deletion.service.js';
+import { MEDIA_PURGE_DELAY_MS, purgeDeletedMedia } from './media-purge.js';
 import { mediaPurges } from './media-purge.table.js';
 
 /** Reads the tables from the database's schema, so that a table added later is covered. */
-async function listTablesThatMention(database: Database, user: TestUser): Promise<string[]> {
+async function listTablesContainingUser(database: Database, user: TestUser): Promise<string[]> {
   const tables = await database.execute<{ name: string }>(
     sql`select table_name as name from information_schema.tables where table_schema = 'public'`,
   );
@@ -38,7 +38,7 @@ function listFiles(server: TestServer, user: TestUser): string[] {
   return [...server.services.mediaStore.objects.keys()].filter((path) => path.includes(user.id));
 }
 
-async function fillAccount(server: TestServer, user: TestUser): Promise<void> {
+async function populateAccount(server: TestServer, user: TestUser): Promise<void> {
   const itemId = await createItem(user, { brandId: await createCatalogRequest(user, 'Nordhaven') });
   const outfitId = await createOutfit(user, { pieces: buildPieces([itemId]) });
   await user.applyAll([
@@ -61,24 +61,24 @@ async function fillAccount(server: TestServer, user: TestUser): Promise<void> {
 async function runFinalPurge({ services }: TestServer): Promise<void> {
   services.clock.advance(MEDIA_PURGE_DELAY_MS);
   const tasks = startBackgroundTasks(services, 0);
-  await waitUntil(async () => (await services.database.$count(mediaPurges)) === 0, 10_000).finally(
-    () => tasks.stop(),
+  await waitUntil(async () => (await services.database.$count(mediaPurges)) === 0).finally(() =>
+    tasks.stop(),
   );
 }
 
 describe('DELETE /account', () => {
   it('leaves only the scheduled purge in the database', async ({ server, subscriber }) => {
-    await fillAccount(server, subscriber);
+    await populateAccount(server, subscriber);
 
     await subscriber.request('delete', '/account').expect(200);
 
-    expect(await listTablesThatMention(server.services.database, subscriber)).toEqual([
+    expect(await listTablesContainingUser(server.services.database, subscriber)).toEqual([
       'media_purges',
     ]);
   });
 
   it('deletes the files at once', async ({ server, subscriber }) => {
-    await fillAccount(server, subscriber);
+    await populateAccount(server, subscriber);
 
     await subscriber.request('delete', '/account').expect(200);
 
@@ -89,7 +89,7 @@ describe('DELETE /account', () => {
     server,
     subscriber,
   }) => {
-    await fillAccount(server, subscriber);
+    await populateAccount(server, subscriber);
     const { database, mediaStore } = server.services;
     const deletingMediaStore: MediaStore = {
       get: (path) => mediaStore.get(path),
@@ -105,11 +105,11 @@ describe('DELETE /account', () => {
     await runFinalPurge(server);
 
     expect(listFiles(server, subscriber)).toEqual([]);
-    expect(await listTablesThatMention(database, subscriber)).toEqual([]);
+    expect(await listTablesContainingUser(database, subscriber)).toEqual([]);
   });
 
   it("keeps another account's rows and files", async ({ server, user, subscriber }) => {
-    await fillAccount(server, subscriber);
+    await populateAccount(server, subscriber);
     const changes = await subscriber.pull();
     const files = listFiles(server, subscriber);
 
@@ -120,7 +120,7 @@ describe('DELETE /account', () => {
     expect(listFiles(server, subscriber)).toEqual(files);
   });
 
-  it("answers account_deleted to the account's sessions", async ({ user }) => {
+  it("returns account_deleted to the account's sessions", async ({ user }) => {
     await user.request('delete', '/account').expect(200);
 
     const response = await user.post('/sync', { cursor: null, mutations: [] });
@@ -148,7 +148,7 @@ describe('purgeDeletedMedia', () => {
 });
 
 describe('the database schema', () => {
-  it('has no user_id column that a deletion would leave behind', async ({ testDatabase }) => {
+  it('deletes or clears every user_id column with its user', async ({ testDatabase }) => {
     const { rows } = await testDatabase.database.execute(sql`
       select table_name from information_schema.columns
       where table_schema = 'public' and column_name = 'user_id' and not exists (

@@ -1,6 +1,7 @@
 import { eq } from 'drizzle-orm';
 import { describe, expect } from 'vitest';
 import { it } from '../../../test/fixtures.js';
+import { signInWithCode } from '../../../test/sign-in.js';
 import type { TestServer } from '../../../test/test-server.js';
 import { TestUser } from '../../../test/test-user.js';
 import { sessions } from '../auth/auth.table.js';
@@ -13,14 +14,7 @@ async function restoreOlderBackup({ services }: TestServer, user: TestUser): Pro
   await services.database.delete(users).where(eq(users.id, user.id));
 }
 
-async function signIn(server: TestServer, email: string): Promise<TestUser> {
-  await server.anonymous.post('/auth/code').send({ email }).expect(204);
-  const code = server.services.mailSender.getLatestCode(email);
-  const response = await server.anonymous.post('/auth/verify').send({ email, code }).expect(200);
-  return new TestUser(server.url, response.body);
-}
-
-async function sendRefusedSync(user: TestUser): Promise<void> {
+async function sendUnauthorizedSync(user: TestUser): Promise<void> {
   await user.post('/sync', { cursor: null, mutations: [] }).expect(401);
 }
 
@@ -28,14 +22,14 @@ describe('an account that a restore has lost', () => {
   it('has its original id at the sign-in that follows a sync', async ({ server, user }) => {
     await restoreOlderBackup(server, user);
 
-    await sendRefusedSync(user);
+    await sendUnauthorizedSync(user);
 
-    expect((await signIn(server, user.email)).id).toBe(user.id);
+    expect((await signInWithCode(server, user.email)).id).toBe(user.id);
   });
 
   it('does not accept its old token once it is recreated', async ({ server, user }) => {
     await restoreOlderBackup(server, user);
-    await sendRefusedSync(user);
+    await sendUnauthorizedSync(user);
 
     expect((await user.get('/catalog')).body).toMatchObject({ code: 'unauthorized' });
   });
@@ -44,16 +38,16 @@ describe('an account that a restore has lost', () => {
     await restoreOlderBackup(server, user);
     const token = await createSessionToken('another-key-of-at-least-32-characters', user);
 
-    await sendRefusedSync(new TestUser(server.url, { token, user }));
+    await sendUnauthorizedSync(new TestUser(server.url, { token, user }));
 
     expect(await server.services.database.$count(users)).toBe(0);
   });
 
   it('does not replace a newer account of its address', async ({ server, user }) => {
     await restoreOlderBackup(server, user);
-    const newUser = await signIn(server, user.email);
+    const newUser = await signInWithCode(server, user.email);
 
-    await sendRefusedSync(user);
+    await sendUnauthorizedSync(user);
 
     expect(await server.services.database.select().from(users)).toMatchObject([{ id: newUser.id }]);
   });
@@ -62,11 +56,11 @@ describe('an account that a restore has lost', () => {
 describe('a deleted account', () => {
   it('is not recreated by a token whose session a restore has lost', async ({ server, user }) => {
     await restoreOlderBackup(server, user);
-    await sendRefusedSync(user);
-    await (await signIn(server, user.email)).request('delete', '/account').expect(200);
+    await sendUnauthorizedSync(user);
+    await (await signInWithCode(server, user.email)).request('delete', '/account').expect(200);
 
-    await sendRefusedSync(user);
+    await sendUnauthorizedSync(user);
 
-    expect((await signIn(server, user.email)).id).not.toBe(user.id);
+    expect((await signInWithCode(server, user.email)).id).not.toBe(user.id);
   });
 });

@@ -1,10 +1,6 @@
 import { z } from 'zod';
-import {
-  createTextSchema,
-  currencySchema,
-  latitudeSchema,
-  longitudeSchema,
-} from '../../wardrobe/field.schemas.js';
+import { currencySchema, latitudeSchema, longitudeSchema } from '../../wardrobe/field.schemas.js';
+import { cityNameSchema } from '../cities/city.schemas.js';
 import { defineMutationSchema } from '../sync/mutation.schema.js';
 
 /** An account has one profile row. */
@@ -14,7 +10,7 @@ export const profileSchema = z
   .object({
     tempUnit: z.enum(['C', 'F']).nullable().describe("Null follows the device's locale."),
     mainCurrency: currencySchema.nullable().describe("Null follows the device's locale."),
-    homeCity: createTextSchema(200).nullable().describe("Null uses the device's location."),
+    homeCity: cityNameSchema.nullable().describe("Null uses the device's location."),
     homeLat: latitudeSchema.nullable(),
     homeLon: longitudeSchema.nullable(),
   })

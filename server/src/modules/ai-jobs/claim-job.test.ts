@@ -78,7 +78,7 @@ describe('claimNextJob', () => {
     expect(await claimNextJob(database)).toMatchObject({ userId: user.id });
   });
 
-  it('gives each job to one of several concurrent workers', async ({ server, user }) => {
+  it('assigns each job to one of several concurrent workers', async ({ server, user }) => {
     const itemIds = await createItems(user, 5);
 
     const claimedJobs = await Promise.all(

@@ -9,9 +9,9 @@ import { users } from '../account/user.table.js';
 import { claimNextJob } from './claim-job.js';
 import { MAX_DEFERRED_JOB_AGE_MS, runNextJob } from './job-runner.js';
 
-const it = baseIt.extend<{ queued: { itemId: string; jobId: string } }>({
+const it = baseIt.extend<{ queuedJob: { itemId: string; jobId: string } }>({
   // A background removal, as the only job in the queue.
-  queued: async ({ server, subscriber }, use) => {
+  queuedJob: async ({ server, subscriber }, use) => {
     const itemId = await createItem(subscriber);
     await server.runJobs();
     const job = await subscriber.startJob({ kind: 'removeBg', itemId });
@@ -43,11 +43,11 @@ describe('a failed job', () => {
   it('marks the item failed and keeps its original photo', async ({
     server,
     subscriber,
-    queued,
+    queuedJob,
   }) => {
     await runJobsWithInterruption(server, rejectWithError);
 
-    expect(await subscriber.getRow('item', queued.itemId)).toMatchObject({
+    expect(await subscriber.getRow('item', queuedJob.itemId)).toMatchObject({
       processingState: 'failed',
       processingError: 'removeBg',
       processedPhotoKey: null,
@@ -57,7 +57,7 @@ describe('a failed job', () => {
   it('leaves its item done when a queued duplicate succeeds', async ({
     server,
     subscriber,
-    queued: { itemId },
+    queuedJob: { itemId },
   }) => {
     await subscriber.startJob({ kind: 'removeBg', itemId });
 
@@ -69,10 +69,10 @@ describe('a failed job', () => {
     });
   });
 
-  it('is refunded', async ({ server, subscriber, queued }) => {
+  it('is refunded', async ({ server, subscriber, queuedJob }) => {
     await runJobsWithInterruption(server, rejectWithError);
 
-    expect(await subscriber.getJob(queued.jobId)).toMatchObject({
+    expect(await subscriber.getJob(queuedJob.jobId)).toMatchObject({
       state: 'failed',
       error: 'processing_failed',
     });
@@ -82,7 +82,7 @@ describe('a failed job', () => {
   it('is charged once when its retry succeeds', async ({
     server,
     subscriber,
-    queued: { itemId },
+    queuedJob: { itemId },
   }) => {
     await runJobsWithInterruption(server, rejectWithError);
 
@@ -98,29 +98,29 @@ describe('a failed job', () => {
 });
 
 describe('a job that never finishes', () => {
-  it('fails at the timeout and is refunded', async ({ server, subscriber, queued }) => {
+  it('fails at the timeout and is refunded', async ({ server, subscriber, queuedJob }) => {
     const segmenter = { segment: () => new Promise<never>(() => undefined) };
 
     await runNextJob({ ...server.services, segmenter }, 1);
 
-    expect(await subscriber.getJob(queued.jobId)).toMatchObject({ error: 'processing_failed' });
+    expect(await subscriber.getJob(queuedJob.jobId)).toMatchObject({ error: 'processing_failed' });
     expect((await subscriber.sync()).entitlement.usedJobCount).toBe(0);
   });
 });
 
 describe('a job during an outage of the media store', () => {
-  it('returns to the queue', async ({ server, subscriber, queued }) => {
+  it('returns to the queue', async ({ server, subscriber, queuedJob }) => {
     server.services.mediaStore.writeError = DISK_FULL_ERROR;
 
     await runNextJob(server.services);
 
-    expect(await subscriber.getJob(queued.jobId)).toMatchObject({ state: 'queued' });
+    expect(await subscriber.getJob(queuedJob.jobId)).toMatchObject({ state: 'queued' });
   });
 
   it('succeeds after more deferrals than the attempt limit', async ({
     server,
     subscriber,
-    queued,
+    queuedJob,
   }) => {
     const { database, mediaStore } = server.services;
     mediaStore.writeError = DISK_FULL_ERROR;
@@ -132,21 +132,21 @@ describe('a job during an outage of the media store', () => {
 
     await server.runJobs();
 
-    expect(await subscriber.getJob(queued.jobId)).toMatchObject({ state: 'done' });
+    expect(await subscriber.getJob(queuedJob.jobId)).toMatchObject({ state: 'done' });
   });
 
-  it('fails when it has reached the maximum age', async ({ server, subscriber, queued }) => {
+  it('fails when it has reached the maximum age', async ({ server, subscriber, queuedJob }) => {
     server.services.mediaStore.writeError = DISK_FULL_ERROR;
     server.services.clock.advance(MAX_DEFERRED_JOB_AGE_MS);
 
     await runNextJob(server.services);
 
-    expect(await subscriber.getJob(queued.jobId)).toMatchObject({ error: 'processing_failed' });
+    expect(await subscriber.getJob(queuedJob.jobId)).toMatchObject({ error: 'processing_failed' });
   });
 });
 
 describe('a change during a job', () => {
-  it('keeps an edit of the item', async ({ server, subscriber, queued: { itemId } }) => {
+  it('keeps an edit of the item', async ({ server, subscriber, queuedJob: { itemId } }) => {
     await runJobsWithInterruption(server, () =>
       subscriber.mutate('item.update', itemId, { name: 'Edited' }),
     );
@@ -160,7 +160,7 @@ describe('a change during a job', () => {
   it('discards the result when the photo is replaced', async ({
     server,
     subscriber,
-    queued: { itemId },
+    queuedJob: { itemId },
   }) => {
     const photo = {
       originalPhotoKey: await subscriber.upload(await createPhoto('blue')),
@@ -177,31 +177,31 @@ describe('a change during a job', () => {
     });
   });
 
-  it('refunds the job when the item is deleted', async ({ server, subscriber, queued }) => {
+  it('refunds the job when the item is deleted', async ({ server, subscriber, queuedJob }) => {
     await runJobsWithInterruption(server, () =>
-      subscriber.mutate('item.delete', queued.itemId, {}),
+      subscriber.mutate('item.delete', queuedJob.itemId, {}),
     );
 
-    expect(await subscriber.getJob(queued.jobId)).toMatchObject({ error: 'source_changed' });
+    expect(await subscriber.getJob(queuedJob.jobId)).toMatchObject({ error: 'source_changed' });
     expect((await subscriber.sync()).entitlement.usedJobCount).toBe(0);
   });
 
   it('ends without an error when the account is deleted', async ({
     server,
     subscriber,
-    queued,
+    queuedJob,
   }) => {
     const deleteAccount = () =>
       server.services.database.delete(users).where(eq(users.id, subscriber.id));
 
     await runJobsWithInterruption(server, deleteAccount);
 
-    await subscriber.get(`/ai/jobs/${queued.jobId}`).expect(401);
+    await subscriber.get(`/ai/jobs/${queuedJob.jobId}`).expect(401);
   });
 });
 
 describe('an abandoned job', () => {
-  it('fails after it has lost its lease twice', async ({ server, subscriber, queued }) => {
+  it('fails after it has lost its lease twice', async ({ server, subscriber, queuedJob }) => {
     for (let attempt = 0; attempt < 2; attempt++) {
       await claimNextJob(server.services.database);
       await expireLeases(server.services.database);
@@ -209,17 +209,17 @@ describe('an abandoned job', () => {
 
     await server.runJobs();
 
-    expect(await subscriber.getRow('item', queued.itemId)).toMatchObject({
+    expect(await subscriber.getRow('item', queuedJob.itemId)).toMatchObject({
       processingState: 'failed',
     });
   });
 
-  it('is not finished by the worker that lost it', async ({ server, subscriber, queued }) => {
+  it('is not finished by the worker that lost it', async ({ server, subscriber, queuedJob }) => {
     await runJobsWithInterruption(server, async () => {
       await expireLeases(server.services.database);
       await claimNextJob(server.services.database);
     });
 
-    expect(await subscriber.getJob(queued.jobId)).toMatchObject({ state: 'running' });
+    expect(await subscriber.getJob(queuedJob.jobId)).toMatchObject({ state: 'running' });
   });
 });

@@ -1,6 +1,7 @@
 import { eq } from 'drizzle-orm';
 import { describe, expect } from 'vitest';
 import { it } from '../../../test/fixtures.js';
+import { requestSignInCode, signInWithCode } from '../../../test/sign-in.js';
 import type { TestServer } from '../../../test/test-server.js';
 import { TestUser } from '../../../test/test-user.js';
 import { MINUTE_MS } from '../../units.js';
@@ -9,22 +10,17 @@ import { sessions, signInCodes } from './auth.table.js';
 
 const EMAIL = 'owner@pleat.test';
 
-async function requestCode(server: TestServer): Promise<string> {
-  await server.anonymous.post('/auth/code').send({ email: EMAIL }).expect(204);
-  return server.services.mailSender.getLatestCode(EMAIL) ?? '';
-}
-
 function verifyCode(server: TestServer, code: string, email = EMAIL) {
   return server.anonymous.post('/auth/verify').send({ email, code });
 }
 
 describe('POST /auth/code', () => {
-  it('mails a code of six digits', async ({ server }) => {
-    expect(await requestCode(server)).toMatch(/^\d{6}$/);
+  it('sends a code of six digits', async ({ server }) => {
+    expect(await requestSignInCode(server, EMAIL)).toMatch(/^\d{6}$/);
   });
 
   it('does not store the code', async ({ server }) => {
-    const code = await requestCode(server);
+    const code = await requestSignInCode(server, EMAIL);
 
     const [row] = await server.services.database.select().from(signInCodes);
 
@@ -40,38 +36,44 @@ describe('POST /auth/code', () => {
 
 describe('POST /auth/verify', () => {
   it('returns a token that authenticates requests', async ({ server }) => {
-    const { body } = await verifyCode(server, await requestCode(server)).expect(200);
+    const { body } = await verifyCode(server, await requestSignInCode(server, EMAIL)).expect(200);
 
     await new TestUser(server.url, body).get('/catalog').expect(200);
   });
 
   it('returns the same account for another case and padding of the address', async ({ server }) => {
-    const first = await verifyCode(server, await requestCode(server));
+    const first = await verifyCode(server, await requestSignInCode(server, EMAIL));
 
-    const second = await verifyCode(server, await requestCode(server), ' Owner@Pleat.TEST ');
+    const second = await verifyCode(
+      server,
+      await requestSignInCode(server, EMAIL),
+      ' Owner@Pleat.TEST ',
+    );
 
     expect(second.body.user).toEqual(first.body.user);
   });
 
   it('accepts a code with spaces', async ({ server }) => {
-    const code = await requestCode(server);
+    const code = await requestSignInCode(server, EMAIL);
 
     await verifyCode(server, ` ${code.slice(0, 3)} ${code.slice(3)}`).expect(200);
   });
 
-  it('refuses a code that was already used', async ({ server }) => {
-    const code = await requestCode(server);
+  it('rejects a code that was already used', async ({ server }) => {
+    const code = await requestSignInCode(server, EMAIL);
     await verifyCode(server, code);
 
     expect((await verifyCode(server, code)).body.code).toBe('invalid_code');
   });
 
-  it("refuses another address's code", async ({ server }) => {
-    await verifyCode(server, await requestCode(server), 'other@pleat.test').expect(400);
+  it("rejects another address's code", async ({ server }) => {
+    await verifyCode(server, await requestSignInCode(server, EMAIL), 'other@pleat.test').expect(
+      400,
+    );
   });
 
-  it('refuses a code after 10 minutes', async ({ server }) => {
-    const code = await requestCode(server);
+  it('rejects a code after 10 minutes', async ({ server }) => {
+    const code = await requestSignInCode(server, EMAIL);
 
     server.services.clock.advance(10 * MINUTE_MS);
 
@@ -79,14 +81,14 @@ describe('POST /auth/verify', () => {
   });
 
   it.for([
-    { wrongAttemptCount: 4, status: 200 },
-    { wrongAttemptCount: 5, status: 400 },
+    { failedAttemptCount: 4, status: 200 },
+    { failedAttemptCount: 5, status: 400 },
   ])(
-    'returns $status to the correct code after $wrongAttemptCount wrong attempts',
-    async ({ wrongAttemptCount, status }, { server }) => {
-      const code = await requestCode(server);
+    'returns $status to the correct code after $failedAttemptCount failed attempts',
+    async ({ failedAttemptCount, status }, { server }) => {
+      const code = await requestSignInCode(server, EMAIL);
       await Promise.all(
-        Array.from({ length: wrongAttemptCount }, () => verifyCode(server, 'wrong')),
+        Array.from({ length: failedAttemptCount }, () => verifyCode(server, 'wrong')),
       );
 
       await verifyCode(server, code).expect(status);
@@ -108,12 +110,12 @@ describe('sessions', () => {
   });
 
   it("keeps the account's other sessions at sign-out", async ({ server }) => {
-    const phone = await verifyCode(server, await requestCode(server));
-    const tablet = await verifyCode(server, await requestCode(server));
+    const phone = await signInWithCode(server, EMAIL);
+    const tablet = await signInWithCode(server, EMAIL);
 
-    await new TestUser(server.url, phone.body).post('/auth/sign-out');
+    await phone.post('/auth/sign-out');
 
-    await new TestUser(server.url, tablet.body).get('/catalog').expect(200);
+    await tablet.get('/catalog').expect(200);
   });
 
   it('returns account_deleted after the account is deleted', async ({ server, user }) => {

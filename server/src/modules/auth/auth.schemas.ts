@@ -2,12 +2,13 @@ import { z } from 'zod';
 import { idSchema } from '../../wardrobe/field.schemas.js';
 
 const MAX_EMAIL_LENGTH = 254;
+const MAX_CODE_INPUT_LENGTH = 32;
 
 export const emailSchema = z.string().trim().toLowerCase().max(MAX_EMAIL_LENGTH).check(z.email());
 
 export const signInCodeSchema = z
   .string()
-  .max(32)
+  .max(MAX_CODE_INPUT_LENGTH)
   .overwrite((code) => code.replace(/\s/g, ''))
   .describe('Six digits. Whitespace is ignored.');
 

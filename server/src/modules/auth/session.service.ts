@@ -3,6 +3,7 @@ import { eq } from 'drizzle-orm';
 import type { Executor } from '../../db/database.js';
 import { ApiError } from '../../http/api-error.js';
 import type { ApiSettings, CoreServices } from '../../services.js';
+import { AccountDeletedError } from '../account/account-deleted-error.js';
 import { recreateLostUser } from '../account/lost-user.service.js';
 import type { NewSession } from './auth.schemas.js';
 import { sessions } from './auth.table.js';
@@ -52,7 +53,7 @@ export async function authenticateToken(
     if (tokenUser) await recreateLostUser(database, tokenUser);
     throw new ApiError('unauthorized', 'session token is missing, unknown or revoked');
   }
-  if (!session.userId) throw new ApiError('account_deleted', "the session's account was deleted");
+  if (!session.userId) throw new AccountDeletedError();
   return session.userId;
 }
 

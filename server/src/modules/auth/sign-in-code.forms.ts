@@ -2,7 +2,7 @@ import type { RequestHandler, Response } from 'express';
 import { z } from 'zod';
 import { getClientNetwork } from '../../http/client-network.js';
 import { parseInput } from '../../http/validation.js';
-import { submitForm } from '../../pages/form-errors.js';
+import { handleFormSubmission } from '../../pages/form-errors.js';
 import { renderPage } from '../../pages/render-page.js';
 import type { ApiServices } from '../../services.js';
 import { emailSchema, signInCodeSchema } from './auth.schemas.js';
@@ -24,7 +24,7 @@ export function createEmailFormHandler(
 ): RequestHandler {
   return async (request, response) => {
     const form = parseInput(emailFormSchema, request.body);
-    await submitForm(response, templates.emailForm, form, async () => {
+    await handleFormSubmission(response, templates.emailForm, form, async () => {
       await services.rateLimiter.consume('signIn', getClientNetwork(request));
       const email = parseInput(emailSchema, form.email);
       await sendSignInCode(services, email);
@@ -41,7 +41,7 @@ export function createCodeFormHandler(
 ): RequestHandler {
   return async (request, response) => {
     const { email, code } = parseInput(codeFormSchema, request.body);
-    await submitForm(response, templates.codeForm, { email }, async () => {
+    await handleFormSubmission(response, templates.codeForm, { email }, async () => {
       await services.rateLimiter.consume('signIn', getClientNetwork(request));
       await consumeSignInCode(services, email, code);
       await onVerified(email, response);

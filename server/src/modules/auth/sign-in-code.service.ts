@@ -12,7 +12,7 @@ const MAX_ATTEMPT_COUNT = 5;
 
 type CodeServices = Pick<ApiServices, 'database' | 'clock' | 'settings'>;
 
-// An unkeyed hash of six digits is reversed by trying them all.
+// An unkeyed hash of six digits can be reversed by brute force.
 function hashCode(secretKey: string, email: string, code: string): string {
   return createHmac('sha256', secretKey).update(`sign-in-code:${email}:${code}`).digest('hex');
 }

@@ -97,7 +97,7 @@ describe('POST /billing/purchases with an App Store transaction', () => {
     expect(await isActive(user)).toBe(false);
   });
 
-  it('gives an unowned purchase to one of several concurrent accounts', async ({
+  it('assigns an unowned purchase to one of several concurrent accounts', async ({
     server,
     user,
   }) => {

@@ -1,6 +1,6 @@
 import { and, eq, gt } from 'drizzle-orm';
 import type { Executor } from '../../db/database.js';
-import { ApiError } from '../../http/api-error.js';
+import { AccountDeletedError } from '../account/account-deleted-error.js';
 import { users } from '../account/user.table.js';
 import { jobs } from '../ai-jobs/job.table.js';
 import type { UserTransaction } from '../sync/user-transaction.js';
@@ -38,7 +38,7 @@ export async function readEntitlement(
     .leftJoin(entitlements, eq(entitlements.userId, users.id))
     .where(eq(users.id, userId));
   const row = rows.at(0);
-  if (!row) throw new ApiError('account_deleted', `user ${userId} was deleted`);
+  if (!row) throw new AccountDeletedError();
 
   const usageMonth = formatMonth(now, row.timeZone);
   return {

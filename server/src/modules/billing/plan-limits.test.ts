@@ -44,10 +44,7 @@ describe('the free plan', () => {
 });
 
 describe('an expired plan', () => {
-  it('keeps the oldest 50 items editable and the rest read-only', async ({
-    server,
-    subscriber,
-  }) => {
+  it('keeps the 50th item editable', async ({ server, subscriber }) => {
     const ids = await createItems(subscriber, 51);
 
     await server.setPlan(subscriber, 'expired');
@@ -55,6 +52,13 @@ describe('an expired plan', () => {
     expect(await subscriber.mutate('item.update', ids[49], { name: 'Edited' })).toMatchObject({
       status: 'applied',
     });
+  });
+
+  it('makes the 51st item read-only', async ({ server, subscriber }) => {
+    const ids = await createItems(subscriber, 51);
+
+    await server.setPlan(subscriber, 'expired');
+
     expect(await subscriber.mutate('item.update', ids[50], { name: 'Edited' })).toMatchObject({
       code: 'read_only',
     });
@@ -82,7 +86,7 @@ describe('an expired plan', () => {
     expect(result).toMatchObject({ code: 'read_only' });
   });
 
-  it('lets a read-only outfit get a thumbnail, be planned, worn and deleted', async ({
+  it('applies the mutations of a read-only outfit that are not edits', async ({
     server,
     subscriber,
   }) => {

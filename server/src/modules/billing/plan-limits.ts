@@ -5,18 +5,18 @@ import { MutationRejection } from '../sync/mutation-handler.js';
 import type { UserTransaction } from '../sync/user-transaction.js';
 import { isSubscriber, PLAN_LIMITS } from './entitlement.service.js';
 
-const FREE_ALLOWANCES = {
+const FREE_LIMIT_BY_ENTITY = {
   item: { table: items, limit: PLAN_LIMITS.freeItemLimit, code: 'item_limit_reached' },
   outfit: { table: outfits, limit: PLAN_LIMITS.freeOutfitLimit, code: 'outfit_limit_reached' },
 } as const;
-type LimitedEntity = keyof typeof FREE_ALLOWANCES;
+type LimitedEntity = keyof typeof FREE_LIMIT_BY_ENTITY;
 
 /** The oldest rows, up to the limit of the free plan. */
 async function listFreeRowIds(
   { transaction, userId }: UserTransaction,
   entity: LimitedEntity,
 ): Promise<string[]> {
-  const { table, limit } = FREE_ALLOWANCES[entity];
+  const { table, limit } = FREE_LIMIT_BY_ENTITY[entity];
   const rows = await transaction
     .select({ id: table.id })
     .from(table)
@@ -31,7 +31,7 @@ export async function assertCanCreate(
   entity: LimitedEntity,
 ): Promise<void> {
   if (await isSubscriber(context)) return;
-  const { limit, code } = FREE_ALLOWANCES[entity];
+  const { limit, code } = FREE_LIMIT_BY_ENTITY[entity];
   if ((await listFreeRowIds(context, entity)).length >= limit) {
     throw new MutationRejection(code, `the free plan allows ${limit} ${entity} rows`);
   }
@@ -45,7 +45,7 @@ export async function assertCanEdit(
 ): Promise<void> {
   if (await isSubscriber(context)) return;
   if (!(await listFreeRowIds(context, entity)).includes(id)) {
-    const { limit } = FREE_ALLOWANCES[entity];
+    const { limit } = FREE_LIMIT_BY_ENTITY[entity];
     throw new MutationRejection('read_only', `${entity} ${id} is not among the oldest ${limit}`);
   }
 }

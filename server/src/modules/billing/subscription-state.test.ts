@@ -70,7 +70,7 @@ describe('mergeSubscriptionState', () => {
     expect(getAccessEndAfter(failedRenewal, resent)).toEqual(new Date('2027-03-17'));
   });
 
-  it('gives the same state for any order and repetition of the reports', () => {
+  it('returns the same state for any order and repetition of the reports', () => {
     const reports = [
       january,
       february,

@@ -5,7 +5,7 @@ import { users } from '../account/user.table.js';
 import type { Store } from './store-gateway.js';
 import { storeSubscriptions, type StoreSubscription } from './subscription.table.js';
 
-/** An advisory lock, because the subscription may have no row yet. */
+/** Takes an advisory lock, because the subscription may have no row yet. */
 export async function lockSubscription(
   transaction: Executor,
   subscriptionId: string,

@@ -2,7 +2,11 @@ import { and, eq } from 'drizzle-orm';
 import { items } from '../items/item.table.js';
 import { outfits } from '../outfits/outfit.table.js';
 import type { MutationHandlers } from '../sync/mutation-handler.js';
-import { filterLiveReferences, isLiveReference } from '../sync/row-checks.js';
+import {
+  assertOwnedReferences,
+  filterLiveReferences,
+  isLiveReference,
+} from '../sync/row-checks.js';
 import { planEntries, wearDays, wearRecords } from './calendar.table.js';
 
 export const calendarMutationHandlers: MutationHandlers<'planEntry' | 'wearDay'> = {
@@ -23,7 +27,7 @@ export const calendarMutationHandlers: MutationHandlers<'planEntry' | 'wearDay'>
   async 'wearDay.mark'(context, { rowId: date, args: { outfitId, itemIds } }) {
     const { transaction, userId } = context;
     // The items were worn even if their outfit has been deleted since, so only ownership matters.
-    await filterLiveReferences(context, 'outfit', outfits, [outfitId]);
+    await assertOwnedReferences(context, 'outfit', outfits, [outfitId]);
     const liveItemIds = await filterLiveReferences(context, 'item', items, itemIds);
     await transaction
       .insert(wearDays)

@@ -69,7 +69,7 @@ export async function resolveCatalogReferences(
   return resolved;
 }
 
-/** Points the user's items from `requestId` to `entryId`, or to nothing when that is null. */
+/** Points the user's items from `requestId` to `entryId`, or removes it when `entryId` is null. */
 export async function replaceRequestOnItems(
   context: UserTransaction,
   requestId: string,

@@ -3,7 +3,6 @@ import { createCatalogRequest, createItem } from '../../../test/factories.js';
 import { it } from '../../../test/fixtures.js';
 import { findEntryIdByName } from './catalog.service.js';
 import { catalogEntries } from './catalog.table.js';
-import { findSimilarNames } from './similar-names.js';
 
 describe('GET /catalog', () => {
   it('lists the built-in brands and materials', async ({ user }) => {
@@ -33,11 +32,16 @@ describe('GET /catalog', () => {
   });
 });
 
-describe('catalog requests', () => {
-  it('is pending and usable on an item at once', async ({ user }) => {
+describe('a catalog request', () => {
+  it('is pending when it is created', async ({ user }) => {
+    const requestId = await createCatalogRequest(user, 'Nordhaven');
+
+    expect(await user.getRow('catalogRequest', requestId)).toMatchObject({ status: 'pending' });
+  });
+
+  it('is valid on an item while it is pending', async ({ user }) => {
     const brandId = await createCatalogRequest(user, 'Nordhaven');
 
-    expect(await user.getRow('catalogRequest', brandId)).toMatchObject({ status: 'pending' });
     expect(await user.getRow('item', await createItem(user, { brandId }))).toMatchObject({
       brandId,
     });
@@ -106,16 +110,5 @@ describe("an item's catalog references", () => {
     const brandId = await findEntryIdByName(server.services.database, 'material', 'Linen');
 
     await expect(createItem(user, { brandId })).rejects.toThrow('reference_not_found');
-  });
-});
-
-describe('findSimilarNames', () => {
-  it.for([
-    ['levis', ["Levi's"]],
-    ['Hermes', ['Hermès']],
-    ['Nike Sportswear', ['Nike']],
-    ['Nordhaven', []],
-  ] as const)('matches %s to %j', ([name, expectedNames]) => {
-    expect(findSimilarNames(name, ["Levi's", 'Hermès', 'Nike', 'On'])).toEqual(expectedNames);
   });
 });

@@ -14,7 +14,7 @@ export interface PageRange {
 /** The pending requests of every user for one name. */
 export interface RequestGroup {
   kind: CatalogKind;
-  /** The commonest spelling. */
+  /** The most frequent spelling. */
   name: string;
   requestCount: number;
   notes: string[];

@@ -5,7 +5,7 @@ const MIN_SIMILARITY = 0.65;
 const MAX_RESULT_COUNT = 3;
 
 /** Ignores accents, spaces and punctuation, which misspellings usually differ in. */
-function keepLettersAndDigits(name: string): string {
+function extractAlphanumerics(name: string): string {
   return normalizeName(name)
     .normalize('NFD')
     .replace(/[^\p{Letter}\p{Number}]/gu, '');
@@ -17,7 +17,7 @@ function containsWords(name: string, words: string): boolean {
 
 /** From 0 to 1. */
 function computeSimilarity(firstName: string, secondName: string): number {
-  const [first, second] = [keepLettersAndDigits(firstName), keepLettersAndDigits(secondName)];
+  const [first, second] = [extractAlphanumerics(firstName), extractAlphanumerics(secondName)];
   const similarity = 1 - distance(first, second) / Math.max(first.length, second.length, 1);
   // "Nike Sportswear" is many edits from "Nike", and still a likely duplicate.
   const isContained = containsWords(firstName, secondName) || containsWords(secondName, firstName);

@@ -3,7 +3,7 @@ import { defineJsonResponse } from '../../http/responses.js';
 import { defineRoute } from '../../http/route.js';
 import { createTextSchema } from '../../wardrobe/field.schemas.js';
 import { FIELD_LIMITS } from '../../wardrobe/vocabulary.js';
-import { citySchema } from '../collections/collection.schemas.js';
+import { citySchema } from './city.schemas.js';
 import { searchCities } from './gazetteer.js';
 
 const searchCitiesRoute = defineRoute(

@@ -1,24 +1,13 @@
 import { z } from 'zod';
 import {
   calendarDateSchema,
-  createTextSchema,
   idSchema,
-  latitudeSchema,
-  longitudeSchema,
   nameSchema,
   timestampSchema,
 } from '../../wardrobe/field.schemas.js';
 import { COLLECTION_TYPES } from '../../wardrobe/vocabulary.js';
+import { citySchema } from '../cities/city.schemas.js';
 import { defineMutationSchema, emptyArgsSchema } from '../sync/mutation.schema.js';
-
-export const citySchema = z
-  .object({
-    name: createTextSchema(200),
-    country: createTextSchema(100),
-    lat: latitudeSchema,
-    lon: longitudeSchema,
-  })
-  .meta({ id: 'City' });
 
 export const collectionFieldsSchema = z
   .object({

@@ -57,7 +57,7 @@ describe('queue', () => {
 });
 
 describe('approval', () => {
-  it("reaches every requester's request through sync", async ({ server, user, subscriber }) => {
+  it('syncs the approval to every requester', async ({ server, user, subscriber }) => {
     const requestId = await createCatalogRequest(user, 'Nordhaven');
     await createCatalogRequest(subscriber, 'nordhaven');
     const { cursor } = await subscriber.sync();
@@ -157,7 +157,7 @@ describe('merge', () => {
     expect(await findEntry(server, 'Weekday')).toMatchObject({ aliasIds: [duplicate?.id] });
   });
 
-  it('refuses to merge an entry into itself', async ({ server }) => {
+  it('does not merge an entry into itself', async ({ server }) => {
     const client = await openConsole(server);
 
     await client.submit('/console/catalog/merges', {
@@ -183,7 +183,7 @@ describe('rejection', () => {
 });
 
 describe('history', () => {
-  it('shows who decided what', async ({ server, user }) => {
+  it('lists the decision with its moderator', async ({ server, user }) => {
     await createCatalogRequest(user, 'Pumma');
     await submitDecision(server, 'merge', 'Pumma', 'Puma');
 

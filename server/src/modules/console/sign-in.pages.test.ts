@@ -25,7 +25,7 @@ describe('console access', () => {
     );
   });
 
-  it('shows the code form again after a wrong code', async ({ server }) => {
+  it('shows the code form again after an incorrect code', async ({ server }) => {
     const client = new PageClient(server.url);
     await client.get('/console/sign-in');
 
@@ -80,7 +80,7 @@ describe('console access', () => {
 });
 
 describe('CSRF protection', () => {
-  it('refuses a decision without the token', async ({ server, user }) => {
+  it('rejects a decision without the token', async ({ server, user }) => {
     const requestId = await createCatalogRequest(user, 'Nordhaven');
     const client = await openConsole(server);
 
@@ -95,7 +95,7 @@ describe('CSRF protection', () => {
     expect(await user.getRow('catalogRequest', requestId)).toMatchObject({ status: 'pending' });
   });
 
-  it("refuses another session's token", async ({ server }) => {
+  it("rejects another session's token", async ({ server }) => {
     const client = await openConsole(server);
     const otherClient = await openConsole(server);
     client.cookies.set(SESSION_COOKIE_NAME, otherClient.cookies.get(SESSION_COOKIE_NAME) ?? '');

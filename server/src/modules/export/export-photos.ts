@@ -44,7 +44,7 @@ export async function* generatePhotoEntries(
       const { bytes } = await readImage(services, userId, key);
       yield { path, content: bytes, shouldCompress: false };
     } catch (error) {
-      // One lost file must not withhold the rest of the user's data.
+      // One missing file must not fail the whole export.
       if (!(error instanceof ApiError && error.code === 'not_found')) throw error;
       services.logger.warn({ userId, key }, 'export skipped a missing photo');
     }

@@ -27,7 +27,7 @@ function readItemRows(files: Unzipped): Record<string, string>[] {
 }
 
 describe('GET /account/export', () => {
-  it('holds the account and its rows as JSON', async ({ user }) => {
+  it('contains the account and its rows as JSON', async ({ user }) => {
     const itemId = await createItem(user);
     const outfitId = await createOutfit(user, { pieces: buildPieces([itemId]) });
     await user.mutate('planEntry.assign', '2027-01-11', { outfitId });
@@ -65,7 +65,7 @@ describe('GET /account/export', () => {
     );
   });
 
-  it("leaves out deleted items and other accounts' items", async ({ server, user }) => {
+  it("omits deleted items and other accounts' items", async ({ server, user }) => {
     await createItem(await server.createUser());
     await user.mutate('item.delete', await createItem(user), {});
 
@@ -83,14 +83,10 @@ describe('GET /account/export', () => {
     expect(Object.keys(await downloadExport(user))).toEqual(['data.json', 'items.csv']);
   });
 
-  it(
-    'holds every item of a large closet after expiry',
-    { timeout: 60_000 },
-    async ({ server, subscriber }) => {
-      await createItems(subscriber, PAGE_SIZE + 1);
-      await server.setPlan(subscriber, 'expired');
+  it('contains every item of a large closet after expiry', async ({ server, subscriber }) => {
+    await createItems(subscriber, PAGE_SIZE + 1);
+    await server.setPlan(subscriber, 'expired');
 
-      expect(readItemRows(await downloadExport(subscriber))).toHaveLength(PAGE_SIZE + 1);
-    },
-  );
+    expect(readItemRows(await downloadExport(subscriber))).toHaveLength(PAGE_SIZE + 1);
+  });
 });

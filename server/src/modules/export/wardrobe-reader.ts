@@ -1,14 +1,8 @@
 import type { Database } from '../../db/database.js';
 import type { Entity, RowByEntity } from '../sync/entity.js';
-import { readChangePage } from '../sync/read-changes.js';
+import { readChangePage, type ChangeOf } from '../sync/read-changes.js';
 
 export type Wardrobe = { [Each in Entity]: Map<string, RowByEntity[Each]> };
-
-interface ChangeOf<Target extends Entity> {
-  entity: Target;
-  rowId: string;
-  row: RowByEntity[Target] | null;
-}
 
 function applyChange<Target extends Entity>(
   wardrobe: Wardrobe,

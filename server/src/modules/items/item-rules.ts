@@ -6,7 +6,10 @@ import type { ItemRow } from './item.table.js';
 
 export type ItemEdit = MutationByType['item.update']['args'];
 
-export function assertGarmentTypeFits(garmentType: GarmentType | null, category: Category): void {
+export function assertGarmentTypeInCategory(
+  garmentType: GarmentType | null,
+  category: Category,
+): void {
   if (garmentType && !isInCategory(garmentType, category)) {
     throw new MutationRejection(
       'invalid_mutation',
@@ -21,7 +24,7 @@ export function resolveItemEdit(item: ItemRow, edit: ItemEdit): ItemUpdate {
   const keptGarmentType =
     item.garmentType && isInCategory(item.garmentType, category) ? item.garmentType : null;
   const garmentType = edit.garmentType === undefined ? keptGarmentType : edit.garmentType;
-  assertGarmentTypeFits(garmentType, category);
+  assertGarmentTypeInCategory(garmentType, category);
   const defaultFields = item.defaultFields.filter((field) => edit[field] === undefined);
   return { ...edit, garmentType, defaultFields };
 }

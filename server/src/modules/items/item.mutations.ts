@@ -5,7 +5,7 @@ import { assertMediaExists, isAlreadyCreated, rejectMissingRow } from '../sync/r
 import type { UserTransaction } from '../sync/user-transaction.js';
 import { deleteItem } from './delete-item.js';
 import { retryItemProcessing, startItemProcessing } from './item-processing.js';
-import { assertGarmentTypeFits, resolveItemEdit } from './item-rules.js';
+import { assertGarmentTypeInCategory, resolveItemEdit } from './item-rules.js';
 import { findItem, updateItem, type ItemUpdate } from './item.repository.js';
 import { items, type ItemRow } from './item.table.js';
 
@@ -29,7 +29,7 @@ async function getEditableItem(context: UserTransaction, id: string): Promise<It
 export const itemMutationHandlers: MutationHandlers<'item'> = {
   async 'item.create'(context, { rowId, args }) {
     if (await isAlreadyCreated(context, 'item', items, rowId)) return;
-    assertGarmentTypeFits(args.garmentType, args.category);
+    assertGarmentTypeInCategory(args.garmentType, args.category);
     await assertCanCreate(context, 'item');
     await assertMediaExists(context, [args.originalPhotoKey]);
     const item = {

@@ -19,6 +19,8 @@ import {
 } from '../../wardrobe/vocabulary.js';
 import { defineMutationSchema, emptyArgsSchema } from '../sync/mutation.schema.js';
 
+const MAX_ASPECT_RATIO = 10_000;
+const DEFAULTABLE_FIELDS = ['name', 'category', 'garmentType', 'colors'] as const;
 const PRICE_PATTERN = new RegExp(`^\\d{1,${FIELD_LIMITS.priceIntegerDigits}}(\\.\\d{1,3})?$`);
 
 export const itemFieldsSchema = z
@@ -39,15 +41,18 @@ export const itemFieldsSchema = z
 
 const originalPhotoSchema = z.object({
   originalPhotoKey: mediaKeySchema,
-  originalAspectRatio: z.number().min(0.0001).max(10_000),
+  originalAspectRatio: z
+    .number()
+    .min(1 / MAX_ASPECT_RATIO)
+    .max(MAX_ASPECT_RATIO),
 });
 
 const newItemSchema = z.object({
   ...itemFieldsSchema.shape,
   ...originalPhotoSchema.shape,
   defaultFields: z
-    .array(z.enum(['name', 'category', 'garmentType', 'colors']))
-    .max(4)
+    .array(z.enum(DEFAULTABLE_FIELDS))
+    .max(DEFAULTABLE_FIELDS.length)
     .describe('Fields that the user has not set. Processing replaces only these.'),
   createdAt: timestampSchema,
 });

@@ -2,7 +2,7 @@ import { Router } from 'express';
 import { renderPage } from '../../pages/render-page.js';
 import type { ApiServices } from '../../services.js';
 import { GIBIBYTE, MINUTE_MS } from '../../units.js';
-import { MEDIA_PURGE_DELAY_MS } from '../account-deletion/account-deletion.service.js';
+import { MEDIA_PURGE_DELAY_MS } from '../account-deletion/media-purge.js';
 import { PLAN_LIMITS } from '../billing/entitlement.service.js';
 
 /** These pages have no form, and so set no cookie. */

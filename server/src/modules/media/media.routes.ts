@@ -1,11 +1,12 @@
 import { z } from 'zod';
 import { defineJsonResponse, imageResponse } from '../../http/responses.js';
 import { defineRoute } from '../../http/route.js';
+import { MEBIBYTE } from '../../units.js';
 import { mediaKeySchema } from '../../wardrobe/field.schemas.js';
 import { mediaSizeSchema, uploadSchema } from './media.schemas.js';
 import { readImage, uploadImage } from './media.service.js';
 
-const MAX_UPLOAD_BYTES = 10 * 1024 * 1024;
+const MAX_UPLOAD_BYTES = 10 * MEBIBYTE;
 
 const uploadMediaRoute = defineRoute(
   {

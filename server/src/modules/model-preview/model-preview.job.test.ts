@@ -101,7 +101,7 @@ describe('modelPreview job', () => {
     expect(progressValues).toEqual([0, expect.closeTo(1 / 3)]);
   });
 
-  it('names the items that are beside the figure', async ({ server, subscriber }) => {
+  it('lists the items that are beside the figure', async ({ server, subscriber }) => {
     const scarfId = await createItem(subscriber, { category: 'accessory', garmentType: 'scarf' });
 
     const job = await createPreview(server, subscriber, [await createTop(subscriber), scarfId]);

@@ -4,13 +4,14 @@ import { items } from '../items/item.table.js';
 import { MutationRejection, type MutationHandlers } from '../sync/mutation-handler.js';
 import {
   assertMediaExists,
-  filterLiveReferences,
+  assertOwnedReferences,
   isAlreadyCreated,
   isRowDeleted,
 } from '../sync/row-checks.js';
 import type { UserTransaction } from '../sync/user-transaction.js';
+import { deleteOutfit } from './delete-outfit.js';
 import { writeCanvas } from './outfit-canvas.js';
-import { deleteOutfit, getOutfit } from './outfit.repository.js';
+import { getOutfit } from './outfit.repository.js';
 import type { Outfit } from './outfit.schemas.js';
 import { outfits } from './outfit.table.js';
 import { saveCanvas } from './save-canvas.js';
@@ -27,7 +28,7 @@ function assertTemperatureRange({
   }
 }
 
-async function assertOwnReferences(
+async function assertValidReferences(
   context: UserTransaction,
   fields: Partial<Outfit>,
 ): Promise<void> {
@@ -37,7 +38,7 @@ async function assertOwnReferences(
     ...inspirationImages.map((image) => image.photoKey),
   ]);
   // A deleted item stays in the list, because the preview still shows it.
-  await filterLiveReferences(context, 'item', items, modelPreviewItemIds);
+  await assertOwnedReferences(context, 'item', items, modelPreviewItemIds);
 }
 
 export const outfitMutationHandlers: MutationHandlers<'outfit'> = {
@@ -45,7 +46,7 @@ export const outfitMutationHandlers: MutationHandlers<'outfit'> = {
     if (await isAlreadyCreated(context, 'outfit', outfits, rowId)) return;
     assertTemperatureRange(args);
     await assertCanCreate(context, 'outfit');
-    await assertOwnReferences(context, args);
+    await assertValidReferences(context, args);
     await context.transaction
       .insert(outfits)
       .values({ ...args, userId: context.userId, id: rowId, createdAt: new Date(args.createdAt) });
@@ -56,7 +57,7 @@ export const outfitMutationHandlers: MutationHandlers<'outfit'> = {
     const updatedOutfit = { ...(await getOutfit(context, rowId)), ...args };
     await assertCanEdit(context, 'outfit', rowId);
     assertTemperatureRange(updatedOutfit);
-    await assertOwnReferences(context, args);
+    await assertValidReferences(context, args);
     await context.transaction
       .update(outfits)
       .set(updatedOutfit)

@@ -1,9 +1,7 @@
 import { and, desc, eq } from 'drizzle-orm';
 import { matchRow } from '../../db/owned-rows.js';
-import { planEntries } from '../calendar/calendar.table.js';
-import { collectionOutfits } from '../collections/collection.table.js';
 import { rejectMissingRow } from '../sync/row-checks.js';
-import { recordChanges, type UserTransaction } from '../sync/user-transaction.js';
+import type { UserTransaction } from '../sync/user-transaction.js';
 import { outfits, type OutfitRow } from './outfit.table.js';
 
 /** Rejects the mutation when the outfit does not exist. */
@@ -28,30 +26,4 @@ export async function findOutfitIdByRevision(
     .orderBy(desc(eq(outfits.id, preferredId)))
     .limit(1);
   return rows.at(0)?.id;
-}
-
-/** Removes the outfit's plan entries and collection memberships. Its wear records stay. */
-export async function deleteOutfit(context: UserTransaction, id: string): Promise<void> {
-  const { transaction, userId } = context;
-  const entries = await transaction
-    .delete(planEntries)
-    .where(and(eq(planEntries.userId, userId), eq(planEntries.outfitId, id)))
-    .returning();
-  await recordChanges(
-    context,
-    'planEntry',
-    entries.map((entry) => entry.date),
-  );
-
-  const memberships = await transaction
-    .delete(collectionOutfits)
-    .where(and(eq(collectionOutfits.userId, userId), eq(collectionOutfits.outfitId, id)))
-    .returning();
-  await recordChanges(
-    context,
-    'collection',
-    memberships.map((membership) => membership.collectionId),
-  );
-
-  await transaction.delete(outfits).where(matchRow(outfits, userId, id));
 }

@@ -11,6 +11,8 @@ import {
 import { FIELD_LIMITS, OCCASIONS } from '../../wardrobe/vocabulary.js';
 import { defineMutationSchema, emptyArgsSchema } from '../sync/mutation.schema.js';
 
+const MAX_PIECE_Z = 1000;
+const MAX_THUMBNAIL_SIGNATURE_LENGTH = 500;
 const { pieceScale, temperatureC } = FIELD_LIMITS;
 
 export const temperatureSchema = z.int().min(temperatureC.min).max(temperatureC.max);
@@ -22,7 +24,7 @@ const canvasPieceSchema = z
     y: fractionSchema.describe('Center, as a fraction of the canvas height.'),
     scale: z.number().min(pieceScale.min).max(pieceScale.max),
     rotation: z.number().min(-360).max(360).describe('Degrees, clockwise.'),
-    z: z.int().min(0).max(1000),
+    z: z.int().min(0).max(MAX_PIECE_Z),
   })
   .meta({ id: 'CanvasPiece' });
 
@@ -76,7 +78,7 @@ export const outfitFieldsSchema = z
 
 const thumbnailSchema = z.object({
   thumbnailKey: mediaKeySchema.nullable(),
-  thumbnailSignature: createTextSchema(500)
+  thumbnailSignature: createTextSchema(MAX_THUMBNAIL_SIGNATURE_LENGTH)
     .nullable()
     .describe('Identifies the canvas revision and photos that the thumbnail shows.'),
 });

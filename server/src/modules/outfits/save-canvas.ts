@@ -39,7 +39,7 @@ async function saveAsCopy(
 }
 
 /**
- * Continues the outfit that is still at the base revision: the target, or the copy that an earlier
+ * Updates the outfit that is still at the base revision: the target, or the copy that an earlier
  * save from the same device became. Without one, another device has saved first, and both canvases
  * are kept.
  */

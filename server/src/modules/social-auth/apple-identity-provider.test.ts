@@ -58,7 +58,7 @@ describe('AppleIdentityProvider', () => {
     ]);
   });
 
-  it('throws when Apple refuses the authorization code', async () => {
+  it('throws when Apple rejects the authorization code', async () => {
     recordForms('/auth/token', 400, { error: 'invalid_grant' });
 
     await expect(provider.exchangeAuthorizationCode('code-1')).rejects.toThrow('invalid_grant');

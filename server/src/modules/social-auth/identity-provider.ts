@@ -2,7 +2,7 @@ export interface Identity {
   /** The provider's permanent id of the person. */
   subject: string;
   email: string | null;
-  /** The provider vouches that the person controls `email` now. */
+  /** The provider has verified that the person controls `email` now. */
   isEmailTrusted: boolean;
   nonce: string | null;
 }

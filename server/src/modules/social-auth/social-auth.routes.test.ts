@@ -112,7 +112,7 @@ describe('DELETE /account after Sign in with Apple', () => {
   });
 
   for (const method of ['exchangeAuthorizationCode', 'revokeToken'] as const) {
-    it(`deletes the account and asks for manual revocation when ${method} fails`, async ({
+    it(`deletes the account and reports needsManualAppleRevocation when ${method} fails`, async ({
       startServer,
     }) => {
       const apple = new FakeIdentityProvider();

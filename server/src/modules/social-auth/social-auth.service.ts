@@ -36,7 +36,10 @@ async function findOrLinkUser(
   if (linkedUser) return linkedUser;
 
   if (!email || !isEmailTrusted) {
-    throw new ApiError('email_not_verified', `provider ${provider} does not vouch for the address`);
+    throw new ApiError(
+      'email_not_verified',
+      `provider ${provider} has not verified the e-mail address`,
+    );
   }
   const user = await findOrCreateUser(executor, email);
   await executor
@@ -79,7 +82,7 @@ export async function signInWithApple(
   return createSession(services, user);
 }
 
-/** Returns false when the user must remove the app from their Apple Account by hand. */
+/** Returns false when the user must remove the app from their Apple Account manually. */
 export async function revokeAppleAccess(
   { database, logger, identityProviders: { apple } }: SocialServices,
   userId: string,

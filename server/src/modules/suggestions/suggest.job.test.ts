@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { describe, expect } from 'vitest';
+import { assert, describe, expect } from 'vitest';
 import {
   buildPieces,
   createCollection,
@@ -94,10 +94,11 @@ describe('the suggest job for one day', () => {
 
   it('reads the warmth of an item from its materials', async ({ server, subscriber }) => {
     const woolId = await findEntryIdByName(server.services.database, 'material', 'Wool');
+    assert(woolId);
     await createItem(subscriber, {
       name: 'IMG 1',
       category: 'dress',
-      materialIds: woolId ? [woolId] : [],
+      materialIds: [woolId],
     });
     const lightItemIds = await createCloset(subscriber, ['dress', 'shoes']);
 
@@ -166,7 +167,7 @@ describe('the suggest job for a plan', () => {
 });
 
 describe('POST /ai/jobs with kind suggest', () => {
-  it('refuses an incomplete closet without a charge', async ({ subscriber }) => {
+  it('rejects an incomplete closet without a charge', async ({ subscriber }) => {
     await createCloset(subscriber, ['top', 'top', 'top', 'outerwear']);
 
     const response = await subscriber.post('/ai/jobs', buildRequest());
@@ -175,7 +176,7 @@ describe('POST /ai/jobs with kind suggest', () => {
     expect(await getUsedJobCount(subscriber)).toBe(0);
   });
 
-  it('refuses conflicting seeds without a charge', async ({ subscriber }) => {
+  it('rejects conflicting seeds without a charge', async ({ subscriber }) => {
     const seedItemIds = await createCloset(subscriber, ['dress', 'bottom', 'shoes']);
 
     const response = await subscriber.post('/ai/jobs', buildRequest({ seedItemIds }));
@@ -184,7 +185,7 @@ describe('POST /ai/jobs with kind suggest', () => {
     expect(await getUsedJobCount(subscriber)).toBe(0);
   });
 
-  it("refuses a seed from another user's closet", async ({ subscriber, user }) => {
+  it("rejects a seed from another user's closet", async ({ subscriber, user }) => {
     await createCloset(subscriber, ['dress', 'shoes']);
     const seedItemIds = await createCloset(user, ['dress']);
 

@@ -22,8 +22,8 @@ import { suggestRequestSchema, type SuggestRequest } from './suggestion.schemas.
 /** Suggestions of this age still count as seen, so that asking again gives new ones. */
 const PREVIOUS_SUGGESTION_MAX_AGE_MS = 3 * DAY_MS;
 
-/** Why `items` yield no outfit around `seedItemIds`. */
-function findRefusal(
+/** Returns null when `items` can form an outfit that contains `seedItemIds`. */
+function findRequestError(
   items: readonly ClosetItem[],
   seedItemIds: readonly string[] = [],
 ): ApiError | null {
@@ -52,8 +52,8 @@ async function createProposals(
 ): Promise<DayProposal[]> {
   const { goal, latitude, temperatureUnit, seedItemIds = [], collectionId } = request;
   const wardrobe = await readWardrobe(executor, userId);
-  const refusal = findRefusal(wardrobe.items, seedItemIds);
-  if (refusal) throw new JobError('closet_changed', refusal.message);
+  const requestError = findRequestError(wardrobe.items, seedItemIds);
+  if (requestError) throw new JobError('closet_changed', requestError.message);
   const days = request.days.map((day) => ({ ...day, latitude }));
 
   if (goal === 'day') {
@@ -80,8 +80,8 @@ export const suggestJob = defineJobHandler({
   inputSchema: suggestRequestSchema,
 
   async checkRequest({ transaction, userId }, { seedItemIds }) {
-    const refusal = findRefusal(await listClosetItems(transaction, userId), seedItemIds);
-    if (refusal) throw refusal;
+    const requestError = findRequestError(await listClosetItems(transaction, userId), seedItemIds);
+    if (requestError) throw requestError;
   },
 
   async run({ job, input }, { database }) {

@@ -8,7 +8,7 @@ import { syncChanges } from './sync.table.js';
 
 export const PAGE_SIZE = 500;
 
-type ChangeOf<Target extends Entity> = {
+export type ChangeOf<Target extends Entity> = {
   [Each in Target]: { entity: Each; rowId: string; row: RowByEntity[Each] | null };
 }[Target];
 
@@ -43,8 +43,8 @@ async function loadChangesByEntity(
 }
 
 /**
- * Needs no lock. A row that changes after the log is read arrives early, and then again under its
- * new version.
+ * Needs no lock. A row that changes after the log is read is returned in its newer state, and
+ * again in a later page.
  */
 export async function readChangePage(
   database: Database,

@@ -100,6 +100,16 @@ export async function filterLiveReferences(
   return ids.filter((id) => existingIds.includes(id));
 }
 
+/** Rejects an id that the user has never had. An id that the user has deleted is accepted. */
+export async function assertOwnedReferences(
+  context: UserTransaction,
+  entity: Entity,
+  table: OwnedTable,
+  ids: string[],
+): Promise<void> {
+  await filterLiveReferences(context, entity, table, ids);
+}
+
 /** `filterLiveReferences` for one id. */
 export async function isLiveReference(
   context: UserTransaction,

@@ -1,10 +1,11 @@
 import { defineJsonResponse } from '../../http/responses.js';
 import { defineRoute } from '../../http/route.js';
+import { MEBIBYTE } from '../../units.js';
 import { syncRequestSchema, syncResponseSchema } from './sync.schemas.js';
 import { syncDevice } from './sync.service.js';
 
 // The largest valid mutation, a cutout repair with every stroke at full length, is about 5 MB.
-const MAX_SYNC_BODY_BYTES = 8 * 1024 * 1024;
+const MAX_SYNC_BODY_BYTES = 8 * MEBIBYTE;
 
 const syncRoute = defineRoute(
   {

@@ -13,6 +13,9 @@ import { collectionMutationSchemas, collectionSchema } from '../collections/coll
 import { itemMutationSchemas, itemSchema } from '../items/item.schemas.js';
 import { outfitMutationSchemas, outfitSchema } from '../outfits/outfit.schemas.js';
 
+const MAX_CURSOR_LENGTH = 100;
+const MAX_TIME_ZONE_LENGTH = 100;
+
 export const mutationSchema = z
   .discriminatedUnion('type', [
     ...profileMutationSchemas,
@@ -85,9 +88,17 @@ const mutationEnvelopeSchema = z.looseObject({ id: idSchema }).describe('A Mutat
 
 export const syncRequestSchema = z
   .object({
-    cursor: z.string().max(100).nullable().describe('Null on the first sync of a device.'),
+    cursor: z
+      .string()
+      .max(MAX_CURSOR_LENGTH)
+      .nullable()
+      .describe('Null on the first sync of a device.'),
     mutations: z.array(mutationEnvelopeSchema).max(FIELD_LIMITS.mutationBatchSize),
-    timeZone: z.string().max(100).optional().describe('IANA name. An unknown name is ignored.'),
+    timeZone: z
+      .string()
+      .max(MAX_TIME_ZONE_LENGTH)
+      .optional()
+      .describe('IANA name. An unknown name is ignored.'),
   })
   .meta({ id: 'SyncRequest' });
 export type SyncRequest = z.infer<typeof syncRequestSchema>;

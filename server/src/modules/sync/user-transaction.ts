@@ -1,8 +1,8 @@
 import { eq, sql } from 'drizzle-orm';
 import type { Executor } from '../../db/database.js';
 import { runTransaction } from '../../db/transaction.js';
-import { ApiError } from '../../http/api-error.js';
 import type { CoreServices } from '../../services.js';
+import { AccountDeletedError } from '../account/account-deleted-error.js';
 import { users } from '../account/user.table.js';
 import type { Entity } from './entity.js';
 import { syncChanges } from './sync.table.js';
@@ -16,13 +16,13 @@ export interface UserTransaction {
 
 /**
  * Every write to a user's synced rows goes through here, from requests, jobs and moderators alike.
- * The lock makes the user's versions commit in order, so a cursor never skips a change. `work` must
+ * The lock makes the user's versions commit in order, so a cursor never skips a change. `operation` must
  * use only its transaction, and must not wait for the network or process images.
  */
 export function withUserLock<Result>(
   { database, clock }: Pick<CoreServices, 'database' | 'clock'>,
   userId: string,
-  work: (context: UserTransaction) => Promise<Result>,
+  operation: (context: UserTransaction) => Promise<Result>,
 ): Promise<Result> {
   return runTransaction(database, async (transaction) => {
     // Unlike FOR UPDATE, this does not block the foreign key checks of uploads and sign-ins.
@@ -31,14 +31,14 @@ export function withUserLock<Result>(
       .from(users)
       .where(eq(users.id, userId))
       .for('no key update');
-    if (rows.length === 0) throw new ApiError('account_deleted', `user ${userId} was deleted`);
-    return work({ transaction, userId, now: clock.now() });
+    if (rows.length === 0) throw new AccountDeletedError();
+    return operation({ transaction, userId, now: clock.now() });
   });
 }
 
-/** A rejection handler for `withUserLock`, for work that an account's deletion makes needless. */
+/** A rejection handler for `withUserLock`, for an operation that a deleted account does not need. */
 export function ignoreDeletedAccount(error: unknown): void {
-  if (!(error instanceof ApiError && error.code === 'account_deleted')) throw error;
+  if (!(error instanceof AccountDeletedError)) throw error;
 }
 
 /** Gives each created, changed or deleted row the user's next version, so that devices pull it. */

@@ -7,7 +7,7 @@ import { MINUTE_MS } from '../../units.js';
 import { OpenMeteoProvider } from './open-meteo.js';
 import { weatherCells } from './weather.table.js';
 
-const GREENWICH = '/weather?lat=51.48&lon=0';
+const GREENWICH_PATH = '/weather?lat=51.48&lon=0';
 const NOON = '2027-01-10T11:00:00.000Z';
 
 interface WeatherFixture {
@@ -24,7 +24,7 @@ const it = baseIt.extend<{ weather: WeatherFixture }>({
     clock.set(NOON);
     const openMeteo = new LocalOpenMeteo(clock);
     const url = await openMeteo.start();
-    const startClient = async (timeoutMs = 5000) => {
+    const startClient = async (timeoutMs = MINUTE_MS) => {
       const weatherProvider = new OpenMeteoProvider({ url, apiKey: 'key-1', timeoutMs });
       return (await startServer({ clock, weatherProvider })).createUser();
     };
@@ -36,7 +36,7 @@ const it = baseIt.extend<{ weather: WeatherFixture }>({
 
 describe('GET /weather', () => {
   it('keeps longitude 0, temperature 0 and code 0', async ({ weather: { user } }) => {
-    const { body } = await user.get(GREENWICH);
+    const { body } = await user.get(GREENWICH_PATH);
 
     expect(body.days[0]).toEqual({
       date: '2027-01-10',
@@ -59,9 +59,9 @@ describe('GET /weather', () => {
 
   it('starts a new range of 14 days at local midnight', async ({ weather: { user, clock } }) => {
     clock.set('2027-01-10T22:30:00Z');
-    await user.get(GREENWICH);
+    await user.get(GREENWICH_PATH);
     clock.set('2027-01-10T23:30:00Z');
-    const { body } = await user.get(GREENWICH);
+    const { body } = await user.get(GREENWICH_PATH);
 
     expect([body.days.length, body.days[0].date, body.days.at(-1).date]).toEqual([
       14,
@@ -73,7 +73,7 @@ describe('GET /weather', () => {
   it('omits a day whose values are null', async ({ weather: { user, openMeteo } }) => {
     openMeteo.behavior = 'nullLastDay';
 
-    expect((await user.get(GREENWICH)).body.days).toHaveLength(13);
+    expect((await user.get(GREENWICH_PATH)).body.days).toHaveLength(13);
   });
 
   it.for([
@@ -82,9 +82,9 @@ describe('GET /weather', () => {
   ])(
     'after %d minutes has made %d provider requests',
     async ([minutes, requestCount], { weather: { user, clock, openMeteo } }) => {
-      await user.get(GREENWICH);
+      await user.get(GREENWICH_PATH);
       clock.advance(minutes * MINUTE_MS);
-      await user.get(GREENWICH);
+      await user.get(GREENWICH_PATH);
 
       expect(openMeteo.queries).toHaveLength(requestCount);
     },
@@ -95,20 +95,20 @@ describe('GET /weather', () => {
   }) => {
     const users = [user, await startClient()];
     const responses = await Promise.all(
-      Array.from({ length: 10 }, (_value, index) => users[index % 2].get(GREENWICH)),
+      Array.from({ length: 10 }, (_value, index) => users[index % 2].get(GREENWICH_PATH)),
     );
 
     expect(responses.map(({ body }) => body.days.length)).toEqual(Array(10).fill(14));
     expect(openMeteo.queries).toHaveLength(1);
   });
 
-  it('returns the remaining stale days when the provider answers 429', async ({
+  it('returns the remaining stale days when the provider returns 429', async ({
     weather: { user, clock, openMeteo },
   }) => {
-    await user.get(GREENWICH);
+    await user.get(GREENWICH_PATH);
     clock.set('2027-01-11T11:00:00Z');
     openMeteo.behavior = 'rateLimited';
-    const { body } = await user.get(GREENWICH);
+    const { body } = await user.get(GREENWICH_PATH);
 
     expect(body.days[0]).toMatchObject({ date: '2027-01-11', fetchedAt: NOON });
   });
@@ -117,8 +117,8 @@ describe('GET /weather', () => {
     weather: { user, openMeteo },
   }) => {
     openMeteo.behavior = 'rateLimited';
-    await user.get(GREENWICH);
-    await user.get(GREENWICH);
+    await user.get(GREENWICH_PATH);
+    await user.get(GREENWICH_PATH);
 
     expect(openMeteo.queries).toHaveLength(1);
   });
@@ -129,7 +129,7 @@ describe('GET /weather', () => {
     openMeteo.behavior = 'hanging';
     const user = await startClient(50);
 
-    expect((await user.get(GREENWICH)).body).toMatchObject({
+    expect((await user.get(GREENWICH_PATH)).body).toMatchObject({
       status: 503,
       code: 'service_unavailable',
     });

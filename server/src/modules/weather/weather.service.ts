@@ -1,14 +1,16 @@
-import { setTimeout as waitMs } from 'node:timers/promises';
+import { setTimeout } from 'node:timers/promises';
 import { eq, lt } from 'drizzle-orm';
 import { ApiError } from '../../http/api-error.js';
 import type { ApiServices, CoreServices } from '../../services.js';
-import { DAY_MS, HOUR_MS } from '../../units.js';
+import { DAY_MS, HOUR_MS, SECOND_MS } from '../../units.js';
 import type { Coordinates } from './weather-provider.js';
 import type { WeatherDay } from './weather.schemas.js';
 import { weatherCells, type WeatherCell } from './weather.table.js';
 
+/** 0.1° is about 11 km: enough for weather, and too coarse to identify a home. */
+const CELLS_PER_DEGREE = 10;
 const CACHE_DURATION_MS = 3 * HOUR_MS;
-/** The least time between two provider requests for a cell, so that an outage is not amplified. */
+/** The minimum interval between two provider requests for a cell, so that an outage is not amplified. */
 const REQUEST_INTERVAL_MS = 30_000;
 const POLL_INTERVAL_MS = 100;
 const MAX_POLL_COUNT = 60;
@@ -16,13 +18,12 @@ const UNUSED_CELL_RETENTION_MS = 14 * DAY_MS;
 
 type WeatherServices = Pick<ApiServices, 'database' | 'clock' | 'logger' | 'weatherProvider'>;
 
-/** 0.1° is about 11 km: enough for weather, and too coarse to identify a home. */
 function roundCoordinate(degrees: number): number {
-  return Math.round(degrees * 10) / 10;
+  return Math.round(degrees * CELLS_PER_DEGREE) / CELLS_PER_DEGREE;
 }
 
 function getLocalDate(time: Date, utcOffsetSeconds: number): string {
-  return new Date(time.getTime() + utcOffsetSeconds * 1000)
+  return new Date(time.getTime() + utcOffsetSeconds * SECOND_MS)
     .toISOString()
     .slice(0, 'YYYY-MM-DD'.length);
 }
@@ -75,7 +76,7 @@ async function refreshCell(
   try {
     update = { fetchedAt: clock.now(), forecast: await weatherProvider.fetchForecast(coordinates) };
   } catch (error) {
-    logger.warn({ error }, 'Weather provider request failed');
+    logger.warn({ error }, 'weather provider request failed');
   }
   await database
     .update(weatherCells)
@@ -90,7 +91,7 @@ async function waitForCell(
 ): Promise<WeatherCell | undefined> {
   let cell = await readCell(services, cellId);
   for (let pollCount = 0; cell?.isRequestActive && pollCount < MAX_POLL_COUNT; pollCount++) {
-    await waitMs(POLL_INTERVAL_MS);
+    await setTimeout(POLL_INTERVAL_MS);
     cell = await readCell(services, cellId);
   }
   return cell;

@@ -66,14 +66,16 @@ export function encodeItem(model: CompatibilityModel, item: ModelItem): EncodedI
 
 /** Merges the two sorted lists, in linear time. */
 export function findSharedFeatures(first: EncodedItem, second: EncodedItem): number[] {
-  const shared: number[] = [];
-  const others = second.featureIndexes;
-  let position = 0;
+  const sharedIndexes: number[] = [];
+  const secondIndexes = second.featureIndexes;
+  let secondOffset = 0;
   for (const index of first.featureIndexes) {
-    while (position < others.length && others[position] < index) position += 1;
-    if (position < others.length && others[position] === index) shared.push(index);
+    while (secondOffset < secondIndexes.length && secondIndexes[secondOffset] < index)
+      secondOffset += 1;
+    if (secondOffset < secondIndexes.length && secondIndexes[secondOffset] === index)
+      sharedIndexes.push(index);
   }
-  return shared;
+  return sharedIndexes;
 }
 
 /** Positive when the two items are worn together more often than chance predicts. */

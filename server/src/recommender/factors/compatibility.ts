@@ -23,7 +23,7 @@ const MODEL_SLOT_BY_CATEGORY: Record<Category, ModelSlot> = {
 };
 
 /** The color and the type are added to the name, because a name can be as short as "IMG 12". */
-function toModelItem(garment: Garment): ModelItem {
+function createModelItem(garment: Garment): ModelItem {
   return {
     slot: MODEL_SLOT_BY_CATEGORY[garment.category],
     name: `${formatColorAndType(garment)} ${garment.text}`,
@@ -36,7 +36,7 @@ export function createPairScorer(model: CompatibilityModel): PairScorer {
 
   function getEntry(garment: Garment): { encoding: EncodedItem; scores: Map<Garment, number> } {
     const entry = cache.get(garment) ?? {
-      encoding: encodeItem(model, toModelItem(garment)),
+      encoding: encodeItem(model, createModelItem(garment)),
       scores: new Map<Garment, number>(),
     };
     cache.set(garment, entry);

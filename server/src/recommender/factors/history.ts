@@ -1,5 +1,5 @@
 import { isMainPiece, type Garment } from '../garment.js';
-import { computeMean, listPairs, toDayNumber } from '../math.js';
+import { computeMean, listPairs, getDayNumber } from '../math.js';
 import type { Wardrobe } from '../types.js';
 
 /** For each item id, the keys of the saved outfits or wear days that contain the item. */
@@ -26,7 +26,7 @@ function createIndex(outfits: (readonly [number, readonly string[]])[]): Occurre
 export function createHistory({ savedOutfits, wearDays }: Wardrobe): History {
   return {
     savedOutfitIndexes: createIndex([...savedOutfits.entries()]),
-    wearDayNumbers: createIndex(wearDays.map(({ date, itemIds }) => [toDayNumber(date), itemIds])),
+    wearDayNumbers: createIndex(wearDays.map(({ date, itemIds }) => [getDayNumber(date), itemIds])),
   };
 }
 
@@ -54,7 +54,7 @@ export function scorePairings(garments: readonly Garment[], history: History): n
 export function countDaysSinceWorn(garment: Garment, date: string, history: History): number {
   const wearDayNumbers = history.wearDayNumbers.get(garment.id);
   if (!wearDayNumbers) return Infinity;
-  const dayNumber = toDayNumber(date);
+  const dayNumber = getDayNumber(date);
   return Math.min(...[...wearDayNumbers].map((wearDay) => Math.abs(dayNumber - wearDay)));
 }
 

@@ -18,7 +18,7 @@ const TARGET_CLO_POINTS = [
 const ENSEMBLE_BASE_CLO = 0.161;
 const ENSEMBLE_CLO_SLOPE = 0.835;
 
-/** People are outdoors nearer to the day's high than to its low. */
+/** The temperature during the hours spent outdoors is nearer to maxC than to minC. */
 const HIGH_TEMPERATURE_WEIGHT = 2 / 3;
 const EXERCISE_WARMING_C = 5;
 

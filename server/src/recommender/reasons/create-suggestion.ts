@@ -30,21 +30,22 @@ function createReason(
   listIndex: number,
 ): string {
   const { day } = context;
-  const mismatch = describeOccasionMismatch(outfit, day.occasion);
-  const style =
-    mismatch ??
+  const mismatchSentence = describeOccasionMismatch(outfit, day.occasion);
+  const styleSentence =
+    mismatchSentence ??
     describeAccentColors(outfit) ??
     describeCompatibility(outfit, context) ??
     describeOccasionFit(outfit, day.occasion) ??
     describeNeutralColors(outfit);
-  const weather = describeWeather(outfit, day, unit);
-  const personal = describeFreshness(outfit, context) ?? describePairing(outfit, context);
+  const weatherSentence = describeWeather(outfit, day, unit);
+  const historySentence = describeFreshness(outfit, context) ?? describePairing(outfit, context);
 
-  const fullReason = joinSentences([style, weather, personal]);
+  const fullReason = joinSentences([styleSentence, weatherSentence, historySentence]);
   if (fullReason.length <= MAX_FULL_REASON_LENGTH) return fullReason;
   // Alternating keeps the reasons of a list from all starting with the same words.
-  const lead = listIndex % 2 === 0 ? (personal ?? style) : (style ?? personal);
-  return joinSentences([mismatch ?? lead, weather]);
+  const firstSentence =
+    listIndex % 2 === 0 ? (historySentence ?? styleSentence) : (styleSentence ?? historySentence);
+  return joinSentences([mismatchSentence ?? firstSentence, weatherSentence]);
 }
 
 export function createSuggestion(

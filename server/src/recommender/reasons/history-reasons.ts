@@ -1,6 +1,6 @@
 import { countDaysSinceWorn, countSharedOutfits, FRESH_AFTER_DAYS } from '../factors/history.js';
 import { isClothing, isMainPiece } from '../garment.js';
-import { listPairs, selectBest, toDayNumber } from '../math.js';
+import { listPairs, selectBest, getDayNumber } from '../math.js';
 import type { ScoringContext } from '../score.js';
 import type { Outfit } from '../search.js';
 import { formatGarments } from './wording.js';
@@ -34,7 +34,7 @@ export function describeFreshness(outfit: Outfit, { day, history }: ScoringConte
   );
   const wearDayNumbers = history.wearDayNumbers.get(garment.id);
   if (!wearDayNumbers) return `You haven't worn ${formatGarments([garment])} yet.`;
-  const dayCount = toDayNumber(day.date) - Math.max(...wearDayNumbers);
+  const dayCount = getDayNumber(day.date) - Math.max(...wearDayNumbers);
   if (dayCount < FRESH_AFTER_DAYS) return null;
   return `You haven't worn ${formatGarments([garment])} for ${formatDuration(dayCount)}.`;
 }

@@ -24,18 +24,18 @@ const MAX_CITED_COLOR_COUNT = 3;
 export function describeOccasionMismatch(outfit: Outfit, occasion: Occasion): string | null {
   const unsuitableGarments = outfit.filter((garment) => !suitsOccasion(garment, occasion));
   if (unsuitableGarments.length === 0) return null;
-  const worst = selectBest(unsuitableGarments, 1, (garment) =>
+  const leastSuitableGarments = selectBest(unsuitableGarments, 1, (garment) =>
     getFormalityError(garment, occasion),
   );
-  return `${formatSubject(worst, 'is', 'are')} a compromise for ${OCCASION_PHRASES[occasion]}.`;
+  return `${formatSubject(leastSuitableGarments, 'is', 'are')} a compromise for ${OCCASION_PHRASES[occasion]}.`;
 }
 
 export function describeOccasionFit(outfit: Outfit, occasion: Occasion): string | null {
-  const preferred = outfit.filter(
+  const preferredGarments = outfit.filter(
     (garment) => isMainPiece(garment) && isPreferred(garment, occasion),
   );
-  if (preferred.length === 0) return null;
-  return `${formatSubject(preferred.slice(0, 2), 'suits', 'suit')} ${OCCASION_PHRASES[occasion]}.`;
+  if (preferredGarments.length === 0) return null;
+  return `${formatSubject(preferredGarments.slice(0, 2), 'suits', 'suit')} ${OCCASION_PHRASES[occasion]}.`;
 }
 
 export function describeAccentColors(outfit: Outfit): string | null {
@@ -46,11 +46,13 @@ export function describeAccentColors(outfit: Outfit): string | null {
   }
   const neutrals = listColors(outfit.filter((garment) => !isAccent(garment)));
   // The sentence on the weather names the outerwear already.
-  const focus = accents.find((garment) => isMainPiece(garment) && garment.category !== 'outerwear');
-  if (scheme !== 'singleAccent' || !focus || neutrals.length === 0) return null;
+  const accentGarment = accents.find(
+    (garment) => isMainPiece(garment) && garment.category !== 'outerwear',
+  );
+  if (scheme !== 'singleAccent' || !accentGarment || neutrals.length === 0) return null;
   const subject = neutrals.length > MAX_CITED_COLOR_COUNT ? 'neutrals' : formatList(neutrals);
   const verb = neutrals.length === 1 ? 'keeps' : 'keep';
-  return `${capitalizeText(subject)} ${verb} ${formatGarments([focus])} in focus.`;
+  return `${capitalizeText(subject)} ${verb} ${formatGarments([accentGarment])} in focus.`;
 }
 
 export function describeNeutralColors(outfit: Outfit): string | null {

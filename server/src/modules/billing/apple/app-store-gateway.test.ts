@@ -3,7 +3,7 @@ import { LocalAppStore } from '../../../../test/local-app-store.js';
 import { InvalidPurchaseError, type VerifiedPurchase } from '../store-gateway.js';
 
 const appStore = await LocalAppStore.create();
-const forger = await LocalAppStore.create();
+const untrustedStore = await LocalAppStore.create();
 const gateway = appStore.createGateway();
 
 async function verifyNotification(data: Record<string, unknown>): Promise<VerifiedPurchase | null> {
@@ -26,7 +26,7 @@ describe('AppStoreGateway.verifyPurchase', () => {
     });
   });
 
-  it('gives no access for a refunded transaction', async () => {
+  it('grants no access for a refunded transaction', async () => {
     const proof = await appStore.signTransaction({ revocationDate: Date.now() });
 
     await expect(gateway.verifyPurchase(proof)).resolves.toMatchObject({ expiresAt: null });
@@ -75,7 +75,7 @@ describe('AppStoreGateway.verifyNotification', () => {
   it('rejects forged renewal info inside a genuine notification', async () => {
     const data = {
       signedTransactionInfo: await appStore.signTransaction(),
-      signedRenewalInfo: await forger.signPayload({}),
+      signedRenewalInfo: await untrustedStore.signPayload({}),
     };
 
     await expect(verifyNotification(data)).rejects.toThrow(InvalidPurchaseError);

@@ -7,7 +7,7 @@ import { APPLE_ROOT_CERTIFICATE } from './root-certificate.js';
 import { verifySignedData } from './signed-data.js';
 
 const appStore = await LocalAppStore.create();
-const forger = await LocalAppStore.create();
+const untrustedStore = await LocalAppStore.create();
 const root = new X509Certificate(appStore.rootCertificatePem);
 
 async function verifyOwnChain(store: LocalAppStore): Promise<unknown> {
@@ -35,17 +35,20 @@ describe('verifySignedData', () => {
   });
 
   it.each([
-    ['its own root', forger.x5c],
-    ['the pinned root appended', [...forger.x5c.slice(0, 2), ...appStore.x5c.slice(2)]],
-    ['the genuine intermediate appended', [...forger.x5c.slice(0, 1), ...appStore.x5c.slice(1)]],
+    ['its own root', untrustedStore.x5c],
+    ['the pinned root appended', [...untrustedStore.x5c.slice(0, 2), ...appStore.x5c.slice(2)]],
+    [
+      'the genuine intermediate appended',
+      [...untrustedStore.x5c.slice(0, 1), ...appStore.x5c.slice(1)],
+    ],
   ])('rejects a forged chain with %s', async (_description, x5c) => {
-    const jws = await forger.signPayload({}, x5c);
+    const jws = await untrustedStore.signPayload({}, x5c);
 
     await expect(verifySignedData(jws, root)).rejects.toThrow('is not issued by');
   });
 
   it('rejects a genuine chain on a payload that another key signed', async () => {
-    const jws = await forger.signPayload({}, appStore.x5c);
+    const jws = await untrustedStore.signPayload({}, appStore.x5c);
 
     await expect(verifySignedData(jws, root)).rejects.toThrow('signature verification failed');
   });

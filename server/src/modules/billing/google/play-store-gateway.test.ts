@@ -24,7 +24,7 @@ async function verifyPush(
 
 describe('PlayStoreGateway.verifyPurchase', () => {
   it.each(['ACTIVE', 'IN_GRACE_PERIOD', 'CANCELED'])(
-    'gives access until expiryTime in state %s',
+    'grants access until expiryTime in state %s',
     async (state) => {
       const purchase = await verifySubscription({
         subscriptionState: `SUBSCRIPTION_STATE_${state}`,
@@ -35,7 +35,7 @@ describe('PlayStoreGateway.verifyPurchase', () => {
   );
 
   it.each(['PENDING', 'PENDING_PURCHASE_CANCELED', 'ON_HOLD', 'PAUSED', 'EXPIRED'])(
-    'gives no access and needs no acknowledgement in state %s',
+    'grants no access and needs no acknowledgement in state %s',
     async (state) => {
       const purchase = await verifySubscription({
         subscriptionState: `SUBSCRIPTION_STATE_${state}`,

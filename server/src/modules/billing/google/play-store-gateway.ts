@@ -23,7 +23,7 @@ const ACCESS_STATES = [
   'SUBSCRIPTION_STATE_IN_GRACE_PERIOD',
   'SUBSCRIPTION_STATE_CANCELED',
 ];
-const UNPAID_STATES = [
+const PENDING_STATES = [
   'SUBSCRIPTION_STATE_PENDING',
   'SUBSCRIPTION_STATE_PENDING_PURCHASE_CANCELED',
 ];
@@ -71,7 +71,7 @@ export class PlayStoreGateway implements StoreGateway {
   private async findPurchase(purchaseToken: string): Promise<VerifiedPurchase | null> {
     const reportedAt = new Date();
     const subscription = await this.client.getSubscription(purchaseToken);
-    return subscription && toVerifiedPurchase(purchaseToken, subscription, reportedAt);
+    return subscription && createVerifiedPurchase(purchaseToken, subscription, reportedAt);
   }
 }
 
@@ -83,7 +83,7 @@ function decodePushData(base64Json: string): unknown {
   }
 }
 
-function toVerifiedPurchase(
+function createVerifiedPurchase(
   purchaseToken: string,
   subscription: PlaySubscription,
   reportedAt: Date,
@@ -109,7 +109,7 @@ function toVerifiedPurchase(
     expiresAt: hasAccess ? (lineItem.expiryTime ?? null) : null,
     reportedAt,
     accountId: accountIdentifiers?.obfuscatedExternalAccountId ?? null,
-    replacedSubscriptionId: UNPAID_STATES.includes(subscriptionState) ? null : previousToken,
+    replacedSubscriptionId: PENDING_STATES.includes(subscriptionState) ? null : previousToken,
     needsAcknowledgement: hasAccess && acknowledgementState === 'ACKNOWLEDGEMENT_STATE_PENDING',
   };
 }

@@ -2,6 +2,7 @@ import { createPrivateKey, type KeyObject } from 'node:crypto';
 import { SignJWT } from 'jose';
 import { z } from 'zod';
 import { postForm } from '../../../http/post-form.js';
+import { SECOND_MS } from '../../../units.js';
 
 const SCOPE = 'https://www.googleapis.com/auth/androidpublisher';
 const REFRESH_MARGIN_SECONDS = 60;
@@ -32,7 +33,7 @@ export class ServiceAccount {
       assertion: await this.createAssertion(),
     });
     const token = tokenResponseSchema.parse(await response.json());
-    const refreshAtMs = Date.now() + (token.expires_in - REFRESH_MARGIN_SECONDS) * 1000;
+    const refreshAtMs = Date.now() + (token.expires_in - REFRESH_MARGIN_SECONDS) * SECOND_MS;
     this.cachedToken = { value: token.access_token, refreshAtMs };
     return token.access_token;
   }

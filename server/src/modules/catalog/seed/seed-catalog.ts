@@ -4,7 +4,7 @@ import { catalogEntries } from '../catalog.table.js';
 import { normalizeName } from '../normalize-name.js';
 import namesByKind from './catalog-names.json' with { type: 'json' };
 
-/** Adds the built-in names that the catalog lacks, and leaves the moderators' decisions alone. */
+/** Adds the built-in names that the catalog lacks, without changing existing entries. */
 export async function seedCatalog(executor: Executor): Promise<void> {
   const entries = catalogKindSchema.options.flatMap((kind) =>
     namesByKind[kind].map((name) => ({ kind, name, normalizedName: normalizeName(name) })),

@@ -68,7 +68,7 @@ describe.each(stores)('%s', (_name, createStore) => {
     expect([await store.get('a/b/full'), await store.get('a/c')]).toEqual([null, null]);
   });
 
-  it('keeps a directory whose name only starts the same', async () => {
+  it('keeps a directory whose name has the deleted name as a prefix', async () => {
     const store = await createStore();
     await store.put('ab/full', Buffer.from('1'));
 
