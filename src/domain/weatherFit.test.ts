@@ -6,10 +6,11 @@ const DAY = { minC: 10, maxC: 22 };
 it.each([
   [null, null, 'unknown'],
   [15, 25, 'suitable'],
-  [20, 30, 'suitable'],
+  [18, 30, 'suitable'],
+  [20, 30, 'borderline'],
   [21, 30, 'tooLight'],
   [21, null, 'tooLight'],
-  [8, 16, 'suitable'],
+  [8, 16, 'borderline'],
   [5, 15, 'tooWarm'],
   [null, 10, 'tooWarm'],
 ])('rates the range %s to %s as %s on a day from 10 to 22 °C', (tempMinC, tempMaxC, fit) => {

@@ -4,13 +4,19 @@ import type { Outfit, WeatherDay } from './entities';
 type TemperatureRange = Pick<Outfit, 'tempMinC' | 'tempMaxC'>;
 type DayTemperatures = Pick<WeatherDay, 'minC' | 'maxC'>;
 
-/** `unknown`: the outfit has no range. `tooWarm` and `tooLight`: its range misses the daytime. */
-export type WeatherFit = 'suitable' | 'unknown' | 'tooWarm' | 'tooLight';
+/** `borderline`: the outfit's range just misses the daytime temperature. `unknown`: it has no range. */
+export type WeatherFit = 'suitable' | 'borderline' | 'unknown' | 'tooWarm' | 'tooLight';
 
-const FIT_RANKS: Record<WeatherFit, number> = { suitable: 0, unknown: 1, tooWarm: 2, tooLight: 2 };
+const FIT_RANKS: Record<WeatherFit, number> = {
+  suitable: 0,
+  borderline: 1,
+  unknown: 2,
+  tooWarm: 3,
+  tooLight: 3,
+};
 /** The position of the daytime temperature between the low and the high, as in suggestions. */
 const DAYTIME_FRACTION = 2 / 3;
-/** Both a forecast and an outfit's range are estimates. */
+/** Both a forecast and an outfit's range are estimates, so a miss up to this size gets no warning. */
 const TOLERANCE_C = 2;
 
 /**
@@ -25,11 +31,12 @@ function getExcessC({ tempMinC, tempMaxC }: TemperatureRange, day: DayTemperatur
 export function getWeatherFit(range: TemperatureRange, day: DayTemperatures): WeatherFit {
   if (range.tempMinC === null && range.tempMaxC === null) return 'unknown';
   const excessC = getExcessC(range, day);
-  if (Math.abs(excessC) <= TOLERANCE_C) return 'suitable';
+  if (excessC === 0) return 'suitable';
+  if (Math.abs(excessC) <= TOLERANCE_C) return 'borderline';
   return excessC > 0 ? 'tooWarm' : 'tooLight';
 }
 
-/** Lists suitable outfits first, then those without a range, then the rest, nearest first. */
+/** Lists the outfits in the order of `FIT_RANKS`, and within a rank the nearest first. */
 export function sortByWeatherFit<Entry extends TemperatureRange>(
   outfits: Entry[],
   day: DayTemperatures,
