@@ -23,7 +23,7 @@ export interface Garment extends GarmentTraits {
   isSportswear: boolean;
 }
 
-const MID_LAYER_TYPES: readonly (GarmentType | null)[] = ['blazer', 'cardigan', 'vest'];
+const MID_LAYER_TYPES: readonly (GarmentType | null)[] = ['blazer', 'cardigan', 'hoodie', 'vest'];
 const SPORTSWEAR_TYPES: readonly (GarmentType | null)[] = ['sportsTop', 'leggings', 'joggers'];
 const SMALL_TYPES: readonly (GarmentType | null)[] = ['jewelry', 'watch', 'sunglasses'];
 const CLOTHING_CATEGORIES: readonly Category[] = ['top', 'bottom', 'dress', 'outerwear'];

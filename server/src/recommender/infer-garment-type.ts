@@ -38,6 +38,7 @@ const KEYWORDS_BY_CATEGORY: Record<Category, readonly TypeKeywords[]> = {
     ['raincoat', 'rain ?(coat|jacket)?|trench|anorak|windbreaker|mac|waterproof'],
     ['blazer', 'blazer|suit|tuxedo|sports? coat'],
     ['cardigan', 'cardigan|cardi|shrug'],
+    ['hoodie', 'hoodie|hoody'],
     ['coat', '(over|pea|top)?coat|winter|shearling'],
     ['jacket', 'jacket|bomber|biker|shacket|fleece'],
   ],

@@ -1,8 +1,8 @@
 import { describe, expect, it } from 'vitest';
-import { createWardrobe } from '../../test/closet-items.js';
+import { createClosetItem, createWardrobe } from '../../test/closet-items.js';
 import type { GarmentType } from '../wardrobe/vocabulary.js';
 import { createGarment, type Garment } from './garment.js';
-import { findSeedConflict, listPossibleForms } from './rules.js';
+import { canLayerOver, canStackLayers, findSeedConflict, listPossibleForms } from './rules.js';
 
 function createGarments(types: GarmentType[]): Garment[] {
   return createWardrobe(types).items.map(createGarment);
@@ -16,6 +16,18 @@ describe('listPossibleForms', () => {
     [['tShirt', 'polo', 'shirt', 'jacket'], []],
   ])('maps the closet %j to %j', (types, expectedForms) => {
     expect(listPossibleForms(createGarments(types), []).map(String)).toEqual(expectedForms);
+  });
+});
+
+describe('a hoodie in outerwear', () => {
+  const hoodie = createGarment(createClosetItem('hoodie', { category: 'outerwear' }));
+
+  it('fits under a coat', () => {
+    expect(canStackLayers(hoodie, createGarment(createClosetItem('coat')))).toBe(true);
+  });
+
+  it('is not layered over a sweater', () => {
+    expect(canLayerOver(hoodie, createGarments(['sweater']))).toBe(false);
   });
 });
 

@@ -66,7 +66,7 @@ export function canStackLayers(midLayer: Garment, shell: Garment): boolean {
 /** False for a knit over a knit. */
 export function canLayerOver(layer: Garment, base: readonly Garment[]): boolean {
   const hasThickTop = base.some((garment) => hasType(garment, ['sweater', 'hoodie', 'knitDress']));
-  return !(hasThickTop && hasType(layer, ['cardigan']));
+  return !(hasThickTop && hasType(layer, ['cardigan', 'hoodie']));
 }
 
 /** The entries of BASE_FORMS that `garments` can fill and that have room for every seed. */

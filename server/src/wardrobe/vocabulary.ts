@@ -26,15 +26,17 @@ export const GARMENT_TYPES_BY_CATEGORY = {
   ],
   bottom: ['jeans', 'trousers', 'shorts', 'skirt', 'leggings', 'joggers'],
   dress: ['dress', 'summerDress', 'knitDress', 'eveningDress', 'jumpsuit'],
-  outerwear: ['jacket', 'blazer', 'cardigan', 'coat', 'puffer', 'raincoat', 'vest'],
+  // A hoodie is a top when it is worn alone, and outerwear when it is worn over one.
+  outerwear: ['jacket', 'blazer', 'cardigan', 'hoodie', 'coat', 'puffer', 'raincoat', 'vest'],
   shoes: ['sneakers', 'boots', 'heels', 'flats', 'loafers', 'dressShoes', 'sandals'],
   bag: ['handbag', 'tote', 'backpack', 'clutch'],
   accessory: ['hat', 'beanie', 'scarf', 'gloves', 'belt', 'tie', 'jewelry', 'sunglasses', 'watch'],
   other: ['swimwear', 'sleepwear', 'underwear', 'socks'],
 } as const satisfies Record<Category, readonly string[]>;
 export type GarmentType = (typeof GARMENT_TYPES_BY_CATEGORY)[Category][number];
-export const GARMENT_TYPES: readonly GarmentType[] =
-  Object.values(GARMENT_TYPES_BY_CATEGORY).flat();
+export const GARMENT_TYPES: readonly GarmentType[] = [
+  ...new Set(Object.values(GARMENT_TYPES_BY_CATEGORY).flat()),
+];
 
 export const SEASONS = ['spring', 'summer', 'autumn', 'winter'] as const;
 export type Season = (typeof SEASONS)[number];
