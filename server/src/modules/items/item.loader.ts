@@ -5,7 +5,7 @@ import { getColorName } from '../../imaging/colors/color-name.js';
 import type { Item } from './item.schemas.js';
 import { items, type ItemRow } from './item.table.js';
 
-function serializeItem(row: ItemRow): Item {
+function serializeItem({ detectedCutout: _detectedCutout, ...row }: ItemRow): Item {
   return {
     ...omitOwner(row),
     colorNames: row.colors.map(getColorName),

@@ -13,6 +13,7 @@ const UNPROCESSED_PHOTO: ItemUpdate = {
   processedPhotoKey: null,
   processedAspectRatio: null,
   maskKey: null,
+  detectedCutout: null,
   isBackgroundRemoved: false,
   isEnhanced: false,
   hasEnhancement: false,

@@ -3,6 +3,7 @@ import {
   date,
   doublePrecision,
   index,
+  jsonb,
   numeric,
   pgTable,
   primaryKey,
@@ -13,6 +14,12 @@ import { defineTimestamp } from '../../db/columns.js';
 import type { Category, GarmentType, Season } from '../../wardrobe/vocabulary.js';
 import { defineOwnerColumn } from '../account/owner-column.js';
 import type { Item } from './item.schemas.js';
+
+/** The segmenter's result for the original photo, which the app sees only after a removeBg job. */
+export interface DetectedCutout {
+  maskKey: string;
+  needsCheck: boolean;
+}
 
 export const items = pgTable(
   'items',
@@ -37,6 +44,7 @@ export const items = pgTable(
     processedPhotoKey: text(),
     processedAspectRatio: doublePrecision(),
     maskKey: text(),
+    detectedCutout: jsonb().$type<DetectedCutout>(),
     isBackgroundRemoved: boolean().notNull().default(false),
     isEnhanced: boolean().notNull().default(false),
     hasEnhancement: boolean().notNull().default(false),

@@ -14,17 +14,24 @@ import { renderPhoto } from '../../../imaging/render-photo.js';
 import type { WorkerServices } from '../../../services.js';
 import { readImage, saveGeneratedImage } from '../../media/media.service.js';
 import type { ItemUpdate } from '../item.repository.js';
-import type { ItemRow } from '../item.table.js';
+import type { DetectedCutout, ItemRow } from '../item.table.js';
 
 export async function loadOriginalPhoto(services: WorkerServices, item: ItemRow): Promise<Photo> {
   const { bytes } = await readImage(services, item.userId, item.originalPhotoKey);
   return decodePhoto(bytes);
 }
 
-export async function loadMask(services: WorkerServices, item: ItemRow): Promise<Mask | null> {
-  if (!item.maskKey) return null;
-  const { bytes } = await readImage(services, item.userId, item.maskKey);
+async function readStoredMask(
+  services: WorkerServices,
+  item: ItemRow,
+  maskKey: string,
+): Promise<Mask> {
+  const { bytes } = await readImage(services, item.userId, maskKey);
   return decodeMask(bytes);
+}
+
+export async function loadMask(services: WorkerServices, item: ItemRow): Promise<Mask | null> {
+  return item.maskKey ? readStoredMask(services, item, item.maskKey) : null;
 }
 
 export async function saveMask(
@@ -36,11 +43,7 @@ export async function saveMask(
   return saveGeneratedImage(services, item.userId, { bytes, contentType: 'image/png' });
 }
 
-/** Returns null when the photo shows no garment. */
-export async function findCutout(
-  { segmenter }: WorkerServices,
-  photo: Photo,
-): Promise<Cutout | null> {
+async function findCutout({ segmenter }: WorkerServices, photo: Photo): Promise<Cutout | null> {
   try {
     return await createCutout(segmenter, photo);
   } catch (error) {
@@ -49,13 +52,37 @@ export async function findCutout(
   }
 }
 
-/** Returns the stored mask or, without one, a new mask. Null when the photo shows no garment. */
+interface Detection {
+  mask: Mask;
+  /** To be stored in the item, so that its photo is segmented only once. */
+  detectedCutout: DetectedCutout;
+}
+
+/** Segments `photo` unless an earlier job has. Returns null when it shows no garment. */
+export async function detectCutout(
+  services: WorkerServices,
+  item: ItemRow,
+  photo: Photo,
+): Promise<Detection | null> {
+  const { detectedCutout } = item;
+  if (detectedCutout) {
+    return { mask: await readStoredMask(services, item, detectedCutout.maskKey), detectedCutout };
+  }
+  const cutout = await findCutout(services, photo);
+  if (!cutout) return null;
+  const { mask, needsCheck } = cutout;
+  return { mask, detectedCutout: { maskKey: await saveMask(services, item, mask), needsCheck } };
+}
+
+/** Returns the item's mask or, without one, the detected one. Null when there is no garment. */
 export async function loadOrFindMask(
   services: WorkerServices,
   item: ItemRow,
   photo: Photo,
 ): Promise<Mask | null> {
-  return (await loadMask(services, item)) ?? (await findCutout(services, photo))?.mask ?? null;
+  return (
+    (await loadMask(services, item)) ?? (await detectCutout(services, item, photo))?.mask ?? null
+  );
 }
 
 /** Renders and stores the photo that the options of `item` describe. */

@@ -31,6 +31,16 @@ describe('analysis', () => {
     });
   });
 
+  it('does not reveal the mask that it has found', async ({ server, user }) => {
+    const itemId = await createItem(user, { colors: [] });
+
+    await server.runJobs();
+
+    const item = await user.getRow('item', itemId);
+    expect(item.maskKey).toBeNull();
+    expect(item).not.toHaveProperty('detectedCutout');
+  });
+
   it('keeps the colors that the user chose', async ({ server, user }) => {
     const itemId = await createItem(user, { colors: ['#24355a'] });
 

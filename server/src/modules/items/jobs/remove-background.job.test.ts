@@ -1,5 +1,5 @@
 import { describe, expect } from 'vitest';
-import { createItem } from '../../../../test/factories.js';
+import { createItem, createPhoto } from '../../../../test/factories.js';
 import { it } from '../../../../test/fixtures.js';
 import type { TestUser } from '../../../../test/test-user.js';
 
@@ -58,6 +58,32 @@ describe('removeBg job', () => {
       name: 'Party trousers',
       category: 'bottom',
     });
+  });
+
+  it('reuses the mask that the analysis has found', async ({ server, subscriber }) => {
+    const itemId = await createItem(subscriber, { colors: [] });
+    await server.runJobs();
+
+    await subscriber.startJob({ kind: 'removeBg', itemId });
+    await server.runJobs({ segmenter: { segment: () => Promise.reject(new Error('called')) } });
+
+    expect(await subscriber.getRow('item', itemId)).toMatchObject({ isBackgroundRemoved: true });
+  });
+
+  it('does not reuse the mask of a replaced photo', async ({ server, subscriber }) => {
+    const itemId = await importItem(subscriber);
+    await server.runJobs();
+    const originalPhotoKey = await subscriber.upload(await createPhoto('blue'));
+    await subscriber.mutate('item.replacePhoto', itemId, {
+      originalPhotoKey,
+      originalAspectRatio: 1,
+    });
+    server.services.segmenter.confidence = 0.5;
+
+    await subscriber.startJob({ kind: 'removeBg', itemId });
+    await server.runJobs();
+
+    expect(await subscriber.getRow('item', itemId)).toMatchObject({ needsCutoutCheck: true });
   });
 
   it.for([

@@ -1,0 +1,1 @@
+ALTER TABLE "items" ADD COLUMN "detected_cutout" jsonb;
