@@ -12,6 +12,8 @@ import {
 } from './environment';
 
 const SERVER_START_TIMEOUT_MS = 10 * 60_000;
+// The server dates the demo closet and the fake forecast, so its today has to be the browser's.
+const TIME_ZONE = 'Europe/Amsterdam';
 
 /** What the acceptance tests and the screenshots share. Servers that already run are reused. */
 export const baseConfig = {
@@ -28,7 +30,7 @@ export const baseConfig = {
     hasTouch: true,
     isMobile: true,
     locale: 'en-GB',
-    timezoneId: 'Europe/Amsterdam',
+    timezoneId: TIME_ZONE,
     screenshot: 'only-on-failure',
     // Phones do not hint fonts, and hinting distorts the spacing between letters.
     launchOptions: { executablePath: findChromium(), args: ['--font-render-hinting=none'] },
@@ -38,7 +40,7 @@ export const baseConfig = {
       name: 'API',
       command: process.env.E2E_KEEP_DATABASE ? 'npm run dev' : 'npm run dev:reset && npm run dev',
       cwd: `${ROOT_DIRECTORY}/server`,
-      env: { PORT: String(API_PORT), DATABASE_URL: getDatabaseUrl(), DATA_DIRECTORY },
+      env: { PORT: String(API_PORT), DATABASE_URL: getDatabaseUrl(), DATA_DIRECTORY, TZ: TIME_ZONE },
       url: `${API_URL}/health`,
       reuseExistingServer: !process.env.CI,
       timeout: SERVER_START_TIMEOUT_MS,
