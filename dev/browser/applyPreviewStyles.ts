@@ -5,6 +5,8 @@ const PREVIEW_RULES = [
   '[aria-hidden="true"][style*="display: none"] { display: flex !important; visibility: hidden; }',
   // On iOS a closing modal blocks touches until it has faded out. react-native-web lets them through.
   '[aria-modal="true"] { pointer-events: auto; }',
+  // Dims the page like the scrim of a system dialog.
+  'dialog::backdrop { background: rgb(0 0 0 / 50%); }',
 ];
 
 export function applyPreviewStyles(): void {

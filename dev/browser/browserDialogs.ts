@@ -2,7 +2,7 @@ import type { Dialogs } from '../../src/services/Dialogs';
 import { fontFamilies } from '../../src/styles/typography';
 
 const DIALOG_STYLE = `color-scheme: light dark; width: 248px; padding: 20px 20px 8px; border: 0;
-  border-radius: 20px; font: 14px/20px ${fontFamilies.regular}`;
+  background: light-dark(white, #2c2c2e); border-radius: 20px; font: 14px/20px ${fontFamilies.regular}`;
 const TITLE_STYLE = `margin: 0; font: 18px/24px ${fontFamilies.bold}`;
 const FORM_STYLE = 'display: flex; flex-wrap: wrap; justify-content: end';
 const BUTTON_STYLE = `padding: 12px; border: 0; background: none; font: 15px ${fontFamilies.semiBold}`;

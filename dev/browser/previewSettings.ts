@@ -4,6 +4,8 @@ export const PREVIEW_SETTINGS = {
   apiUrl: 'pleat.preview.apiUrl',
   /** Any value makes the camera report a denied permission. */
   isCameraDenied: 'pleat.preview.isCameraDenied',
+  /** The font scale that layouts see. It applies at launch, and does not enlarge the text itself. */
+  fontScale: 'pleat.preview.fontScale',
   /** A `StoreFault` that the fake store shows. */
   storeFault: 'pleat.preview.storeFault',
 } as const;

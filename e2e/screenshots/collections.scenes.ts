@@ -17,7 +17,8 @@ scene('collections', async ({ app, page, capture }) => {
   await page.getByRole('dialog').getByRole('checkbox').first().click();
   await capture('collection-add-outfits');
   await closeSheet(page);
-  await page.getByRole('radio', { name: 'Packing list' }).click();
+  // A tablet already shows the list beside the outfits, under a heading of the same text.
+  await page.getByText('Packing list', { exact: true }).click();
   await expect(page.getByText('Weather data by')).toBeVisible();
   await capture('collection-packing');
 

@@ -20,6 +20,10 @@ export default defineConfig<VariantOptions>(baseConfig, {
       name: 'small-phone',
       use: { viewport: { width: 320, height: 568 }, safeArea: { top: 20, bottom: 0 } },
     },
+    {
+      name: 'large-phone',
+      use: { viewport: { width: 440, height: 956 }, safeArea: { top: 62, bottom: 34 } },
+    },
     { name: 'large-text', use: { ...PHONE, fontScale: 2 } },
     { name: 'tablet', use: TABLET },
     {

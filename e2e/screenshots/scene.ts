@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import path from 'node:path';
 
+import { PREVIEW_SETTINGS } from '../../dev/browser/previewSettings';
 import { test } from '../support/fixtures';
 import { emulateFontScale } from './emulateFontScale';
 
@@ -36,7 +37,12 @@ export const scene = test.extend<VariantOptions & { capture: Capture }>({
 
     const devTools = await page.context().newCDPSession(page);
     await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: safeArea });
-    if (fontScale !== 1) await page.addInitScript(emulateFontScale, fontScale);
+    if (fontScale !== 1) {
+      await page.addInitScript(emulateFontScale, fontScale);
+      await page.addInitScript((entries) => Object.assign(localStorage, entries), {
+        [PREVIEW_SETTINGS.fontScale]: fontScale,
+      });
+    }
 
     await provide(async (name) => {
       await waitForRendering(page);

@@ -21,9 +21,12 @@ export class AppDriver {
       ...(session && { [SESSION_KEY]: JSON.stringify(session) }),
     };
     // Only the first load is seeded, so that a reload keeps what the app has stored or deleted.
-    await this.page.addInitScript((initialEntries) => {
-      if (localStorage.length === 0) Object.assign(localStorage, initialEntries);
-    }, entries);
+    await this.page.addInitScript(
+      ({ initialEntries, markerKey }) => {
+        if (!(markerKey in localStorage)) Object.assign(localStorage, initialEntries);
+      },
+      { initialEntries: entries, markerKey: PREVIEW_SETTINGS.apiUrl },
+    );
     await this.page.goto('/');
     if (session) await expect(this.page.getByRole('tablist')).toBeVisible();
   }
