@@ -1,5 +1,7 @@
 import 'react-native-gesture-handler/jestSetup';
-import { Dimensions, NativeModules } from 'react-native';
+import { NativeModules } from 'react-native';
+
+import { setWindow } from './setWindow';
 
 // Each library's own Jest mock replaces its native module.
 jest.mock('react-native-worklets', () =>
@@ -37,5 +39,4 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 }));
 
 // Jest's default window is 750 pt wide, which no phone is.
-const PHONE_WINDOW = { width: 390, height: 844, scale: 3, fontScale: 1 };
-beforeEach(() => Dimensions.set({ window: PHONE_WINDOW, screen: PHONE_WINDOW }));
+beforeEach(() => setWindow());

@@ -52,7 +52,7 @@ export function DayDetails({ day, weather, onChooseOutfit, onOpenOutfit }: Props
       )}
       {!day.outfit && !hasOtherWearRecords && (
         <View style={styles.empty}>
-          <Illustration variant="calendar" width={160} />
+          <Illustration variant="calendar" maxWidth={160} />
           <Text color="foregroundMuted" align="center">
             Nothing is planned for this day.
           </Text>

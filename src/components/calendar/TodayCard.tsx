@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
+import { CompactFontScale } from '../../contexts/FontScaleContext';
 import { isDayWorn, type CalendarDay } from '../../db/calendarRepository';
 import { formatCount } from '../../domain/text';
 import type { CalendarDayWeather } from '../../hooks/useCalendarWeather';
@@ -8,7 +9,6 @@ import { useDayActions } from '../../hooks/useDayActions';
 import { useProfile } from '../../hooks/useProfile';
 import { createThemedStyles } from '../../styles/createThemedStyles';
 import { GUTTER, radii, spacing } from '../../styles/layout';
-import { fontScaleLimits } from '../../styles/typography';
 import { Button } from '../common/Button';
 import { FadingPressable } from '../common/FadingPressable';
 import { Text } from '../common/Text';
@@ -61,31 +61,28 @@ export function TodayCard({ day, weather, onOpen, onChooseOutfit }: Props): Reac
   }
 
   return (
-    <View style={styles.card}>
-      <FadingPressable aria-label={`${caption}, ${title}`} onPress={onOpen} style={styles.summary}>
-        {outfit && width >= MIN_WIDTH_FOR_PICTURE && (
-          <OutfitImage outfit={outfit} style={styles.picture} />
-        )}
-        <View style={styles.texts}>
-          <Text
-            variant="caption"
-            color="foregroundMuted"
-            numberOfLines={2}
-            maxFontSizeMultiplier={fontScaleLimits.compact}
-          >
-            {caption}
-          </Text>
-          <Text
-            variant="bodyStrong"
-            numberOfLines={1}
-            maxFontSizeMultiplier={fontScaleLimits.compact}
-          >
-            {title}
-          </Text>
-        </View>
-      </FadingPressable>
-      {renderAction()}
-    </View>
+    <CompactFontScale>
+      <View style={styles.card}>
+        <FadingPressable
+          aria-label={`${caption}, ${title}`}
+          onPress={onOpen}
+          style={styles.summary}
+        >
+          {outfit && width >= MIN_WIDTH_FOR_PICTURE && (
+            <OutfitImage outfit={outfit} style={styles.picture} />
+          )}
+          <View style={styles.texts}>
+            <Text variant="caption" color="foregroundMuted" numberOfLines={2}>
+              {caption}
+            </Text>
+            <Text variant="bodyStrong" numberOfLines={1}>
+              {title}
+            </Text>
+          </View>
+        </FadingPressable>
+        {renderAction()}
+      </View>
+    </CompactFontScale>
   );
 }
 

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { CompactFontScale } from '../../contexts/FontScaleContext';
 import type { CalendarWeather } from '../../hooks/useCalendarWeather';
 import { useSheet } from '../../hooks/useSheet';
 import { GUTTER, sizes, spacing } from '../../styles/layout';
@@ -24,24 +25,26 @@ export function WeatherBar({ weather: { home, homeForecast }, children }: Props)
 
   return (
     <View style={styles.bar}>
-      <View style={styles.row}>
-        {home && (
-          <FadingPressable
-            aria-label={`Weather location, ${home.name}`}
-            onPress={locationSheet.open}
-            style={styles.location}
-          >
-            <Icon name="map-marker-outline" size={16} color="foregroundMuted" />
-            <View style={styles.locationTexts}>
-              <Text variant="detail" color="foregroundMuted" numberOfLines={1}>
-                {home.name}
-              </Text>
-              {homeForecast?.staleSince && <UpdatedMarker fetchedAt={homeForecast.staleSince} />}
-            </View>
-          </FadingPressable>
-        )}
-        {children}
-      </View>
+      <CompactFontScale>
+        <View style={styles.row}>
+          {home && (
+            <FadingPressable
+              aria-label={`Weather location, ${home.name}`}
+              onPress={locationSheet.open}
+              style={styles.location}
+            >
+              <Icon name="map-marker-outline" size={16} color="foregroundMuted" />
+              <View style={styles.locationTexts}>
+                <Text variant="detail" color="foregroundMuted" numberOfLines={1}>
+                  {home.name}
+                </Text>
+                {homeForecast?.staleSince && <UpdatedMarker fetchedAt={homeForecast.staleSince} />}
+              </View>
+            </FadingPressable>
+          )}
+          {children}
+        </View>
+      </CompactFontScale>
       {home === null && (
         <Banner
           tone="accent"

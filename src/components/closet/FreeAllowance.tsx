@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { CompactFontScale } from '../../contexts/FontScaleContext';
 import { GUTTER, sizes, spacing } from '../../styles/layout';
 import { FadingPressable } from '../common/FadingPressable';
 import { ProgressBar } from '../common/ProgressBar';
@@ -22,17 +23,19 @@ export function FreeAllowance({ entity, count, limit }: Props): ReactElement {
   const reason = count < limit ? 'settings' : (`${entity}Limit` as const);
 
   return (
-    <FadingPressable
-      aria-label={`${message}. Get Pleat Plus`}
-      onPress={() => navigation.navigate('Paywall', { reason })}
-      style={styles.row}
-    >
-      <Text variant="detail" color="foregroundMuted" style={styles.message}>
-        {message}
-      </Text>
-      <ProgressBar label={`Free ${entity}s used`} value={count} max={limit} style={styles.bar} />
-      <Text variant="labelStrong">Get Plus</Text>
-    </FadingPressable>
+    <CompactFontScale>
+      <FadingPressable
+        aria-label={`${message}. Get Pleat Plus`}
+        onPress={() => navigation.navigate('Paywall', { reason })}
+        style={styles.row}
+      >
+        <Text variant="detail" color="foregroundMuted" style={styles.message}>
+          {message}
+        </Text>
+        <ProgressBar label={`Free ${entity}s used`} value={count} max={limit} style={styles.bar} />
+        <Text variant="labelStrong">Get Plus</Text>
+      </FadingPressable>
+    </CompactFontScale>
   );
 }
 

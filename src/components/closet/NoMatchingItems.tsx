@@ -6,7 +6,7 @@ import { Illustration } from '../illustrations/Illustration';
 export function NoMatchingItems({ onClear }: { onClear: () => void }): ReactElement {
   return (
     <EmptyState
-      illustration={<Illustration variant="noResults" width={180} />}
+      illustration={<Illustration variant="noResults" maxWidth={180} />}
       title="No items match"
       message="Try another word, or fewer filters."
       action={{ label: 'Clear filters', onPress: onClear }}

@@ -1,13 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { OutfitView } from '../../db/outfitRepository';
 import { listDistinctItems, listMemberOutfits } from '../../domain/collections';
 import type { Collection } from '../../domain/entities';
 import { useCollectionActions } from '../../hooks/useCollectionActions';
+import { useIsTablet } from '../../hooks/useIsTablet';
 import { useSheet } from '../../hooks/useSheet';
-import { GUTTER, sizes, spacing } from '../../styles/layout';
+import { createThemedStyles } from '../../styles/createThemedStyles';
+import { GUTTER, spacing } from '../../styles/layout';
 import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
 import { IconButton } from '../common/IconButton';
@@ -15,6 +17,7 @@ import { OptionSheet } from '../common/OptionSheet';
 import { Screen } from '../common/Screen';
 import { SegmentedControl } from '../common/SegmentedControl';
 import { StackHeader } from '../common/StackHeader';
+import { Text } from '../common/Text';
 import { Illustration } from '../illustrations/Illustration';
 import { OutfitGrid } from '../outfits/OutfitGrid';
 import { OutfitPickerSheet } from '../outfits/OutfitPickerSheet';
@@ -32,8 +35,10 @@ const TRIP_SECTIONS = [
 ] as const;
 
 export function CollectionPage({ collection, allOutfits }: Props): ReactElement {
+  const styles = useStyles();
   const navigation = useNavigation();
   const { addOutfits, removeOutfits, deleteCollection } = useCollectionActions(collection);
+  const isTablet = useIsTablet();
   const menu = useSheet();
   const additionPicker = useSheet();
   const removalPicker = useSheet();
@@ -44,12 +49,14 @@ export function CollectionPage({ collection, allOutfits }: Props): ReactElement 
   const items = listDistinctItems(outfits);
   const isTrip = collection.type === 'trip';
   const hasPackingList = isTrip && items.length > 0;
-  const isPacking = hasPackingList && section === 'packing';
+  // A tablet shows the packing list beside the outfits, and a phone switches between the two.
+  const hasSections = hasPackingList && !isTablet;
+  const isPacking = hasSections && section === 'packing';
 
   const header = (
     <>
       <CollectionHeading collection={collection} outfits={outfits} />
-      {hasPackingList && (
+      {hasSections && (
         <SegmentedControl
           label="Trip"
           options={TRIP_SECTIONS}
@@ -75,7 +82,7 @@ export function CollectionPage({ collection, allOutfits }: Props): ReactElement 
       <>
         {header}
         <EmptyState
-          illustration={<Illustration variant="collections" width={180} />}
+          illustration={<Illustration variant="collections" maxWidth={180} />}
           title="Nothing here yet"
           message={
             isTrip
@@ -98,7 +105,7 @@ export function CollectionPage({ collection, allOutfits }: Props): ReactElement 
           style={styles.action}
         />
       )}
-      <Button label="Add outfits" icon="plus" onPress={additionPicker.open} style={styles.action} />
+      <Button label="Add outfits" onPress={additionPicker.open} style={styles.action} />
     </View>
   );
 
@@ -112,7 +119,22 @@ export function CollectionPage({ collection, allOutfits }: Props): ReactElement 
         />
         <IconButton icon="dots-horizontal" label="More actions" onPress={menu.open} />
       </StackHeader>
-      {renderContent()}
+      <View style={styles.columns}>
+        <View style={styles.main}>{renderContent()}</View>
+        {hasPackingList && isTablet && (
+          <View style={styles.panel}>
+            <PackingList
+              collection={collection}
+              items={items}
+              header={
+                <Text role="heading" variant="section" style={styles.panelTitle}>
+                  Packing list
+                </Text>
+              }
+            />
+          </View>
+        )}
+      </View>
       <OptionSheet
         controller={menu}
         title={collection.name}
@@ -152,8 +174,12 @@ export function CollectionPage({ collection, allOutfits }: Props): ReactElement 
   );
 }
 
-const styles = StyleSheet.create({
-  sections: { marginHorizontal: GUTTER, marginBottom: spacing.md, maxWidth: sizes.formMaxWidth },
+const useStyles = createThemedStyles((colors) => ({
+  columns: { flex: 1, flexDirection: 'row' },
+  main: { flex: 1 },
+  panel: { width: '40%', maxWidth: 420, borderLeftWidth: 1, borderColor: colors.border },
+  panelTitle: { marginHorizontal: GUTTER, marginBottom: spacing.md },
+  sections: { marginHorizontal: GUTTER, marginBottom: spacing.md },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   action: { flexGrow: 1 },
-});
+}));

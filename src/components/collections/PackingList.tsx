@@ -8,7 +8,7 @@ import type { CanvasItem } from '../../domain/canvas/geometry';
 import { countPackedItems, groupByCategory, isTripWithDestination } from '../../domain/collections';
 import type { Collection } from '../../domain/entities';
 import { useAction } from '../../hooks/useAction';
-import { GUTTER, sizes, spacing } from '../../styles/layout';
+import { GUTTER, spacing } from '../../styles/layout';
 import { FadingPressable } from '../common/FadingPressable';
 import { Icon } from '../common/Icon';
 import { ProgressBar } from '../common/ProgressBar';
@@ -86,11 +86,7 @@ export function PackingList({ collection, items, header }: Props): ReactElement 
 
 const styles = StyleSheet.create({
   content: { paddingVertical: spacing.sm },
-  list: {
-    gap: spacing.sm,
-    maxWidth: sizes.formMaxWidth + 2 * GUTTER,
-    paddingHorizontal: GUTTER,
-  },
+  list: { gap: spacing.sm, paddingHorizontal: GUTTER },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.xs },
   picture: { width: 56 },
   name: { flex: 1 },

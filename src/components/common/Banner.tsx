@@ -1,5 +1,11 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 
 import { useTheme } from '../../contexts/ThemeContext';
 import type { ColorToken } from '../../styles/colors';
@@ -26,6 +32,9 @@ const TONES: Record<BannerTone, { fill: ColorToken; iconColor: ColorToken; icon:
   danger: { fill: 'dangerSoft', iconColor: 'danger', icon: 'alert-circle-outline' },
 };
 
+/** With less room than this at normal text size, the action moves below the message. */
+const MIN_MESSAGE_WIDTH = 140;
+
 export function Banner({
   message,
   tone = 'neutral',
@@ -35,20 +44,23 @@ export function Banner({
   style,
 }: Props): ReactElement {
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const appearance = TONES[tone];
 
   return (
     <View style={[styles.banner, { backgroundColor: colors[appearance.fill] }, style]}>
       <Icon name={icon ?? appearance.icon} size={20} color={appearance.iconColor} />
-      <Text
-        role={tone === 'danger' ? 'alert' : undefined}
-        aria-live="polite"
-        variant="detail"
-        style={styles.message}
-      >
-        {message}
-      </Text>
-      {action && <Button {...action} variant="text" size="compact" style={styles.action} />}
+      <View style={styles.content}>
+        <Text
+          role={tone === 'danger' ? 'alert' : undefined}
+          aria-live="polite"
+          variant="detail"
+          style={[styles.message, { flexBasis: MIN_MESSAGE_WIDTH * fontScale }]}
+        >
+          {message}
+        </Text>
+        {action && <Button {...action} variant="text" size="compact" />}
+      </View>
       {onDismiss && <IconButton icon="close" iconSize={20} label="Dismiss" onPress={onDismiss} />}
     </View>
   );
@@ -63,6 +75,11 @@ const styles = StyleSheet.create({
     paddingRight: spacing.xs,
     borderRadius: radii.md,
   },
-  message: { flex: 1, paddingHorizontal: spacing.sm, paddingVertical: spacing.md },
-  action: { maxWidth: '45%' },
+  content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  message: {
+    flexGrow: 1,
+    flexShrink: 1,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.md,
+  },
 });

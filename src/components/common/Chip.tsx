@@ -47,7 +47,13 @@ export function Chip({
       onPress={onPress}
       style={styles.touchTarget}
     >
-      <View style={[styles.chip, isSelected && styles.selected]}>
+      <View
+        style={[
+          styles.chip,
+          variant === 'dropdown' && styles.dropdown,
+          isSelected && styles.selected,
+        ]}
+      >
         {leading}
         {leadingIcon && <Icon name={leadingIcon} size={ICON_SIZE} color={color} />}
         <Text variant="label" color={color} numberOfLines={1} style={styles.label}>
@@ -78,6 +84,8 @@ const useStyles = createThemedStyles((colors) => ({
     borderWidth: 1,
     borderColor: colors.border,
   },
+  // The chevron's glyph has a margin of its own.
+  dropdown: { paddingRight: spacing.sm },
   selected: { backgroundColor: colors.foreground, borderColor: colors.foreground },
   label: { flexShrink: 1 },
 }));

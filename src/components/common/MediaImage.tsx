@@ -8,7 +8,13 @@ import { Icon } from './Icon';
 
 interface Props extends Pick<
   ImageProps,
-  'contentFit' | 'allowDownscaling' | 'onLoad' | 'onDisplay' | 'onError' | 'accessibilityLabel'
+  | 'contentFit'
+  | 'blurRadius'
+  | 'allowDownscaling'
+  | 'onLoad'
+  | 'onDisplay'
+  | 'onError'
+  | 'accessibilityLabel'
 > {
   mediaKey: string;
   /** `thumbnail` is 400 px and `canvas` 1024 px. Lists use `thumbnail`. */

@@ -52,7 +52,7 @@ export function Sheet({ controller, ...content }: Props): ReactElement {
           style={[
             styles.container,
             isTablet && styles.centered,
-            { paddingTop: insets.top + spacing.xl },
+            { paddingTop: insets.top + spacing.sm },
           ]}
         >
           <SheetPanel

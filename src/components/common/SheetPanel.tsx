@@ -8,6 +8,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { useIsTablet } from '../../hooks/useIsTablet';
 import { createThemedStyles } from '../../styles/createThemedStyles';
 import { GUTTER, radii, sizes, spacing, TRANSITION_DURATION_MS } from '../../styles/layout';
+import { fontScaleLimits } from '../../styles/typography';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -72,7 +73,13 @@ export function SheetPanel({
     >
       <GestureDetector gesture={dismissGesture}>
         <View collapsable={false} style={styles.header}>
-          <Text role="heading" variant="section" numberOfLines={2} style={styles.fill}>
+          <Text
+            role="heading"
+            variant="section"
+            numberOfLines={2}
+            maxFontSizeMultiplier={fontScaleLimits.compact}
+            style={styles.fill}
+          >
             {title}
           </Text>
           <IconButton icon="close" label="Close" onPress={onClose} />
@@ -109,6 +116,8 @@ const useStyles = createThemedStyles((colors) => ({
     marginBottom: spacing.xl,
     paddingBottom: spacing.lg,
     borderRadius: radii.lg,
+    borderWidth: 1,
+    borderColor: colors.border,
   },
   fill: { flex: 1 },
   header: { flexDirection: 'row', alignItems: 'center', padding: spacing.sm, paddingLeft: GUTTER },

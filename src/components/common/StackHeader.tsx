@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
+import { CompactFontScale } from '../../contexts/FontScaleContext';
 import { sizes, spacing } from '../../styles/layout';
-import { fontScaleLimits } from '../../styles/typography';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -25,27 +25,23 @@ export function StackHeader({ title, leading = 'back', children }: Props): React
   const sideStyle = [styles.side, !children && styles.narrowSide];
 
   return (
-    <View style={styles.header}>
-      <View style={sideStyle}>
-        <IconButton
-          {...LEADING_BUTTONS[leading]}
-          iconSize={26}
-          onPress={() => navigation.goBack()}
-        />
+    <CompactFontScale>
+      <View style={styles.header}>
+        <View style={sideStyle}>
+          <IconButton
+            {...LEADING_BUTTONS[leading]}
+            iconSize={26}
+            onPress={() => navigation.goBack()}
+          />
+        </View>
+        {title !== undefined && (
+          <Text role="heading" variant="section" numberOfLines={1} style={styles.title}>
+            {title}
+          </Text>
+        )}
+        <View style={[sideStyle, styles.actions]}>{children}</View>
       </View>
-      {title !== undefined && (
-        <Text
-          role="heading"
-          variant="section"
-          numberOfLines={1}
-          maxFontSizeMultiplier={fontScaleLimits.compact}
-          style={styles.title}
-        >
-          {title}
-        </Text>
-      )}
-      <View style={[sideStyle, styles.actions]}>{children}</View>
-    </View>
+    </CompactFontScale>
   );
 }
 

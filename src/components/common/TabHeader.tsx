@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { CompactFontScale } from '../../contexts/FontScaleContext';
 import { GUTTER, spacing } from '../../styles/layout';
-import { fontScaleLimits } from '../../styles/typography';
 import { Text } from './Text';
 
 interface Props {
@@ -13,19 +13,20 @@ interface Props {
 
 export function TabHeader({ title, children }: Props): ReactElement {
   return (
-    <View style={styles.header}>
-      <Text
-        role="heading"
-        variant="title"
-        numberOfLines={1}
-        adjustsFontSizeToFit
-        maxFontSizeMultiplier={fontScaleLimits.compact}
-        style={styles.title}
-      >
-        {title}
-      </Text>
-      {children}
-    </View>
+    <CompactFontScale>
+      <View style={styles.header}>
+        <Text
+          role="heading"
+          variant="title"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          style={styles.title}
+        >
+          {title}
+        </Text>
+        {children}
+      </View>
+    </CompactFontScale>
   );
 }
 

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps, type TextStyle } from 'react-native';
 
+import { useFontScaleLimit } from '../../contexts/FontScaleContext';
 import { useTheme } from '../../contexts/ThemeContext';
 import type { ColorToken } from '../../styles/colors';
-import { fontScaleLimits, typography, type TextVariant } from '../../styles/typography';
+import { typography, type TextVariant } from '../../styles/typography';
 
 interface Props extends TextProps {
   variant?: TextVariant;
@@ -20,10 +21,11 @@ export function Text({
   ...textProps
 }: Props): ReactElement {
   const { colors } = useTheme();
+  const fontScaleLimit = useFontScaleLimit();
 
   return (
     <NativeText
-      maxFontSizeMultiplier={fontScaleLimits.default}
+      maxFontSizeMultiplier={fontScaleLimit}
       // Unlike `View`, the native text ignores `aria-live`.
       accessibilityLiveRegion={liveRegion === 'off' ? 'none' : liveRegion}
       {...textProps}

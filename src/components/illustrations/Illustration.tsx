@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { useTheme } from '../../contexts/ThemeContext';
@@ -8,15 +8,19 @@ import { ILLUSTRATION_VARIANTS, type IllustrationVariant } from './illustrationV
 
 interface Props {
   variant: IllustrationVariant;
-  width?: number;
+  maxWidth?: number;
 }
 
 const VIEW_BOX = { width: 200, height: 160 };
+// On a short phone and with large text the art shrinks, so that the action below it stays in view.
+const WIDTH_PER_WINDOW_HEIGHT = 0.25;
 const BACKDROP_PATH = 'M24 92C16 48 56 12 104 12s84 30 78 76s-40 64-86 64s-66-24-72-60Z';
 
 /** Decorative line art, hidden from screen readers. */
-export function Illustration({ variant, width = 220 }: Props): ReactElement {
+export function Illustration({ variant, maxWidth = 220 }: Props): ReactElement {
   const { colors } = useTheme();
+  const { height, fontScale } = useWindowDimensions();
+  const width = Math.min(maxWidth, (height / fontScale) * WIDTH_PER_WINDOW_HEIGHT);
   const fillColors = {
     paper: colors.background,
     accent: colors.illustrationAccent,

@@ -50,7 +50,7 @@ export function ImportRow({
         ) : (
           <Image
             source={{ uri: photo.uri }}
-            contentFit="contain"
+            contentFit="cover"
             cachePolicy="none"
             accessibilityLabel={`Photo ${position}`}
             onError={() => setIsUnreadable(true)}

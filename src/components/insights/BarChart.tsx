@@ -20,7 +20,7 @@ interface Props<Key> {
 const BAR_HEIGHT = 14;
 const LABEL_WIDTH = 108;
 /** A wider label column would leave no room for the bars on a small phone. */
-const MAX_LABEL_WIDTH_SCALE = 1.6;
+const MAX_LABEL_SCALE = 1.5;
 const COUNT_WIDTH = 24;
 /** The shortest bar that still shows its round ends. */
 const MIN_BAR_PERCENT = 7;
@@ -35,7 +35,7 @@ export function BarChart<Key extends string>({
   const { fontScale } = useWindowDimensions();
   const maxCount = Math.max(...segments.map(({ count }) => count));
   const countWidth = Math.max(COUNT_WIDTH, (COUNT_WIDTH / 2) * String(maxCount).length);
-  const labelWidth = LABEL_WIDTH * Math.min(fontScale, MAX_LABEL_WIDTH_SCALE);
+  const labelWidth = LABEL_WIDTH * Math.min(fontScale, MAX_LABEL_SCALE);
   const barShape = { height: BAR_HEIGHT, rx: BAR_HEIGHT / 2 };
 
   return (
@@ -48,7 +48,11 @@ export function BarChart<Key extends string>({
           onPress={() => onPress(key)}
           style={styles.row}
         >
-          <Text variant="detail" style={[styles.label, { minWidth: labelWidth }]}>
+          <Text
+            variant="detail"
+            maxFontSizeMultiplier={MAX_LABEL_SCALE}
+            style={{ width: labelWidth }}
+          >
             {getLabel(key)}
           </Text>
           <View style={styles.track}>
@@ -79,6 +83,5 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     minHeight: sizes.touchTarget,
   },
-  label: { maxWidth: '62%' },
   track: { flex: 1 },
 });

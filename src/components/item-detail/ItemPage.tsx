@@ -19,10 +19,18 @@ const PHOTO_WINDOW_SHARES = { phone: 0.34, tablet: 0.6 };
 
 export function ItemPage({ item }: { item: ItemView }): ReactElement {
   const isTablet = useIsTablet();
-  const photoHeight =
-    useWindowDimensions().height * PHOTO_WINDOW_SHARES[isTablet ? 'tablet' : 'phone'];
+  const { width, height } = useWindowDimensions();
+  const photoHeight = isTablet
+    ? Math.min(width, height) * PHOTO_WINDOW_SHARES.tablet
+    : height * PHOTO_WINDOW_SHARES.phone;
   const actions = useItemActions(item);
   const menuSheet = useSheet();
+  const photo = (
+    <View style={isTablet && styles.column}>
+      <ItemPhoto item={item} style={{ height: photoHeight }} />
+      <ItemPhotoActions item={item} />
+    </View>
+  );
 
   return (
     <Screen footer={<Button label="Use in outfit" onPress={actions.startOutfit} />}>
@@ -30,15 +38,13 @@ export function ItemPage({ item }: { item: ItemView }): ReactElement {
         <IconButton icon="pencil-outline" label="Edit item" onPress={actions.edit} />
         <IconButton icon="dots-horizontal" label="More actions" onPress={menuSheet.open} />
       </StackHeader>
-      <ScrollView contentContainerStyle={[styles.content, isTablet && styles.columns]}>
-        <View style={isTablet && styles.column}>
-          <ItemPhoto item={item} style={{ height: photoHeight }} />
-          <ItemPhotoActions item={item} />
-        </View>
-        <View style={[styles.section, isTablet && styles.column]}>
+      <View style={[styles.fill, isTablet && styles.columns]}>
+        {isTablet && photo}
+        <ScrollView style={isTablet && styles.column} contentContainerStyle={styles.content}>
+          {!isTablet && photo}
           <ItemSections item={item} />
-        </View>
-      </ScrollView>
+        </ScrollView>
+      </View>
       <OptionSheet
         controller={menuSheet}
         title={item.name}
@@ -57,13 +63,13 @@ export function ItemPage({ item }: { item: ItemView }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.sm, paddingHorizontal: GUTTER, paddingBottom: spacing.lg },
+  fill: { flex: 1 },
+  content: { gap: spacing.md, paddingHorizontal: GUTTER, paddingBottom: spacing.lg },
   columns: {
     flexDirection: 'row',
     justifyContent: 'center',
-    gap: spacing.xxl,
-    paddingHorizontal: spacing.xl,
+    gap: spacing.lg,
+    paddingLeft: spacing.xl,
   },
-  section: { gap: spacing.md },
   column: { flex: 1, maxWidth: sizes.formMaxWidth },
 });

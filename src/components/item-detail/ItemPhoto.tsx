@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import type { ItemView } from '../../db/itemRepository';
-import { useIsCutout } from '../../hooks/useIsCutout';
 import { useMediaUri } from '../../hooks/useMediaUri';
 import { createThemedStyles } from '../../styles/createThemedStyles';
 import { radii, spacing } from '../../styles/layout';
 import { Badge } from '../common/Badge';
-import { MediaImage } from '../common/MediaImage';
+import { FramedItemPhoto } from '../items/FramedItemPhoto';
 import { getStatusBadge } from '../items/statusBadges';
 
 interface Props {
@@ -18,17 +17,15 @@ interface Props {
 export function ItemPhoto({ item, style }: Props): ReactElement {
   const styles = useStyles();
   const badge = getStatusBadge(item);
-  const isCutout = useIsCutout(item);
   // Every device has the thumbnail, so it is the fallback while the large photo downloads, and offline.
   const hasLargePhoto = useMediaUri(item.photoKey, 'canvas').uri !== undefined;
 
   return (
     <View style={[styles.tile, style]}>
-      <MediaImage
-        mediaKey={item.photoKey}
+      <FramedItemPhoto
+        photo={item}
         size={hasLargePhoto ? 'canvas' : 'thumbnail'}
         accessibilityLabel={`Photo of ${item.name}`}
-        style={isCutout ? styles.cutout : StyleSheet.absoluteFill}
       />
       {badge && <Badge {...badge} iconColor="accent" style={styles.badge} />}
     </View>
@@ -37,6 +34,5 @@ export function ItemPhoto({ item, style }: Props): ReactElement {
 
 const useStyles = createThemedStyles((colors) => ({
   tile: { borderRadius: radii.lg, backgroundColor: colors.tile, overflow: 'hidden' },
-  cutout: { position: 'absolute', inset: spacing.xl },
   badge: { position: 'absolute', left: spacing.md, bottom: spacing.md },
 }));

@@ -9,8 +9,8 @@ import { createThemedStyles } from '../../styles/createThemedStyles';
 import { radii, spacing } from '../../styles/layout';
 import { Banner } from '../common/Banner';
 import { Icon } from '../common/Icon';
-import { MediaImage } from '../common/MediaImage';
 import { Text } from '../common/Text';
+import { FramedItemPhoto } from '../items/FramedItemPhoto';
 import { PhotoTools } from './PhotoTools';
 
 interface Props {
@@ -25,23 +25,16 @@ export function PhotoField({ draft, item }: Props): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   const height = useWindowDimensions().height * PREVIEW_WINDOW_SHARE;
-  const photoKey = draft.source ? draft.photo?.photoKey : item?.photoKey;
+  const photo = draft.source ? draft.photo && { ...draft.photo, isBackgroundRemoved: false } : item;
 
   return (
     <View style={styles.field}>
       <View style={[styles.preview, { height }]}>
         {draft.error && <Icon name="image-broken-variant" size={48} color="onTile" />}
-        {!photoKey && !draft.error && (
+        {!photo && !draft.error && (
           <ActivityIndicator accessibilityLabel="Preparing the photo" color={colors.onTile} />
         )}
-        {photoKey && (
-          <MediaImage
-            mediaKey={photoKey}
-            size="canvas"
-            accessibilityLabel="Item photo"
-            style={styles.photo}
-          />
-        )}
+        {photo && <FramedItemPhoto photo={photo} size="canvas" accessibilityLabel="Item photo" />}
       </View>
       <PhotoTools draft={draft} itemId={item?.id} />
       {draft.error && (
@@ -69,5 +62,4 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.tile,
     overflow: 'hidden',
   },
-  photo: { position: 'absolute', inset: spacing.sm },
 }));

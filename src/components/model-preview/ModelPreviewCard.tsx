@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { CANVAS_ASPECT_RATIO } from '../../domain/canvas/geometry';
 import { isPreviewOutdated } from '../../domain/modelPreview';
@@ -25,9 +25,13 @@ interface Props {
   onOpen: () => void;
 }
 
+/** With less room than this at normal text size, the text moves below the picture. */
+const MIN_DETAILS_WIDTH = 140;
+
 /** An outfit's saved preview, or a row that opens Model Preview. */
 export function ModelPreviewCard({ outfit, itemIds, onOpen }: Props): ReactElement {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const plan = usePlan();
   const sharePreview = useSharePreview();
   const [isViewerOpen, setIsViewerOpen] = useState(false);
@@ -61,7 +65,7 @@ export function ModelPreviewCard({ outfit, itemIds, onOpen }: Props): ReactEleme
         />
         {isOutdated && <Badge icon="history" label="Out of date" style={styles.badge} />}
       </FadingPressable>
-      <View style={styles.details}>
+      <View style={[styles.details, { flexBasis: MIN_DETAILS_WIDTH * fontScale }]}>
         <Text role="heading" variant="section">
           On the model
         </Text>
@@ -106,5 +110,5 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.tile,
   },
   badge: { position: 'absolute', left: spacing.sm, bottom: spacing.sm },
-  details: { flex: 1, gap: spacing.xs },
+  details: { flexGrow: 1, flexShrink: 1, gap: spacing.xs },
 }));

@@ -44,6 +44,15 @@ export function OutfitFilters({
   return (
     <>
       <ChipRow>
+        {collections.length > 0 && (
+          <Chip
+            variant="dropdown"
+            label={collection?.name ?? 'Collection'}
+            accessibilityLabel={`Filter by collection, ${collection?.name ?? 'all outfits'}`}
+            isSelected={collection !== undefined}
+            onPress={collectionSheet.open}
+          />
+        )}
         <Pill
           label="All"
           count={outfits.length}
@@ -62,17 +71,6 @@ export function OutfitFilters({
             />
           ))}
       </ChipRow>
-      {collections.length > 0 && (
-        <ChipRow>
-          <Chip
-            variant="dropdown"
-            label={collection?.name ?? 'Collection'}
-            accessibilityLabel={`Filter by collection, ${collection?.name ?? 'all outfits'}`}
-            isSelected={collection !== undefined}
-            onPress={collectionSheet.open}
-          />
-        </ChipRow>
-      )}
       <OptionSheet controller={collectionSheet} title="Collection" options={collectionOptions} />
     </>
   );

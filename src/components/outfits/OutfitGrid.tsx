@@ -1,7 +1,7 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useRef, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { OutfitView } from '../../db/outfitRepository';
 import { CANVAS_ASPECT_RATIO } from '../../domain/canvas/geometry';
@@ -36,7 +36,11 @@ export function OutfitGrid({
   minCardWidth = DEFAULT_MIN_CARD_WIDTH,
   paddingBottom = 0,
 }: Props): ReactElement {
-  const { columnCount, onLayout } = useGridColumns({ minTileWidth: minCardWidth });
+  const { fontScale } = useWindowDimensions();
+  // A card grows with its name and caption.
+  const { columnCount, onLayout } = useGridColumns({
+    minTileWidth: minCardWidth * Math.max(1, fontScale),
+  });
   const listRef = useRef<FlashListRef<OutfitView>>(null);
   useScrollToTop(listRef);
 

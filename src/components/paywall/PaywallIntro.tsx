@@ -4,7 +4,6 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { spacing } from '../../styles/layout';
 import { Text } from '../common/Text';
 import { CutoutComparison } from '../illustrations/CutoutComparison';
-import { PaywallBenefits } from './PaywallBenefits';
 
 interface Props {
   reasonText: string;
@@ -29,7 +28,6 @@ export function PaywallIntro({ reasonText }: Props): ReactElement {
         </Text>
         <Text color="foregroundMuted">{reasonText}</Text>
       </View>
-      <PaywallBenefits />
     </>
   );
 }

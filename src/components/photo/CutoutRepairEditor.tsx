@@ -56,6 +56,7 @@ export function CutoutRepairEditor({ item, maskKey }: Props): ReactElement {
           size="compact"
           isLoading={save.isRunning}
           onPress={() => save.run()}
+          style={styles.saveButton}
         />
       </StackHeader>
       <RepairToolbar session={session} />
@@ -87,6 +88,7 @@ export function CutoutRepairEditor({ item, maskKey }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  saveButton: { marginRight: spacing.sm },
   controls: {
     alignSelf: 'center',
     width: '100%',

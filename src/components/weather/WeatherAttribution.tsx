@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useServices } from '../../contexts/ServicesContext';
 import { useAction } from '../../hooks/useAction';
 import { sizes } from '../../styles/layout';
+import { fontScaleLimits } from '../../styles/typography';
 import { FadingPressable } from '../common/FadingPressable';
 import { Text } from '../common/Text';
 
@@ -14,7 +15,12 @@ export function WeatherAttribution(): ReactElement {
 
   return (
     <FadingPressable role="link" onPress={() => openProvider.run()} style={styles.link}>
-      <Text variant="caption" color="foregroundMuted" align="center">
+      <Text
+        variant="caption"
+        color="foregroundMuted"
+        align="center"
+        maxFontSizeMultiplier={fontScaleLimits.compact}
+      >
         Weather data by Open-Meteo.com
       </Text>
     </FadingPressable>

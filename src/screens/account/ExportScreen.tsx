@@ -60,7 +60,7 @@ export function ExportScreen(): ReactElement {
       }
     >
       <View style={styles.illustration}>
-        <Illustration variant="collections" width={180} />
+        <Illustration variant="collections" maxWidth={180} />
       </View>
       <Text color="foregroundMuted" align="center">
         Your whole wardrobe in one ZIP file, to keep or to take elsewhere.

@@ -6,6 +6,7 @@ import { buildEntitlement, buildSubscription } from '../../../test/factories';
 import { STORE_PURCHASE } from '../../../test/fakes/createFakeBilling';
 import { createProblemResponse, FakeApi } from '../../../test/fakes/FakeApi';
 import { renderScreen } from '../../../test/renderScreen';
+import { setWindow } from '../../../test/setWindow';
 import type { AccountData } from '../../../test/testAccount';
 import type { PaywallReason } from '../../navigation/routes';
 
@@ -36,6 +37,16 @@ describe('offer', () => {
     expect(
       await screen.findByRole('radio', { name: 'Yearly, €39.99 a year, Save 44%' }),
     ).toBeChecked();
+  });
+
+  it('puts the prices before the benefits at a font scale of 2', async () => {
+    setWindow({ fontScale: 2 });
+
+    await openPaywall();
+
+    await screen.findByText('Yearly');
+    const [firstText] = screen.getAllByText(/^(Yearly|Unlimited items and outfits)$/);
+    expect(firstText).toHaveTextContent('Yearly');
   });
 
   it('disables Subscribe while the prices load', async () => {

@@ -1,11 +1,12 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Banner } from '../../components/common/Banner';
 import { Button } from '../../components/common/Button';
 import { FormScreen } from '../../components/common/FormScreen';
 import { StackHeader } from '../../components/common/StackHeader';
 import { describeReason } from '../../components/paywall/describeReason';
+import { PaywallBenefits } from '../../components/paywall/PaywallBenefits';
 import { PaywallIntro } from '../../components/paywall/PaywallIntro';
 import { PaywallSuccess } from '../../components/paywall/PaywallSuccess';
 import { PlanOptions } from '../../components/paywall/PlanOptions';
@@ -19,6 +20,9 @@ import type { ScreenProps } from '../../navigation/routes';
 import type { PaidPlan } from '../../services/Billing';
 import { spacing } from '../../styles/layout';
 
+// In a shorter window the benefits follow the prices, so that nobody subscribes without seeing them.
+const MIN_HEIGHT_FOR_LEADING_BENEFITS = 560;
+
 export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): ReactElement {
   const { reason } = route.params;
   const { plan, entitlement } = useSubscription() ?? {};
@@ -26,6 +30,8 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): Re
   const { outcome, runningRequest, sendRequest } = usePurchaseFlow();
   const [preferredPlan, setPreferredPlan] = useState<PaidPlan>('yearly');
   const isTablet = useIsTablet();
+  const { height, fontScale } = useWindowDimensions();
+  const areBenefitsFirst = height / fontScale >= MIN_HEIGHT_FOR_LEADING_BENEFITS;
 
   const isChangingPlan = reason === 'changePlan';
   // A pending payment can be approved while this screen is open.
@@ -78,6 +84,7 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): Re
       footer={!isTablet && purchaseAction}
     >
       <PaywallIntro reasonText={describeReason(reason, entitlement)} />
+      {areBenefitsFirst && <PaywallBenefits />}
       <View style={styles.offer}>
         {storePlans?.length === 0 ? (
           <Banner
@@ -95,6 +102,7 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): Re
           />
         )}
         {isTablet && purchaseAction}
+        {!areBenefitsFirst && <PaywallBenefits />}
         <RenewalTerms monthlyJobLimit={entitlement?.monthlyJobLimit} />
       </View>
     </FormScreen>

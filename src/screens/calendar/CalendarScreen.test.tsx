@@ -1,5 +1,4 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { findButton, pressButton } from '../../../test/controls';
@@ -7,6 +6,7 @@ import { createTestServices } from '../../../test/createTestServices';
 import { buildItem, buildOutfit, buildPieces } from '../../../test/factories';
 import { FakeClock } from '../../../test/fakes/FakeClock';
 import { renderScreen } from '../../../test/renderScreen';
+import { setWindow } from '../../../test/setWindow';
 import { listOutboxMutations, seedAccount, type AccountData } from '../../../test/testAccount';
 import { listItemViewsByIds } from '../../db/itemRepository';
 import type { Account } from '../../sync/Account';
@@ -89,13 +89,22 @@ describe('month view', () => {
   });
 
   it('shows the pressed day beside the month on a tablet', async () => {
-    const window = { width: 1180, height: 820, scale: 2, fontScale: 1 };
-    Dimensions.set({ window, screen: window });
+    setWindow({ width: 1180, height: 820 });
 
     await renderDaySheet(PLANNED_DAY);
 
     expect(await findButton('Open Office')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Close' })).toBeNull();
+  });
+
+  it('lists only the future plans below the month on an upright tablet', async () => {
+    setWindow({ width: 820, height: 1180 });
+    const pastEntry = { date: '2027-03-02', outfitId: dinner.id };
+
+    await renderCalendar({ planEntries: [pastEntry, ...PLANNED_DAY.planEntries] });
+
+    expect(await findButton(/^Office, Thu,? 11 Mar/)).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /^Dinner/ })).toBeNull();
   });
 });
 

@@ -1,12 +1,13 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { useRef, useState, type ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { DayDetails } from '../../components/calendar/DayDetails';
 import { DayOutfitPicker } from '../../components/calendar/DayOutfitPicker';
 import { MonthGrid } from '../../components/calendar/MonthGrid';
 import { MonthSwiper } from '../../components/calendar/MonthSwiper';
 import { TodayCard } from '../../components/calendar/TodayCard';
+import { UpcomingOutfits } from '../../components/calendar/UpcomingOutfits';
 import { WeatherBar } from '../../components/calendar/WeatherBar';
 import { Chip } from '../../components/common/Chip';
 import { IconButton } from '../../components/common/IconButton';
@@ -32,6 +33,7 @@ export function CalendarScreen({ navigation }: ScreenProps<'Calendar'>): ReactEl
   const styles = useStyles();
   const { languageTag } = useServices().locale;
   const isTablet = useIsTablet();
+  const { width, height } = useWindowDimensions();
   const today = useToday();
   const weather = useCalendarWeather();
   const daySheet = useSheet();
@@ -125,6 +127,9 @@ export function CalendarScreen({ navigation }: ScreenProps<'Calendar'>): ReactEl
               />
             </MonthSwiper>
             {weather.hasForecast && <WeatherAttribution />}
+            {isTablet && height > width && (
+              <UpcomingOutfits monthStart={monthStart} onPressDay={openDay} />
+            )}
           </ScrollView>
           {!isTablet && currentDay && (
             <TodayCard

@@ -5,6 +5,7 @@ import { createTestServices } from '../../../test/createTestServices';
 import { buildCollection, buildItem, buildOutfit, buildPieces } from '../../../test/factories';
 import { FakeApi } from '../../../test/fakes/FakeApi';
 import { renderScreen } from '../../../test/renderScreen';
+import { setWindow } from '../../../test/setWindow';
 import { listOutboxMutations } from '../../../test/testAccount';
 import { waitForMutations, waitForRoute } from '../../../test/waitForState';
 import { buildWeatherDays } from '../../../test/weather';
@@ -75,6 +76,15 @@ it('lists each item to pack once, by category', async () => {
     'Bottoms',
     'Jeans',
   ]);
+});
+
+it('shows the packing list beside the outfits on a tablet', async () => {
+  setWindow({ width: 1180, height: 820 });
+
+  await renderCollection();
+
+  expect(await screen.findByRole('checkbox', { name: 'Jeans' })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: /^Museum/ })).toBeOnTheScreen();
 });
 
 it("shows the destination's forecast for the days of the trip above the packing list", async () => {

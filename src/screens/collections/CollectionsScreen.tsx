@@ -19,7 +19,8 @@ import { useIsAwaitingFirstSync } from '../../hooks/useSyncStatus';
 import type { ScreenProps } from '../../navigation/routes';
 import { FLOATING_BUTTON_CLEARANCE, GUTTER, radii, spacing } from '../../styles/layout';
 
-const MIN_CARD_WIDTH = 310;
+/** Gives a tablet two columns in both orientations. */
+const MIN_CARD_WIDTH = 340;
 const CELL_PADDING = spacing.md / 2;
 
 export function CollectionsScreen({ navigation }: ScreenProps<'Collections'>): ReactElement {
