@@ -18,6 +18,8 @@ function createPlatformProject(platform) {
 
 module.exports = {
   testTimeout: 120_000,
+  // The default leaves one core to the main process, which only waits.
+  maxWorkers: '100%',
   projects: [
     {
       roots,

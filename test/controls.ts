@@ -1,4 +1,4 @@
-import { fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import type { Role } from 'react-native';
 
 /**
@@ -8,7 +8,7 @@ import type { Role } from 'react-native';
 export async function pressControl(label: string | RegExp) {
   const control = await screen.findByLabelText(label);
   await waitFor(() => expect(control).toBeEnabled());
-  fireEvent.press(control);
+  await fireEventAsync.press(control);
 }
 
 /** Waits until the control is rendered and enabled, then presses it. */
@@ -25,5 +25,5 @@ export function findButton(name: string | RegExp) {
 }
 
 export async function enterText(label: string, text: string) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
+  await fireEventAsync.changeText(await screen.findByLabelText(label), text);
 }

@@ -1,4 +1,5 @@
 import { randomBytes, randomUUID } from 'node:crypto';
+import { computeThumbnailSignature } from '../src/domain/canvas/thumbnailSignature';
 import type {
   CanvasPiece,
   Collection,
@@ -78,20 +79,23 @@ export function buildPieces(itemIds: string[]): CanvasPiece[] {
 }
 
 export function buildOutfit(overrides: Partial<Outfit> = {}): Outfit {
+  const canvasRevision = randomUUID();
   return {
     id: randomUUID(),
     name: 'Monday office',
     occasion: 'casual',
     tempMinC: null,
     tempMaxC: null,
-    canvasRevision: randomUUID(),
+    canvasRevision,
     background: { type: 'color', value: '#f2f0e8' },
     pieces: [],
     missingPieceCount: 0,
     inspirationImages: [],
     shoppingLinks: [],
     thumbnailKey: null,
-    thumbnailSignature: null,
+    // An outfit without pieces has no photo to wait for. If it were stale, it would be captured at
+    // once and add a mutation to the outbox of an unrelated test.
+    thumbnailSignature: computeThumbnailSignature(canvasRevision, []),
     modelPreviewKey: null,
     modelPreviewItemIds: [],
     source: 'manual',

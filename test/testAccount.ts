@@ -1,6 +1,6 @@
 import { replaceEntityRows } from '../src/db/entityTables';
 import { ENTITLEMENT, writeLocalValue } from '../src/db/localValueRepository';
-import { listUnappliedEntries } from '../src/db/outboxRepository';
+import { listUnappliedEntries, updateEntries, type OutboxEntry } from '../src/db/outboxRepository';
 import { catalogEntries } from '../src/db/schema';
 import type {
   CatalogEntry,
@@ -87,4 +87,11 @@ export async function openTestAccount(
 
 export async function listOutboxMutations(account: Account) {
   return (await listUnappliedEntries(account.database.reader)).map((entry) => entry.mutation);
+}
+
+/** Sets `fields` on every unapplied outbox entry, as the sync engine does with a batch's results. */
+export function updateOutbox(account: Account, fields: Partial<OutboxEntry>) {
+  return account.database.write(async (transaction) =>
+    updateEntries(transaction, await listUnappliedEntries(transaction), fields),
+  );
 }

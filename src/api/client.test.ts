@@ -1,7 +1,7 @@
 import { createProblemResponse, FakeApi } from '../../test/fakes/FakeApi';
 import type { Services } from '../services/Services';
-import { createApiClient } from './client';
-import { ApiError, isRefusal } from './errors';
+import { createApiClient, readBody } from './client';
+import { ApiError, isRefusal, NetworkError } from './errors';
 
 const apiUrl = 'http://api.test';
 
@@ -35,6 +35,17 @@ describe('createApiClient', () => {
       name: 'NetworkError',
       isTimeout: true,
     });
+  });
+});
+
+describe('readBody', () => {
+  it('rejects with NetworkError when the connection drops during the body', async () => {
+    const body = new ReadableStream({ pull: (stream) => stream.error(new Error('terminated')) });
+    const { fetch } = new FakeApi().handle('GET /catalog', () => new Response(body));
+
+    await expect(readBody(createApiClient({ apiUrl, fetch }).GET('/catalog'))).rejects.toThrow(
+      NetworkError,
+    );
   });
 });
 

@@ -48,7 +48,11 @@ export function createApiClient(
 export async function readBody<Body>(
   call: Promise<{ data?: Body; response: Response }>,
 ): Promise<Body> {
-  const { data, response } = await call;
+  const { data, response } = await call.catch((error: unknown) => {
+    if (error instanceof ApiError || error instanceof NetworkError) throw error;
+    // `fetch` resolves with the headers, so a connection can still drop while the body is read.
+    throw new NetworkError(false, error);
+  });
   if (data === undefined) throw new Error(`Response with status ${response.status} has no body`);
   return data;
 }

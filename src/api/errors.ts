@@ -2,7 +2,7 @@ import type { components } from '../generated/api';
 
 export type ApiErrorCode = components['schemas']['ErrorCode'];
 
-/** The request timed out or did not reach the server. */
+/** The request timed out, did not reach the server, or lost its response. */
 export class NetworkError extends Error {
   override readonly name = 'NetworkError';
 
@@ -10,7 +10,7 @@ export class NetworkError extends Error {
     readonly isTimeout: boolean,
     cause: unknown,
   ) {
-    super(isTimeout ? 'The request timed out' : 'The request did not reach the server', { cause });
+    super(isTimeout ? 'The request timed out' : 'The connection failed', { cause });
   }
 }
 

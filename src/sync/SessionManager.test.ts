@@ -75,6 +75,12 @@ describe('SessionManager', () => {
     expect(await listItems()).toEqual([]);
   });
 
+  it('hides the photos from another account', async () => {
+    await manager.signOut();
+    await manager.startSession(buildSession());
+    expect(await getAccount().media.listKeys()).toEqual([]);
+  });
+
   it('erases the database, the photos and the token of a deleted account', async () => {
     await receiveUnauthorized('account_deleted');
     const stores = [

@@ -1,9 +1,8 @@
 import { createTestServices } from '../../test/createTestServices';
 import { buildItemCreate } from '../../test/factories';
 import { createProblemResponse, FakeApi } from '../../test/fakes/FakeApi';
-import { openTestAccount } from '../../test/testAccount';
+import { openTestAccount, updateOutbox } from '../../test/testAccount';
 import { findAiJob } from '../db/aiJobRepository';
-import { listUnappliedEntries, updateEntries } from '../db/outboxRepository';
 import type { AiJobRequest } from '../domain/entities';
 import { sendJobRequests } from './aiJobs';
 
@@ -28,9 +27,7 @@ it.each([
     );
     const account = await openTestAccount(createTestServices({ fetch: api.fetch }));
     await account.mutate(ITEM_CREATE);
-    await account.database.write(async (transaction) =>
-      updateEntries(transaction, await listUnappliedEntries(transaction), { state: createState }),
-    );
+    await updateOutbox(account, { state: createState });
     const jobId = await account.requestAiJob(request);
 
     await sendJobRequests(account.syncContext);

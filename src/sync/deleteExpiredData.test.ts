@@ -2,8 +2,9 @@ import { addDays } from 'date-fns/addDays';
 
 import { createTestServices, type TestServices } from '../../test/createTestServices';
 import { buildItemCreate } from '../../test/factories';
-import { openTestAccount } from '../../test/testAccount';
+import { openTestAccount, updateOutbox } from '../../test/testAccount';
 import { writeLocalValue } from '../db/localValueRepository';
+import { countEntries } from '../db/outboxRepository';
 import type { Account } from './Account';
 import { deleteExpiredData } from './deleteExpiredData';
 
@@ -40,6 +41,22 @@ describe('deleteExpiredData', () => {
     await runWeeklyCleanups(6);
     expect(await account.media.listKeys()).toEqual([photoKey]);
   });
+
+  it.each([
+    { runCount: 5, ageDays: 28, entryCount: 1 },
+    { runCount: 6, ageDays: 35, entryCount: 0 },
+  ])(
+    'leaves $entryCount applied mutations after $ageDays days',
+    async ({ runCount, entryCount }) => {
+      await account.mutate(buildItemCreate());
+      await updateOutbox(account, {
+        state: 'applied',
+        appliedAt: services.clock.now().toISOString(),
+      });
+      await runWeeklyCleanups(runCount);
+      expect(await countEntries(account.database.reader, 'applied')).toBe(entryCount);
+    },
+  );
 
   it("keeps a draft's photo", async () => {
     await account.database.write((transaction) =>

@@ -2,19 +2,17 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { buildCollectionCreate } from '../../../test/factories';
 import { renderScreen } from '../../../test/renderScreen';
-import { listUnappliedEntries, updateEntries } from '../../db/outboxRepository';
+import { updateOutbox } from '../../../test/testAccount';
 import { collections } from '../../db/schema';
 
 async function openWithRejectedCreate() {
   const { account } = await renderScreen('SyncStatus');
   await act(async () => {
     await account.mutate(buildCollectionCreate({ name: 'Lisbon' }));
-    await account.database.write(async (transaction) =>
-      updateEntries(transaction, await listUnappliedEntries(transaction), {
-        state: 'rejected',
-        rejectionCode: 'invalid_mutation',
-      }),
-    );
+    await updateOutbox(account, {
+      state: 'rejected',
+      rejectionCode: 'invalid_mutation',
+    });
   });
   await screen.findByText('1 change not saved');
   return account;

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
-import { pressButton } from '../../../test/controls';
+import { findButton, pressButton, pressByRole } from '../../../test/controls';
 import { createTestServices } from '../../../test/createTestServices';
 import { buildCollection, buildOutfit } from '../../../test/factories';
 import { FakeApi } from '../../../test/fakes/FakeApi';
@@ -42,7 +42,6 @@ async function renderCalendar(data: AccountData = {}, api = createWeatherApi()) 
   return { account, services, api };
 }
 
-const findButton = (name: string | RegExp) => screen.findByRole('button', { name });
 const findChips = () => screen.findAllByTestId('weather-chip');
 
 describe('forecast', () => {
@@ -128,7 +127,7 @@ describe('outfit fit', () => {
 describe('without a location', () => {
   async function selectDeviceLocation() {
     await pressButton('Settings');
-    fireEvent.press(await screen.findByRole('radio', { name: 'Use my current location' }));
+    await pressByRole('radio', 'Use my current location');
   }
 
   it('shows the banner and no chips, without a permission prompt', async () => {

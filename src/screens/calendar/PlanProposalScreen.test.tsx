@@ -1,6 +1,6 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
-import { pressButton, pressControl } from '../../../test/controls';
+import { pressButton, pressByRole, pressControl } from '../../../test/controls';
 import {
   buildCollection,
   buildItem,
@@ -135,7 +135,7 @@ describe('PlanProposalScreen review', () => {
     const account = await renderTripReview();
 
     await pressButton(/^Change Wednesday/);
-    await userEvent.press(await screen.findByRole('radio', { name: 'Green, Boots' }));
+    await pressByRole('radio', 'Green, Boots');
     await acceptPlan();
 
     expect(await readPlannedOutfit(account, '2027-06-02')).toMatchObject({ name: 'Green + Boots' });

@@ -127,7 +127,7 @@ describe('result banner', () => {
 
     await advanceOneMinute();
 
-    await waitFor(() => expect(screen.queryByText('2 items added')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('2 items added')).not.toBeOnTheScreen());
   });
 
   it('stays after an import with a failure', async () => {

@@ -1,10 +1,10 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { pressButton, pressControl } from '../../../test/controls';
-import { createTestServices } from '../../../test/createTestServices';
+import { createTestServices, type TestServices } from '../../../test/createTestServices';
 import { buildItem } from '../../../test/factories';
 import { renderScreen } from '../../../test/renderScreen';
-import { listOutboxMutations } from '../../../test/testAccount';
+import { waitForMutations } from '../../../test/waitForState';
 import { readLocalValue } from '../../db/localValueRepository';
 import { UNREVIEWED_URIS } from '../../hooks/useAddItems';
 
@@ -19,7 +19,7 @@ function createRestartableServices() {
   return services;
 }
 
-async function restartApp(services: ReturnType<typeof createTestServices>) {
+async function restartApp(services: TestServices) {
   await screen.unmountAsync();
   return renderScreen('Closet', { data, services });
 }
@@ -46,11 +46,7 @@ it('resumes an interrupted Replace photo as an edit of the same item', async () 
   const { account } = await restartApp(services);
   await pressControl('Save');
 
-  await waitFor(async () =>
-    expect(await listOutboxMutations(account)).toMatchObject([
-      { type: 'item.replacePhoto', rowId: ITEM.id },
-    ]),
-  );
+  await waitForMutations(account, [{ type: 'item.replacePhoto', rowId: ITEM.id }]);
 });
 
 it('reopens an import review after a restart', async () => {

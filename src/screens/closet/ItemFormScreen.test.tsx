@@ -1,16 +1,11 @@
-import {
-  act,
-  fireEvent,
-  screen,
-  waitFor,
-  waitForElementToBeRemoved,
-} from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { enterText, pressControl } from '../../../test/controls';
 import { createTestServices } from '../../../test/createTestServices';
 import { buildItem, buildSubscription } from '../../../test/factories';
 import { renderScreen } from '../../../test/renderScreen';
 import { listOutboxMutations, seedAccount, type AccountData } from '../../../test/testAccount';
+import { waitForRoute } from '../../../test/waitForState';
 import { listAiJobs } from '../../db/aiJobRepository';
 import type { Account } from '../../sync/Account';
 
@@ -34,7 +29,7 @@ async function renderFilledForm(data?: AccountData, services = createTestService
 
 async function saveAndListMutations(account: Account) {
   await pressControl('Save');
-  await waitForElementToBeRemoved(() => screen.queryByText('Save'));
+  await waitFor(() => expect(screen.queryByText('Save')).not.toBeOnTheScreen());
   return listOutboxMutations(account);
 }
 
@@ -164,12 +159,7 @@ describe('AI switches', () => {
 
     await pressControl('Enhance, needs Pleat Plus');
 
-    await waitFor(() =>
-      expect(navigation.getCurrentRoute()).toMatchObject({
-        name: 'Paywall',
-        params: { reason: 'enhance' },
-      }),
-    );
+    await waitForRoute(navigation, 'Paywall', { reason: 'enhance' });
   });
 
   it.each([

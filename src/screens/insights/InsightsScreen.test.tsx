@@ -1,5 +1,6 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
+import { pressButton } from '../../../test/controls';
 import { buildItem, buildOutfit } from '../../../test/factories';
 import { renderScreen } from '../../../test/renderScreen';
 
@@ -47,7 +48,7 @@ describe('InsightsScreen', () => {
   ])('opens the Closet with the filter of the segment "%s"', async (name, filter) => {
     const { navigation } = await renderScreen('Insights', { data });
 
-    await userEvent.press(await screen.findByRole('button', { name }));
+    await pressButton(name);
 
     expect(navigation.getCurrentRoute()).toMatchObject({ name: 'Closet', params: { filter } });
   });

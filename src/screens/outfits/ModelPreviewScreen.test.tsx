@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { pressButton } from '../../../test/controls';
+import { pressButton, pressByRole } from '../../../test/controls';
 import { createTestServices } from '../../../test/createTestServices';
 import {
   buildEntitlement,
@@ -13,6 +13,7 @@ import {
 import { FakeApi } from '../../../test/fakes/FakeApi';
 import { renderScreen } from '../../../test/renderScreen';
 import { listOutboxMutations } from '../../../test/testAccount';
+import { waitForRoute } from '../../../test/waitForState';
 import { listAiJobs, updateAiJob, type LocalAiJob } from '../../db/aiJobRepository';
 import type { Account } from '../../sync/Account';
 
@@ -59,7 +60,7 @@ describe('ModelPreviewScreen', () => {
   it('requests the chosen figure and tone', async () => {
     const { account } = await renderPreview();
     await pressButton(/^Choose a model/);
-    fireEvent.press(await screen.findByRole('radio', { name: 'Masculine L' }));
+    await pressByRole('radio', 'Masculine L');
     await screen.findByRole('radio', { name: 'Masculine L', checked: true });
     fireEvent.press(screen.getByRole('radio', { name: 'Ebony' }));
     await screen.findByRole('radio', { name: 'Ebony', checked: true });
@@ -83,7 +84,7 @@ describe('ModelPreviewScreen', () => {
   it('remembers the figure when the screen opens again', async () => {
     const { navigation } = await renderPreview();
     await pressButton(/^Choose a model/);
-    fireEvent.press(await screen.findByRole('radio', { name: 'Masculine S' }));
+    await pressByRole('radio', 'Masculine S');
     await screen.findByRole('radio', { name: 'Masculine S', checked: true });
 
     act(() => navigation.goBack());
@@ -188,12 +189,7 @@ describe('ModelPreviewScreen', () => {
 
     await pressButton('Unlock with Pleat Plus');
 
-    await waitFor(() =>
-      expect(navigation.getCurrentRoute()).toMatchObject({
-        name: 'Paywall',
-        params: { reason: 'modelPreview' },
-      }),
-    );
+    await waitForRoute(navigation, 'Paywall', { reason: 'modelPreview' });
   });
 
   it('disables generation when the monthly quota is exhausted', async () => {

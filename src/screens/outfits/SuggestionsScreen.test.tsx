@@ -1,6 +1,6 @@
-import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { pressButton, pressControl } from '../../../test/controls';
+import { pressButton, pressByRole, pressControl } from '../../../test/controls';
 import { createTestServices } from '../../../test/createTestServices';
 import {
   buildEntitlement,
@@ -66,7 +66,9 @@ describe('SuggestionsScreen before a request', () => {
 
     await act(() => clearLastSyncTime(account));
 
-    await waitFor(() => expect(screen.queryByText('Add more items to get suggestions')).toBeNull());
+    await waitFor(() =>
+      expect(screen.queryByText('Add more items to get suggestions')).not.toBeOnTheScreen(),
+    );
   });
 
   it('opens the Paywall from the locked state', async () => {
@@ -132,7 +134,7 @@ describe('SuggestionsScreen before a request', () => {
     const { account } = await renderSuggestions();
 
     await pressControl('Suggest outfits');
-    await userEvent.press(await screen.findByRole('radio', { name: 'Cold' }));
+    await pressByRole('radio', 'Cold');
     await pressButton('Warmer');
     await pressButton('Done');
 
@@ -170,7 +172,7 @@ describe('SuggestionsScreen with results', () => {
   it('sends a kept piece as a seed', async () => {
     const { account } = await renderResults();
 
-    await userEvent.press(await screen.findByRole('checkbox', { name: 'Keep Jeans' }));
+    await pressByRole('checkbox', 'Keep Jeans');
     await screen.findByText('Keeping 1');
     await pressButton('Ask again');
 
@@ -180,9 +182,9 @@ describe('SuggestionsScreen with results', () => {
   it('explains conflicting seeds and disables the request', async () => {
     await renderResults();
 
-    await userEvent.press(await screen.findByRole('checkbox', { name: 'Keep Jeans' }));
+    await pressByRole('checkbox', 'Keep Jeans');
     await pressButton('Next outfit');
-    await userEvent.press(await screen.findByRole('checkbox', { name: 'Keep Dress' }));
+    await pressByRole('checkbox', 'Keep Dress');
 
     expect(await screen.findByText(/“Jeans” and “Dress” can't go together/)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Ask again' })).toBeDisabled();
