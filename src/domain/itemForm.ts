@@ -33,33 +33,7 @@ export function createItemFormValues(
   decimalSeparator: string,
 ): ItemFormValues {
   const fields = item ?? { ...createEmptyItemFields(mainCurrency), name: '', category: null };
-  const {
-    name,
-    category,
-    garmentType,
-    colors,
-    seasons,
-    brandId,
-    materialIds,
-    currency,
-    purchaseDate,
-    labels,
-  } = fields;
-  const price = fields.price?.replace('.', decimalSeparator) ?? '';
-  return {
-    name,
-    category,
-    garmentType,
-    colors,
-    seasons,
-    brandId,
-    materialIds,
-    price,
-    currency,
-    purchaseDate,
-    labels,
-    labelText: '',
-  };
+  return { ...fields, price: fields.price?.replace('.', decimalSeparator) ?? '', labelText: '' };
 }
 
 /** Returns the label that `text` stands for, spelled as in `knownLabels`. Null for blank text. */

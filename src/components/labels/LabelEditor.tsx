@@ -8,6 +8,7 @@ import { findSameLabel, labelSchema } from '../../domain/labels';
 import { spacing } from '../../styles/layout';
 import { Button } from '../common/Button';
 import { Chip } from '../common/Chip';
+import { ChipRow } from '../common/ChipRow';
 import { ControlledTextField } from '../common/ControlledTextField';
 import { Field } from '../common/Field';
 
@@ -41,7 +42,7 @@ export function LabelEditor({ label, otherLabels, onRename, onDelete }: Props): 
       />
       {otherLabels.length > 0 && (
         <Field label="Or merge it into">
-          <View style={styles.chips}>
+          <ChipRow layout="wrap">
             {otherLabels.map((name) => (
               <Chip
                 key={name}
@@ -51,7 +52,7 @@ export function LabelEditor({ label, otherLabels, onRename, onDelete }: Props): 
                 onPress={() => setValue('name', name === mergeTarget ? label : name)}
               />
             ))}
-          </View>
+          </ChipRow>
         </Field>
       )}
       <View style={styles.actions}>
@@ -66,6 +67,5 @@ export function LabelEditor({ label, otherLabels, onRename, onDelete }: Props): 
 }
 
 const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   actions: { gap: spacing.sm },
 });
