@@ -57,6 +57,12 @@ describe('POST /ai/jobs', () => {
     expect(response.body.code).toBe('quota_exhausted');
   });
 
+  it("does not count another account's jobs", async ({ server, subscriber }) => {
+    await insertChargedJobs(server, await server.createUser('monthly'), 100);
+
+    await postJob(subscriber, await createItem(subscriber)).expect(202);
+  });
+
   it('accepts one of 20 concurrent requests for the last job', async ({ server, subscriber }) => {
     await insertChargedJobs(server, subscriber, 99);
     const itemIds = await createItems(subscriber, 20);

@@ -34,6 +34,19 @@ describe('the free plan', () => {
     expect(results.filter((result) => result.status === 'fulfilled')).toHaveLength(10);
   });
 
+  it("does not count another account's rows", async ({ user, subscriber }) => {
+    await createItems(subscriber, 50);
+
+    await expect(createItem(user)).resolves.toBeDefined();
+  });
+
+  it('keeps its limit while another account has a subscription', async ({ server, user }) => {
+    await server.createUser('monthly');
+    await createItems(user, 50);
+
+    await expect(createItem(user)).rejects.toThrow('item_limit_reached');
+  });
+
   it('accepts a new outfit after one of 10 is deleted', async ({ user }) => {
     const [id] = await Promise.all(Array.from({ length: 10 }, () => createOutfit(user)));
 

@@ -122,6 +122,16 @@ describe('POST /media', () => {
     expect(response.body.code).toBe('storage_limit_reached');
   });
 
+  it("does not count another account's storage", async ({ startServer }) => {
+    const photo = await createPhoto();
+    const settings = { ...createStandIns().settings, accountStorageLimitBytes: photo.length };
+    const server = await startServer({ settings });
+    const [user, otherUser] = [await server.createUser(), await server.createUser()];
+    await otherUser.upload(photo);
+
+    await user.postMedia(photo).expect(201);
+  });
+
   it('returns 503 and records nothing while the disk is full', async ({ server, user }) => {
     server.services.mediaStore.writeError = DISK_FULL_ERROR;
 
