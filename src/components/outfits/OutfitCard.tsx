@@ -1,10 +1,17 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 
 import type { OutfitView } from '../../db/outfitRepository';
 import { formatMissingPieces, formatOutfitContext } from '../../domain/outfitSummary';
 import { useProfile } from '../../hooks/useProfile';
 import { spacing } from '../../styles/layout';
+import { fontScaleLimits } from '../../styles/typography';
 import { Badge } from '../common/Badge';
 import { FadingPressable } from '../common/FadingPressable';
 import { SelectionMark } from '../common/SelectionMark';
@@ -29,6 +36,7 @@ export const OutfitCard = memo(function OutfitCard({
   style,
 }: Props): ReactElement {
   const { tempUnit } = useProfile();
+  const hasLargeText = useWindowDimensions().fontScale > fontScaleLimits.compact;
   const subtitle = caption ?? formatOutfitContext(outfit, tempUnit);
   const warning =
     outfit.missingPieceCount > 0 ? formatMissingPieces(outfit.missingPieceCount) : null;
@@ -53,7 +61,7 @@ export const OutfitCard = memo(function OutfitCard({
         )}
         {isSelected && <SelectionMark />}
       </View>
-      <Text variant="labelStrong" numberOfLines={1}>
+      <Text variant="labelStrong" numberOfLines={hasLargeText ? 2 : 1}>
         {outfit.name}
       </Text>
       <Text variant="caption" color="foregroundMuted" numberOfLines={2}>

@@ -47,6 +47,7 @@ export function ClosetScreen({ navigation, route }: ScreenProps<'Closet'>): Reac
   const hasNoCells = cells?.length === 0;
   const isEmpty = hasNoCells && (plan?.itemCount === 0 || !isNarrowingFilter(filter));
   const hasNoMatches = hasNoCells && !isEmpty;
+  const hasEmptyState = isEmpty && !isAwaitingFirstSync;
 
   const openItem = useCallback(
     (itemId: string) => navigation.navigate('Item', { itemId }),
@@ -60,7 +61,7 @@ export function ClosetScreen({ navigation, route }: ScreenProps<'Closet'>): Reac
   });
 
   function renderContent(): ReactElement {
-    if (isEmpty && !isAwaitingFirstSync) return <EmptyCloset onAdd={() => openSourceSheet.run()} />;
+    if (hasEmptyState) return <EmptyCloset onAdd={() => openSourceSheet.run()} />;
     if (hasNoMatches) return <NoMatchingItems onClear={clearFilter} />;
     return (
       <ClosetGrid
@@ -101,7 +102,7 @@ export function ClosetScreen({ navigation, route }: ScreenProps<'Closet'>): Reac
       )}
       <SyncBanner style={styles.banner} />
       <ImportProgress style={styles.banner} />
-      {!isEmpty && <ClosetFilterBar query={query} onChange={updateFilter} />}
+      {!hasEmptyState && <ClosetFilterBar query={query} onChange={updateFilter} />}
       {!isEmpty && plan?.itemLimit ? (
         <FreeAllowance entity="item" count={plan.itemCount} limit={plan.itemLimit} />
       ) : null}

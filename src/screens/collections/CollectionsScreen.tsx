@@ -14,13 +14,14 @@ import { listMemberOutfits } from '../../domain/collections';
 import type { Collection } from '../../domain/entities';
 import { useCollections } from '../../hooks/useCollections';
 import { useGridColumns } from '../../hooks/useGridColumns';
+import { useIsTablet } from '../../hooks/useIsTablet';
 import { useOutfits } from '../../hooks/useOutfits';
 import { useIsAwaitingFirstSync } from '../../hooks/useSyncStatus';
 import type { ScreenProps } from '../../navigation/routes';
 import { FLOATING_BUTTON_CLEARANCE, GUTTER, radii, spacing } from '../../styles/layout';
 
-/** Gives a tablet two columns in both orientations. */
-const MIN_CARD_WIDTH = 340;
+const MIN_CARD_WIDTH = 400;
+const SKELETON_COUNT = 3;
 const CELL_PADDING = spacing.md / 2;
 
 export function CollectionsScreen({ navigation }: ScreenProps<'Collections'>): ReactElement {
@@ -29,7 +30,7 @@ export function CollectionsScreen({ navigation }: ScreenProps<'Collections'>): R
   const isAwaitingFirstSync = useIsAwaitingFirstSync();
   const { columnCount, tileWidth, onLayout } = useGridColumns({
     minTileWidth: MIN_CARD_WIDTH,
-    minColumnCount: 1,
+    minColumnCount: useIsTablet() ? 2 : 1,
   });
   const listRef = useRef<FlashListRef<Collection>>(null);
   useScrollToTop(listRef);
@@ -38,7 +39,13 @@ export function CollectionsScreen({ navigation }: ScreenProps<'Collections'>): R
 
   function renderContent(): ReactElement {
     if (!collections || !outfits || (isEmpty && isAwaitingFirstSync)) {
-      return <Skeleton style={[styles.skeleton, { width: tileWidth }]} />;
+      return (
+        <View role="progressbar" aria-label="Loading collections" style={styles.skeletons}>
+          {Array.from({ length: SKELETON_COUNT }, (_value, index) => (
+            <Skeleton key={index} style={[styles.skeleton, { width: tileWidth }]} />
+          ))}
+        </View>
+      );
     }
     if (isEmpty) {
       return (
@@ -90,5 +97,6 @@ const styles = StyleSheet.create({
   content: { flex: 1 },
   list: { paddingHorizontal: GUTTER - CELL_PADDING, paddingBottom: FLOATING_BUTTON_CLEARANCE },
   cell: { flexGrow: 1, paddingHorizontal: CELL_PADDING, paddingBottom: spacing.md },
-  skeleton: { height: 184, marginLeft: GUTTER, borderRadius: radii.lg },
+  skeletons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md, paddingHorizontal: GUTTER },
+  skeleton: { height: 184, borderRadius: radii.lg },
 });

@@ -12,6 +12,7 @@ import { Illustration } from '../../components/illustrations/Illustration';
 import { DraftBanner } from '../../components/outfits/DraftBanner';
 import { OutfitFilters } from '../../components/outfits/OutfitFilters';
 import { OutfitGrid } from '../../components/outfits/OutfitGrid';
+import { OCCASION_LABELS } from '../../data/wardrobeLabels';
 import type { Occasion } from '../../domain/entities';
 import { useAction } from '../../hooks/useAction';
 import { useCollections } from '../../hooks/useCollections';
@@ -77,6 +78,9 @@ export function OutfitsScreen({ navigation }: ScreenProps<'Outfits'>): ReactElem
       <EmptyState
         illustration={<Illustration variant="noResults" />}
         title="No outfits match"
+        message={[collection?.name, occasion && OCCASION_LABELS[occasion]]
+          .filter(Boolean)
+          .join(' · ')}
         action={{ label: 'Clear filters', onPress: clearFilters }}
       />
     );
