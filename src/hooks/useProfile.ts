@@ -12,7 +12,10 @@ export interface ResolvedProfile extends Profile {
   isLoaded: boolean;
 }
 
-/** The user's settings. A unit or currency that was never chosen follows the device's locale. */
+/**
+ * The user's settings. A unit that was never chosen follows the device's locale. So does the main
+ * currency, until the account's first sync has stored one.
+ */
 export function useProfile(): ResolvedProfile {
   const { locale } = useServices();
   const row = useLocalQuery({

@@ -27,7 +27,9 @@ async function exchangePage(
   const cursor = await readLocalValue(database.reader, CURSOR);
   const mutations = batch.map((entry) => entry.mutation);
   const response = await readBody(
-    api.POST('/sync', { body: { cursor, mutations, timeZone: locale.timeZone } }),
+    api.POST('/sync', {
+      body: { cursor, mutations, timeZone: locale.timeZone, deviceCurrency: locale.currency },
+    }),
   );
 
   return database.write(async (transaction) => {

@@ -9,7 +9,7 @@ export const PROFILE_ROW_ID = 'profile';
 export const profileSchema = z
   .object({
     tempUnit: z.enum(['C', 'F']).nullable().describe("Null follows the device's locale."),
-    mainCurrency: currencySchema.nullable().describe("Null follows the device's locale."),
+    mainCurrency: currencySchema.nullable().describe('Null until a sync sends `deviceCurrency`.'),
     homeCity: cityNameSchema.nullable().describe("Null uses the device's location."),
     homeLat: latitudeSchema.nullable(),
     homeLon: longitudeSchema.nullable(),

@@ -176,6 +176,21 @@ describe('pushing', () => {
   });
 });
 
+describe('deviceCurrency', () => {
+  it('becomes the main currency and keeps the other profile fields', async ({ user }) => {
+    await user.mutate('profile.update', 'profile', { tempUnit: 'F' });
+    const { cursor } = await user.sync();
+
+    const { changes } = await user.sync({ cursor, deviceCurrency: 'CHF' });
+
+    expect(changes).toMatchObject([{ row: { mainCurrency: 'CHF', tempUnit: 'F' } }]);
+  });
+
+  it('is ignored when it is malformed', async ({ user }) => {
+    expect(await user.sync({ deviceCurrency: 'francs' })).toMatchObject({ changes: [] });
+  });
+});
+
 describe('after a restore', () => {
   it('applies no mutation that comes with a cursor of the old epoch', async ({ server, user }) => {
     const { cursor } = await user.sync();

@@ -99,6 +99,12 @@ export const syncRequestSchema = z
       .max(MAX_TIME_ZONE_LENGTH)
       .optional()
       .describe('IANA name. An unknown name is ignored.'),
+    deviceCurrency: z
+      .string()
+      .optional()
+      .describe(
+        'ISO 4217 code. It becomes the main currency of an account that has none. A malformed code is ignored.',
+      ),
   })
   .meta({ id: 'SyncRequest' });
 export type SyncRequest = z.infer<typeof syncRequestSchema>;

@@ -1,4 +1,5 @@
 import type { CoreServices } from '../../services.js';
+import { initializeMainCurrency } from '../account/profile.service.js';
 import { updateTimeZone } from '../account/user.service.js';
 import { readEntitlement } from '../billing/entitlement.service.js';
 import { applyMutations } from './apply-mutations.js';
@@ -24,6 +25,8 @@ export async function syncDevice(
   }
 
   const results = await applyMutations(services, userId, request.mutations);
+  if (request.deviceCurrency)
+    await initializeMainCurrency(services, userId, request.deviceCurrency);
   const { changes, lastVersion, hasMore } = await readChangePage(database, userId, version);
   const cursor = formatCursor(epoch, lastVersion);
   return { cursor, isNewEpoch: false, results, changes, hasMore, entitlement };
