@@ -79,6 +79,12 @@ export interface DraftRequest extends OutfitSeed {
   itemIds?: string[];
 }
 
+/** The day or the collection that a new outfit is added to when it is saved. */
+export interface OutfitDestination {
+  date?: string;
+  collectionId?: string;
+}
+
 export function createArrangedDraft(
   outfitId: string,
   items: readonly CanvasItem[],

@@ -7,11 +7,17 @@ import { useServices } from '../contexts/ServicesContext';
 import { useShowToast } from '../contexts/ToastContext';
 import { deleteDraft, storeDraft } from '../db/outfitDraftRepository';
 import { findOutfitView } from '../db/outfitRepository';
-import { createSaveMutations, hasUnsavedChanges, type OutfitDraft } from '../domain/outfitDraft';
+import {
+  createSaveMutations,
+  hasUnsavedChanges,
+  type OutfitDestination,
+  type OutfitDraft,
+} from '../domain/outfitDraft';
 import { useAction } from './useAction';
 import { useDiscardGuard } from './useDiscardGuard';
 import type { DraftState } from './useDraftState';
 import { usePlanGate } from './usePlanGate';
+import { useSaveToDestination } from './useSaveToDestination';
 
 interface DraftPersistence {
   /** Saves the outfit on this device and closes the editor. */
@@ -20,12 +26,16 @@ interface DraftPersistence {
 }
 
 /** Stores the draft after each edit, until it is saved or discarded. */
-export function useDraftPersistence({ draft, items }: DraftState): DraftPersistence {
+export function useDraftPersistence(
+  { draft, items }: DraftState,
+  destination: OutfitDestination | undefined,
+): DraftPersistence {
   const account = useAccount();
   const { clock, haptics } = useServices();
   const navigation = useNavigation();
   const showToast = useShowToast();
   const gate = usePlanGate();
+  const saveToDestination = useSaveToDestination(destination);
   const isClosing = useRef(false);
   const isChanged = hasUnsavedChanges(draft);
 
@@ -64,16 +74,19 @@ export function useDraftPersistence({ draft, items }: DraftState): DraftPersiste
     // Set first, so that no draft is queued behind the transaction that deletes it.
     isClosing.current = true;
     try {
-      await account.edit(async ({ mutate, transaction }) => {
-        await mutate(...createSaveMutations(savedDraft, items, metadata));
-        await deleteDraft(transaction, draft.outfitId);
-      });
+      const message = await saveToDestination(
+        savedDraft.outfitId,
+        async ({ mutate, transaction }) => {
+          await mutate(...createSaveMutations(savedDraft, items, metadata));
+          await deleteDraft(transaction, draft.outfitId);
+        },
+      );
+      showToast({ message });
     } catch (error) {
       isClosing.current = false;
       throw error;
     }
     haptics.play('success');
-    showToast({ message: 'Outfit saved' });
     allowLeaving();
     navigation.goBack();
   });

@@ -2,7 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { ClosetFilter } from '../domain/closetFilter';
-import type { DraftRequest, ModelPreviewFields } from '../domain/outfitDraft';
+import type { DraftRequest, ModelPreviewFields, OutfitDestination } from '../domain/outfitDraft';
 
 export type PaywallReason =
   | 'itemLimit'
@@ -42,7 +42,9 @@ export type RootRouteParams = {
   CutoutRepair: { itemId: string };
 
   Outfit: { outfitId: string };
-  OutfitEditor: (DraftRequest & { modelPreview?: ModelPreviewFields }) | undefined;
+  OutfitEditor:
+    | (DraftRequest & { modelPreview?: ModelPreviewFields; destination?: OutfitDestination })
+    | undefined;
   Suggestions: undefined;
   PlanProposal: { collectionId?: string } | undefined;
   ModelPreview: { itemIds: string[]; outfitId?: string };

@@ -44,7 +44,7 @@ export function DayOutfitPicker({ controller, date, weather, onAssigned }: Props
       outfits={outfits && weather ? sortByWeatherFit(outfits, weather) : outfits}
       getCaption={getCaption}
       onPick={([outfitId]) => pickOutfit.run(outfitId)}
-      onCreateOutfit={() => navigation.navigate('OutfitEditor')}
+      onCreateOutfit={() => navigation.navigate('OutfitEditor', { destination: { date } })}
     />
   );
 }

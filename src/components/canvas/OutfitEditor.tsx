@@ -5,7 +5,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
 import { useShowToast } from '../../contexts/ToastContext';
 import type { CanvasItem } from '../../domain/canvas/geometry';
-import type { ModelPreviewFields, OutfitDraft } from '../../domain/outfitDraft';
+import type { ModelPreviewFields, OutfitDestination, OutfitDraft } from '../../domain/outfitDraft';
 import { createDefaultOutfitName } from '../../domain/outfitName';
 import type { TemperatureUnit } from '../../domain/temperature';
 import { useContextForm } from '../../hooks/useContextForm';
@@ -36,6 +36,7 @@ interface Props {
   initialUnit: TemperatureUnit;
   /** The latest result of the Model Preview screen. */
   modelPreview: ModelPreviewFields | undefined;
+  destination: OutfitDestination | undefined;
 }
 
 export function OutfitEditor({
@@ -43,6 +44,7 @@ export function OutfitEditor({
   initialItems,
   initialUnit,
   modelPreview,
+  destination,
 }: Props): ReactElement {
   const navigation = useNavigation();
   const showToast = useShowToast();
@@ -59,7 +61,7 @@ export function OutfitEditor({
   const { draft, items, editDetails } = state;
   const editing = usePieceEditing(state, swapSheet.open);
   const contextForm = useContextForm(draft.details, unit, editDetails);
-  const { save, isSaving } = useDraftPersistence(state);
+  const { save, isSaving } = useDraftPersistence(state, destination);
   const { drag, canvasRef, draggedPiece } = useTrayDrag(editing.add);
   const itemIds = items.map((item) => item.id);
 

@@ -160,7 +160,9 @@ export function CollectionPage({ collection, allOutfits }: Props): ReactElement 
         maxCount={Infinity}
         emptyTitle={allOutfits.length > 0 ? 'All your outfits are already here' : undefined}
         onPick={addOutfits}
-        onCreateOutfit={() => navigation.navigate('OutfitEditor')}
+        onCreateOutfit={() =>
+          navigation.navigate('OutfitEditor', { destination: { collectionId } })
+        }
       />
       <OutfitPickerSheet
         controller={removalPicker}

@@ -10,7 +10,7 @@ import { useProfile } from '../../hooks/useProfile';
 import type { ScreenProps } from '../../navigation/routes';
 
 export function OutfitEditorScreen({ route }: ScreenProps<'OutfitEditor'>): ReactElement {
-  const { modelPreview, ...request } = route.params ?? {};
+  const { modelPreview, destination, ...request } = route.params ?? {};
   const showToast = useShowToast();
   const profile = useProfile();
   const opened = useOpenedDraft(request);
@@ -27,6 +27,7 @@ export function OutfitEditorScreen({ route }: ScreenProps<'OutfitEditor'>): Reac
         initialItems={opened.items}
         initialUnit={profile.tempUnit}
         modelPreview={modelPreview}
+        destination={destination}
       />
     );
   }
