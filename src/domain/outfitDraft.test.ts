@@ -1,4 +1,6 @@
+import { createCanvasItem } from '../../test/createCanvasItem';
 import { buildOutfit, buildPieces } from '../../test/factories';
+import { getNaturalTransform } from './canvas/naturalPlacement';
 import {
   createArrangedDraft,
   createDraftFromOutfit,
@@ -9,6 +11,16 @@ import {
 const METADATA = { canvasRevision: 'next-revision', createdAt: '2027-01-02T00:00:00.000Z' };
 const outfit = buildOutfit({ pieces: buildPieces(['shirt', 'jeans']) });
 const draft = createDraftFromOutfit(outfit);
+
+describe('createArrangedDraft', () => {
+  it('places a single item at the position and scale of its category', () => {
+    const top = createCanvasItem('top');
+
+    const { pieces } = createArrangedDraft('id', [top], {}).canvas;
+
+    expect(pieces).toMatchObject([getNaturalTransform(top, [])]);
+  });
+});
 
 describe('hasUnsavedChanges', () => {
   it('is false for an empty new draft', () => {

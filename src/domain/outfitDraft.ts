@@ -1,8 +1,8 @@
 import { arrangePieces } from './canvas/arrange';
 import type { CanvasItem } from './canvas/geometry';
-import { sortByLayer } from './canvas/pieces';
+import { addPiece, sortByLayer } from './canvas/pieces';
 import { getChangedFields } from './changedFields';
-import type { Background, Outfit } from './entities';
+import type { Background, CanvasPiece, Outfit } from './entities';
 import type { MutationInput } from './mutations/mutation';
 import { createCopyName, createDefaultOutfitName } from './outfitName';
 
@@ -85,6 +85,11 @@ export interface OutfitDestination {
   collectionId?: string;
 }
 
+/** A single item starts an outfit, so it leaves room for the next pieces instead of filling the canvas. */
+function createInitialPieces(items: readonly CanvasItem[]): CanvasPiece[] {
+  return items.length === 1 ? addPiece([], items[0]) : arrangePieces(items);
+}
+
 export function createArrangedDraft(
   outfitId: string,
   items: readonly CanvasItem[],
@@ -102,7 +107,7 @@ export function createArrangedDraft(
     source,
     base: null,
     details: { ...EMPTY_CONTENT.details, name, occasion, tempMinC, tempMaxC },
-    canvas: { ...EMPTY_CONTENT.canvas, pieces: arrangePieces(items) },
+    canvas: { ...EMPTY_CONTENT.canvas, pieces: createInitialPieces(items) },
   };
 }
 

@@ -36,7 +36,7 @@ interface Props {
   initialUnit: TemperatureUnit;
   /** The latest result of the Model Preview screen. */
   modelPreview: ModelPreviewFields | undefined;
-  destination: OutfitDestination | undefined;
+  destination?: OutfitDestination;
 }
 
 export function OutfitEditor({
