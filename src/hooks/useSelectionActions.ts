@@ -8,7 +8,7 @@ import { listOutfitViews } from '../db/outfitRepository';
 import { readEditability } from '../db/planRepository';
 import { PIECE_LIMIT_MESSAGE } from '../domain/canvas/pieces';
 import { formatDeletionWarning } from '../domain/deletionWarning';
-import type { ItemFields, Season } from '../domain/entities';
+import type { Category, ItemFields, Season } from '../domain/entities';
 import { addLabel } from '../domain/itemForm';
 import { formatCount } from '../domain/text';
 import { FIELD_LIMITS } from '../generated/vocabulary';
@@ -17,6 +17,7 @@ import { usePlanGate } from './usePlanGate';
 
 interface SelectionActions {
   makeOutfit: () => void;
+  setCategory: (category: Category) => void;
   addLabel: (label: string) => void;
   setSeasons: (seasons: Season[]) => void;
   deleteItems: () => void;
@@ -85,6 +86,10 @@ export function useSelectionActions(
 
   return {
     makeOutfit: () => makeOutfit.run(),
+    setCategory: (category) =>
+      updateItems.run((item) =>
+        item.category === category ? { category } : { category, garmentType: null },
+      ),
     addLabel: (label) => updateItems.run((item) => ({ labels: addLabel(item.labels, label) })),
     setSeasons: (seasons) => updateItems.run(() => ({ seasons })),
     deleteItems: () => deleteItems.run(),

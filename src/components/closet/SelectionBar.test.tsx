@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { enterText, pressControl } from '../../../test/controls';
+import { enterText, pressButton, pressControl } from '../../../test/controls';
 import { createTestServices } from '../../../test/createTestServices';
 import {
   buildEntitlement,
@@ -46,6 +46,19 @@ it('adds a label in the spelling that the closet already has', async () => {
   expect(await listOutboxMutations(account)).toMatchObject([
     { args: { labels: ['Work'] } },
     { args: { labels: ['Work'] } },
+  ]);
+});
+
+it('sets the category and clears the garment type of an item from another category', async () => {
+  const { account } = await selectBothItems();
+
+  await pressControl('Set category');
+  await pressButton('Bottom');
+
+  await screen.findByText('2 items updated');
+  expect((await listOutboxMutations(account)).map(({ rowId, args }) => ({ rowId, args }))).toEqual([
+    { rowId: SHIRT.id, args: { category: 'bottom', garmentType: null } },
+    { rowId: JEANS.id, args: { category: 'bottom' } },
   ]);
 });
 

@@ -1,13 +1,16 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { CATEGORY_LABELS } from '../../data/wardrobeLabels';
 import { isJobQuotaExhausted } from '../../domain/plan';
+import { CATEGORIES } from '../../generated/vocabulary';
 import { usePlan } from '../../hooks/usePlan';
 import { useRemoveBackgrounds } from '../../hooks/useRemoveBackgrounds';
 import { useSelectionActions } from '../../hooks/useSelectionActions';
 import { useSheet } from '../../hooks/useSheet';
 import { createThemedStyles } from '../../styles/createThemedStyles';
 import { ActionBar } from '../common/ActionBar';
+import { OptionSheet } from '../common/OptionSheet';
 import { Sheet } from '../common/Sheet';
 import { QuotaBanner } from '../paywall/QuotaBanner';
 import { AddLabelForm } from './AddLabelForm';
@@ -24,6 +27,7 @@ export function SelectionBar({ selectedIds, ...callbacks }: Props): ReactElement
   const plan = usePlan();
   const actions = useSelectionActions(selectedIds, callbacks);
   const removeBackgrounds = useRemoveBackgrounds(selectedIds, callbacks.onFinish);
+  const categorySheet = useSheet();
   const labelSheet = useSheet();
   const seasonSheet = useSheet();
   const isDisabled = selectedIds.length === 0;
@@ -40,6 +44,13 @@ export function SelectionBar({ selectedIds, ...callbacks }: Props): ReactElement
             accessibilityLabel: 'Make an outfit',
             isDisabled,
             onPress: actions.makeOutfit,
+          },
+          {
+            icon: 'shape-outline',
+            label: 'Category',
+            accessibilityLabel: 'Set category',
+            isDisabled,
+            onPress: categorySheet.open,
           },
           {
             icon: 'tag-plus-outline',
@@ -65,6 +76,14 @@ export function SelectionBar({ selectedIds, ...callbacks }: Props): ReactElement
           },
           { icon: 'trash-can-outline', label: 'Delete', isDisabled, onPress: actions.deleteItems },
         ]}
+      />
+      <OptionSheet
+        controller={categorySheet}
+        title="Set category"
+        options={CATEGORIES.map((category) => ({
+          label: CATEGORY_LABELS[category].singular,
+          onPress: () => actions.setCategory(category),
+        }))}
       />
       <Sheet controller={labelSheet} title="Add label">
         <AddLabelForm onSubmit={(label) => labelSheet.closeThen(() => actions.addLabel(label))} />

@@ -65,7 +65,7 @@ const styles = StyleSheet.create({
     gap: spacing.xxs,
     minWidth: sizes.touchTarget,
     paddingVertical: spacing.sm,
-    paddingHorizontal: spacing.xs,
+    paddingHorizontal: spacing.xxs,
   },
   caption: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxs, maxWidth: '100%' },
   label: { flexShrink: 1 },

@@ -10,6 +10,7 @@ import { useIsAwaitingFirstSync } from '../../hooks/useSyncStatus';
 import { EmptyState } from '../common/EmptyState';
 import { Screen } from '../common/Screen';
 import { Illustration } from '../illustrations/Illustration';
+import { MissingItemsState } from './MissingItemsState';
 
 interface Props {
   scope: SuggestScope;
@@ -36,14 +37,9 @@ export function SuggestionGate({ scope, header, lockedMessage, children }: Props
     <Screen>
       {header}
       {missingItems ? (
-        <EmptyState
-          illustration={<Illustration variant="closet" />}
-          title="Add more items to get suggestions"
-          message={`Your closet still needs ${missingItems}.`}
-          action={{
-            label: 'Go to your closet',
-            onPress: () => navigation.navigate('Tabs', { screen: 'ClosetTab' }, { pop: true }),
-          }}
+        <MissingItemsState
+          missingItems={missingItems}
+          hasUncategorizedItems={categories.includes('other')}
         />
       ) : (
         <EmptyState

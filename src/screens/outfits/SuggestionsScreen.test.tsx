@@ -16,6 +16,7 @@ import {
   listOutboxMutations,
   type AccountData,
 } from '../../../test/testAccount';
+import { waitForRoute } from '../../../test/waitForState';
 import type { Services } from '../../services/Services';
 
 const shirt = buildItem({ name: 'Shirt' });
@@ -58,6 +59,15 @@ describe('SuggestionsScreen before a request', () => {
 
     expect(await screen.findByText('Add more items to get suggestions')).toBeOnTheScreen();
     expect(screen.getByText(/a bottom or a dress, and a pair of shoes/)).toBeOnTheScreen();
+  });
+
+  it('opens the items under Other when a category is missing', async () => {
+    const items = [shirt, buildItem({ category: 'other' })];
+    const { navigation } = await renderSuggestions({ items });
+
+    await pressButton('Sort your items');
+
+    await waitForRoute(navigation, 'Closet', { filter: { category: 'other' } });
   });
 
   it('reports no missing items before the first sync has ended', async () => {
