@@ -2,9 +2,9 @@ import { createTestServices } from '../../test/createTestServices';
 import { buildItemCreate } from '../../test/factories';
 import { createProblemResponse, FakeApi } from '../../test/fakes/FakeApi';
 import { openTestAccount, updateOutbox } from '../../test/testAccount';
-import { findAiJob } from '../db/aiJobRepository';
+import { findAiJob, insertAiJob } from '../db/aiJobRepository';
 import type { AiJobRequest } from '../domain/entities';
-import { sendJobRequests } from './aiJobs';
+import { fetchJobUpdates, sendJobRequests } from './aiJobs';
 
 const ITEM_CREATE = buildItemCreate();
 const PHOTO_REQUEST: AiJobRequest = { kind: 'removeBg', itemId: ITEM_CREATE.rowId };
@@ -35,3 +35,21 @@ it.each([
     expect(await findAiJob(account.database.reader, jobId)).toMatchObject({ state: jobState });
   },
 );
+
+it('polls no later photo job while an earlier one is queued', async () => {
+  const api = new FakeApi().handle('GET /ai/jobs/first', () => ({ state: 'queued' }));
+  const { database, syncContext } = await openTestAccount(createTestServices({ fetch: api.fetch }));
+  const job = {
+    request: PHOTO_REQUEST,
+    itemId: ITEM_CREATE.rowId,
+    state: 'queued',
+    createdAt: ITEM_CREATE.args.createdAt,
+  } as const;
+  await database.write(async (transaction) => {
+    for (const id of ['first', 'second']) await insertAiJob(transaction, { ...job, id });
+  });
+
+  await fetchJobUpdates(syncContext);
+
+  expect(api.requests.map(({ route }) => route)).toEqual(['GET /ai/jobs/first']);
+});

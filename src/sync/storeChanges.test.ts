@@ -1,15 +1,21 @@
 import { createTestServices } from '../../test/createTestServices';
 import { buildItem } from '../../test/factories';
-import { openTestAccount } from '../../test/testAccount';
+import { openTestAccount, updateOutbox } from '../../test/testAccount';
 import { listItemViews } from '../db/itemRepository';
+import type { OutboxEntry } from '../db/outboxRepository';
 import type { Change, MutationInput } from '../domain/mutations/mutation';
 import { storeChanges } from './storeChanges';
 
 const item = buildItem({ name: 'Shirt' });
 
-async function receiveAfter(mutation: MutationInput, changes: Change[]) {
+async function receiveAfter(
+  mutation: MutationInput,
+  changes: Change[],
+  state: OutboxEntry['state'] = 'pending',
+) {
   const account = await openTestAccount(createTestServices(), { items: [item] });
   await account.mutate(mutation);
+  await updateOutbox(account, { state });
   await account.database.write((transaction) => storeChanges(transaction, changes));
   return listItemViews(account.database.reader);
 }
@@ -25,6 +31,12 @@ describe('storeChanges', () => {
   it('reapplies a pending edit over the received row', async () => {
     expect(await receiveAfter(RENAME, [LABEL_CHANGE])).toMatchObject([
       { name: 'Oxford shirt', labels: ['work'] },
+    ]);
+  });
+
+  it('rolls a rejected edit back to the received row', async () => {
+    expect(await receiveAfter(RENAME, [LABEL_CHANGE], 'rejected')).toMatchObject([
+      { name: 'Shirt' },
     ]);
   });
 
