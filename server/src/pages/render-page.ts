@@ -1,13 +1,5 @@
-import { fileURLToPath } from 'node:url';
-import { Eta } from 'eta';
 import type { Response } from 'express';
-
-// `<%= %>` escapes its value. Only markup from another template may go through `<%~ %>`.
-const templates = new Eta({
-  views: fileURLToPath(new URL('../../views', import.meta.url)),
-  autoEscape: true,
-  cache: true,
-});
+import { templates } from './templates.js';
 
 /** Sends `views/<templateName>.eta`, whose `it` holds `data` and `response.locals`. */
 export function renderPage(response: Response, templateName: string, data: object = {}): void {

@@ -1,10 +1,10 @@
 import { createHmac, randomInt } from 'node:crypto';
 import { and, eq, gt, lt, sql } from 'drizzle-orm';
 import { ApiError } from '../../http/api-error.js';
-import type { Mail } from '../../mail/mail-sender.js';
 import type { ApiServices } from '../../services.js';
 import { MINUTE_MS } from '../../units.js';
 import { signInCodes } from './auth.table.js';
+import { createCodeMail } from './sign-in-code.mail.js';
 
 const CODE_LENGTH = 6;
 const CODE_LIFETIME_MINUTES = 10;
@@ -15,18 +15,6 @@ type CodeServices = Pick<ApiServices, 'database' | 'clock' | 'settings'>;
 // An unkeyed hash of six digits can be reversed by brute force.
 function hashCode(secretKey: string, email: string, code: string): string {
   return createHmac('sha256', secretKey).update(`sign-in-code:${email}:${code}`).digest('hex');
-}
-
-function createCodeMail(email: string, code: string): Mail {
-  return {
-    to: email,
-    subject: `${code} is your Pleat code`,
-    text: [
-      `Your Pleat code is ${code}.`,
-      `It works once, for the next ${CODE_LIFETIME_MINUTES} minutes.`,
-      "If you didn't ask for it, you can ignore this e-mail.",
-    ].join('\n\n'),
-  };
 }
 
 /** Replaces any earlier code. Does the same whether or not `email` has an account. */
@@ -50,7 +38,7 @@ export async function sendSignInCode(
     .onConflictDoUpdate({ target: signInCodes.email, set: values });
 
   try {
-    await mailSender.send(createCodeMail(email, code));
+    await mailSender.send(createCodeMail(email, code, CODE_LIFETIME_MINUTES));
   } catch (error) {
     throw new ApiError('mail_unavailable', 'the mail server did not accept the code', {
       cause: error,
