@@ -2,9 +2,8 @@ import { addItem } from '../support/closet';
 import { getButton } from '../support/controls';
 import { API_URL } from '../support/environment';
 import { expect } from '../support/fixtures';
-import { generatePreview } from '../support/modelPreview';
+import { generatePreview, openDemoOutfit } from '../support/modelPreview';
 import { addCutoutItem } from '../support/photo';
-import { launchWithTwoOutfits } from '../support/wardrobe';
 import { scene } from './scene';
 
 scene('recovery-changed-photo', async ({ app, page, capture }) => {
@@ -18,9 +17,7 @@ scene('recovery-changed-photo', async ({ app, page, capture }) => {
 });
 
 scene('recovery-failed-preview', async ({ app, page, capture }) => {
-  await launchWithTwoOutfits(app);
-  await app.openTab('Outfits');
-  await getButton(page, /^Dinner/).click();
+  await openDemoOutfit(app, 'yearly');
   await getButton(page, 'See it on a model').click();
   await generatePreview(page);
 

@@ -41,6 +41,6 @@ export function FramedItemPhoto({ photo, size, accessibilityLabel }: Props): Rea
 
 const styles = StyleSheet.create({
   // The blur fades the image's edges, so they lie outside the parent.
-  backdrop: { position: 'absolute', inset: -2 * BACKDROP_BLUR_RADIUS },
+  backdrop: { position: 'absolute', inset: -2 * BACKDROP_BLUR_RADIUS, opacity: 0.6 },
   cutout: { position: 'absolute', inset: '7%' },
 });
