@@ -19,7 +19,11 @@ export function findCapturedPhotos(expectedCount: number) {
       screen.getByTestId('outfit-capture', { includeHiddenElements: true }),
     ).UNSAFE_getAllByType(Image);
     expect(images.length).toBe(expectedCount);
-    return images.map((image) => () => act(async () => image.props.onDisplay()));
+    return images.map((image) => async () => {
+      await act(async () => image.props.onDisplay());
+      // The capture starts in the frame after the last photo is displayed.
+      await waitForNextFrames();
+    });
   });
 }
 

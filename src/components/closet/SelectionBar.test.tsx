@@ -178,7 +178,7 @@ describe('deletion', () => {
 
   it('is written when the undo period ends', async () => {
     const { account } = await selectBothItems();
-    jest.useFakeTimers({ advanceTimers: true });
+    jest.useFakeTimers();
     await pressControl('Delete');
     await screen.findByText('2 items deleted');
 

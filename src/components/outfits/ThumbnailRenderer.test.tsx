@@ -65,7 +65,6 @@ it('captures only after the last photo is displayed', async () => {
 
   await displayFirst();
   await displaySecond();
-  await waitForNextFrames();
   expect(services.viewCapture.capture).not.toHaveBeenCalled();
 
   await displayLate();

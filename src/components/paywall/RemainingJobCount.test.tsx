@@ -8,7 +8,7 @@ import { RemainingJobCount } from './RemainingJobCount';
 
 const HOUR_MS = 60 * 60 * 1000;
 
-beforeEach(() => jest.useFakeTimers({ advanceTimers: true }));
+beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
 it('resets at midnight on the 1st without a sync', async () => {

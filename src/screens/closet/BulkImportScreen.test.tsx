@@ -115,7 +115,7 @@ it('continues a stored import while another screen is open', async () => {
 });
 
 describe('result banner', () => {
-  beforeEach(() => jest.useFakeTimers({ advanceTimers: true }));
+  beforeEach(() => jest.useFakeTimers());
   afterEach(() => jest.useRealTimers());
 
   const advanceOneMinute = () => act(() => jest.advanceTimersByTimeAsync(60_000));
