@@ -4,9 +4,12 @@ import { useAccount } from '../contexts/AccountContext';
 import { useServices } from '../contexts/ServicesContext';
 import type { Collection } from '../domain/entities';
 import { useAction } from './useAction';
+import { usePlanGate } from './usePlanGate';
 
 interface CollectionActions {
   addOutfits(outfitIds: string[]): void;
+  /** Opens the editor for a new outfit that becomes a member. */
+  createOutfit(): void;
   removeOutfits(outfitIds: string[]): void;
   /** Asks first, and leaves the screen afterwards. */
   deleteCollection(): void;
@@ -16,11 +19,17 @@ export function useCollectionActions({ id: rowId, name }: Collection): Collectio
   const account = useAccount();
   const navigation = useNavigation();
   const { dialogs } = useServices();
+  const gate = usePlanGate();
 
   const changeMembers = useAction(
     (type: 'collection.addOutfit' | 'collection.removeOutfit', outfitIds: string[]) =>
       account.mutate(...outfitIds.map((outfitId) => ({ type, rowId, args: { outfitId } }))),
   );
+
+  const createOutfit = useAction(async () => {
+    if (await gate.requireOutfitSlot())
+      navigation.navigate('OutfitEditor', { destination: { collectionId: rowId } });
+  });
 
   const deleteCollection = useAction(async () => {
     const isConfirmed = await dialogs.confirm({
@@ -36,6 +45,7 @@ export function useCollectionActions({ id: rowId, name }: Collection): Collectio
 
   return {
     addOutfits: (outfitIds) => changeMembers.run('collection.addOutfit', outfitIds),
+    createOutfit: () => createOutfit.run(),
     removeOutfits: (outfitIds) => changeMembers.run('collection.removeOutfit', outfitIds),
     deleteCollection: () => deleteCollection.run(),
   };

@@ -37,7 +37,8 @@ const TRIP_SECTIONS = [
 export function CollectionPage({ collection, allOutfits }: Props): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();
-  const { addOutfits, removeOutfits, deleteCollection } = useCollectionActions(collection);
+  const { addOutfits, createOutfit, removeOutfits, deleteCollection } =
+    useCollectionActions(collection);
   const isTablet = useIsTablet();
   const menu = useSheet();
   const additionPicker = useSheet();
@@ -160,9 +161,7 @@ export function CollectionPage({ collection, allOutfits }: Props): ReactElement 
         maxCount={Infinity}
         emptyTitle={allOutfits.length > 0 ? 'All your outfits are already here' : undefined}
         onPick={addOutfits}
-        onCreateOutfit={() =>
-          navigation.navigate('OutfitEditor', { destination: { collectionId } })
-        }
+        onCreateOutfit={createOutfit}
       />
       <OutfitPickerSheet
         controller={removalPicker}

@@ -2,10 +2,10 @@ import { screen } from '@testing-library/react-native';
 
 import { findButton, pressButton, pressByRole } from '../../../test/controls';
 import { createTestServices } from '../../../test/createTestServices';
-import { buildCollection, buildItem, buildOutfit } from '../../../test/factories';
+import { buildCollection, buildEntitlement, buildItem, buildOutfit } from '../../../test/factories';
 import { layOutCanvas, renderEditor, saveOutfit } from '../../../test/renderEditor';
 import { renderScreen } from '../../../test/renderScreen';
-import { waitForMutations } from '../../../test/waitForState';
+import { waitForMutations, waitForRoute } from '../../../test/waitForState';
 
 const DATE = '2027-03-11';
 const shirt = buildItem({ name: 'Shirt' });
@@ -38,6 +38,24 @@ it("adds an outfit that was created from a collection's empty picker", async () 
   await createOutfitFromPicker();
 
   expect(await findButton(/^Shirt/)).toBeOnTheScreen();
+});
+
+it('opens the Paywall instead of the editor when the free outfit limit is reached', async () => {
+  const outfit = buildOutfit();
+  const collection = buildCollection({ outfitIds: [outfit.id] });
+  const { navigation } = await renderScreen('Collection', {
+    params: { collectionId: collection.id },
+    data: {
+      entitlement: buildEntitlement({ freeOutfitLimit: 1 }),
+      outfits: [outfit],
+      collections: [collection],
+    },
+  });
+  await pressButton('Add outfits');
+
+  await pressButton('New outfit');
+
+  await waitForRoute(navigation, 'Paywall', { reason: 'outfitLimit' });
 });
 
 it("saves without planning when the user keeps the day's wear record", async () => {
