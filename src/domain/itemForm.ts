@@ -33,7 +33,12 @@ export function createItemFormValues(
   decimalSeparator: string,
 ): ItemFormValues {
   const fields = item ?? { ...createEmptyItemFields(mainCurrency), name: '', category: null };
-  return { ...fields, price: fields.price?.replace('.', decimalSeparator) ?? '', labelText: '' };
+  return {
+    ...fields,
+    price: fields.price?.replace('.', decimalSeparator) ?? '',
+    currency: fields.price === null ? mainCurrency : fields.currency,
+    labelText: '',
+  };
 }
 
 /** Returns the label that `text` stands for, spelled as in `knownLabels`. Null for blank text. */

@@ -45,7 +45,9 @@ export function useSaveItem(
     { fields, photo, jobKinds }: ItemSubmission,
   ): Promise<string | null> {
     if (!(await gate.requireEditable('item', previous.id))) return null;
-    const changedFields = getChangedFields(previous, fields);
+    // Without a price, the form's currency is only a default and not a change by the user.
+    const currency = fields.price === null ? previous.currency : fields.currency;
+    const changedFields = getChangedFields<ItemFields>(previous, { ...fields, currency });
     await account.edit(async (edit) => {
       if (Object.keys(changedFields).length > 0)
         await edit.mutate({ type: 'item.update', rowId: previous.id, args: changedFields });

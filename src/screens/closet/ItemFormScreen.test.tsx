@@ -230,3 +230,24 @@ describe('existing item', () => {
     expect(await saveAndListMutations(account)).toMatchObject([{ type: 'item.replacePhoto' }]);
   });
 });
+
+describe('item without a price, stored in another currency than the main one', () => {
+  const item = buildItem({ price: null, currency: 'USD' });
+  const options = { params: { itemId: item.id }, data: { items: [item] } };
+
+  it('saves its first price in the main currency', async () => {
+    const { account } = await renderScreen('ItemForm', options);
+    await enterText('Price', '20');
+
+    expect(await saveAndListMutations(account)).toMatchObject([{ args: { currency: 'EUR' } }]);
+  });
+
+  it('sends no currency while the price stays blank', async () => {
+    const { account } = await renderScreen('ItemForm', options);
+    await enterText('Name', 'Old T-shirt');
+
+    const mutations = await saveAndListMutations(account);
+
+    expect(mutations.map(({ args }) => args)).toEqual([{ name: 'Old T-shirt' }]);
+  });
+});
