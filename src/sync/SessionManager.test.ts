@@ -60,6 +60,7 @@ describe('SessionManager', () => {
     expect(await receiveUnauthorized('unauthorized')).toEqual({
       status: 'signedOut',
       endReason: 'unauthorized',
+      email: session.user.email,
     });
   });
 

@@ -11,7 +11,8 @@ export type SessionEndReason = 'unauthorized' | 'account_deleted';
 
 export type SessionState =
   | { status: 'loading' }
-  | { status: 'signedOut'; endReason: SessionEndReason | null }
+  /** `email` is the address of the account whose session the server rejected. */
+  | { status: 'signedOut'; endReason: SessionEndReason | null; email?: string }
   | { status: 'signedIn'; account: Account }
   /** The stored session or its database could not be read. Nothing was written. */
   | { status: 'failed'; error: unknown };
@@ -60,7 +61,8 @@ export class SessionManager {
     this.runTransition(async () => {
       if (this.state.status !== 'signedIn') return;
       const { account } = this.state;
-      this.setState({ status: 'signedOut', endReason });
+      const email = endReason === 'unauthorized' ? account.session.user.email : undefined;
+      this.setState({ status: 'signedOut', endReason, email });
       await account.close();
       await this.services.fileDownloader.deleteDownloads();
       // The token goes last, so that an interrupted erasure is repeated after the next launch.

@@ -12,6 +12,7 @@ import { Button } from '../common/Button';
 import { ControlledTextField } from '../common/ControlledTextField';
 
 interface Props {
+  initialEmail?: string;
   onCodeSent: (email: string) => void;
 }
 
@@ -23,11 +24,11 @@ const emailFormSchema = z.object({
     .pipe(z.email('Enter an e-mail address like name@example.com.')),
 });
 
-export function EmailForm({ onCodeSent }: Props): ReactElement {
+export function EmailForm({ initialEmail = '', onCodeSent }: Props): ReactElement {
   const { requestCode } = useSignIn();
   const { control, formState, handleSubmit, setError } = useForm({
     resolver: zodResolver(emailFormSchema),
-    defaultValues: { email: '' },
+    defaultValues: { email: initialEmail },
   });
   const requestError = formState.errors.root?.message;
 

@@ -109,3 +109,14 @@ it('explains why it appears after the server rejects the session', async () => {
 
   expect(await screen.findByText(/Please sign in again/)).toBeOnTheScreen();
 });
+
+it("fills in the account's address after the server rejects the session", async () => {
+  await submitEmail(
+    createAuthApi().handle('POST /sync', () => createProblemResponse(401, 'unauthorized')),
+  );
+
+  await enterCode(VALID_CODE);
+
+  await screen.findByText(/Please sign in again/);
+  expect(screen.getByLabelText('E-mail address')).toHaveDisplayValue(buildSession().user.email);
+});

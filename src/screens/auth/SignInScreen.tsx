@@ -24,6 +24,7 @@ export function SignInScreen({ navigation, footer }: Props): ReactElement {
   const { state } = useSession();
   const heroHeight = useWindowDimensions().height * HERO_HEIGHT_FRACTION;
   const endReason = state.status === 'signedOut' ? state.endReason : null;
+  const initialEmail = state.status === 'signedOut' ? state.email : undefined;
 
   function showCodeScreen(email: string): void {
     navigation.navigate('SignInCode', { email });
@@ -42,7 +43,7 @@ export function SignInScreen({ navigation, footer }: Props): ReactElement {
         </Text>
       </View>
       {endReason && <Banner tone="accent" message={getMessageForCode(endReason)} />}
-      <EmailForm onCodeSent={showCodeScreen} />
+      <EmailForm initialEmail={initialEmail} onCodeSent={showCodeScreen} />
       <SocialSignInButtons onCodeSent={showCodeScreen} />
       {footer}
     </FormScreen>
