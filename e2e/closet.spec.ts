@@ -9,10 +9,11 @@ import {
   saveNewItem,
 } from './support/closet';
 import { getButton } from './support/controls';
-import { createSession, DEMO_EMAIL } from './support/devApi';
+import { createAccount, createSession, DEMO_EMAIL } from './support/devApi';
 import { API_URL } from './support/environment';
 import { expect, test } from './support/fixtures';
 import { getPoint, moveFingers } from './support/touch';
+import { createItems } from './support/wardrobe';
 
 /** Holds every sync after the one that reports an item as processing. Returns the release function. */
 async function holdSyncWhileProcessing(page: Page): Promise<() => void> {
@@ -136,4 +137,15 @@ test('the grid displays thumbnails only', async ({ app, page }) => {
   );
 
   expect(Math.max(...longEdges)).toBe(400);
+});
+
+test('scrolls to the category that Insights selects', async ({ app, page }) => {
+  const session = await createAccount('free');
+  await createItems(session, [{ category: 'accessory' }]);
+  await app.launch(session);
+  await app.openTab('Insights');
+
+  await getButton(page, /^Accessories/).click();
+
+  await expect(page.getByRole('radio', { name: /^Accessories/, checked: true })).toBeInViewport();
 });

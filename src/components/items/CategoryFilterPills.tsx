@@ -1,4 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { CATEGORY_LABELS } from '../../data/wardrobeLabels';
 import type { CategoryCountMap } from '../../db/closetRepository';
@@ -15,11 +16,13 @@ interface Props {
   leading?: ReactNode;
 }
 
+/** The selected pill scrolls into view, because another screen can set `category`. */
 export function CategoryFilterPills({ category, onChange, counts, leading }: Props): ReactElement {
+  const [offsets, setOffsets] = useState<Partial<Record<Category, number>>>({});
   const totalCount = counts && Object.values(counts).reduce((sum, count) => sum + count, 0);
 
   return (
-    <ChipRow>
+    <ChipRow visibleOffset={category ? offsets[category] : 0}>
       {leading}
       <Pill
         label="All"
@@ -28,13 +31,19 @@ export function CategoryFilterPills({ category, onChange, counts, leading }: Pro
         onPress={() => onChange(undefined)}
       />
       {CATEGORIES.map((value) => (
-        <Pill
+        <View
           key={value}
-          label={CATEGORY_LABELS[value].plural}
-          count={counts && (counts[value] ?? 0)}
-          isSelected={category === value}
-          onPress={() => onChange(value)}
-        />
+          onLayout={({ nativeEvent: { layout } }) =>
+            setOffsets((current) => ({ ...current, [value]: layout.x }))
+          }
+        >
+          <Pill
+            label={CATEGORY_LABELS[value].plural}
+            count={counts && (counts[value] ?? 0)}
+            isSelected={category === value}
+            onPress={() => onChange(value)}
+          />
+        </View>
       ))}
     </ChipRow>
   );
