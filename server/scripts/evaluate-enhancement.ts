@@ -67,7 +67,7 @@ for (const [name, degrade] of Object.entries(DEGRADATIONS)) {
   const isStillBlack: boolean[] = [];
   for (const { photo, mask } of samples) {
     const degraded = degrade(photo);
-    const enhanced = await enhancePhoto(degraded);
+    const enhanced = await enhancePhoto(degraded, mask);
     before.push(computeMedianDeltaE(photo, degraded, mask));
     after.push(computeMedianDeltaE(photo, enhanced, mask));
     const isBlack = (image: Photo): boolean =>

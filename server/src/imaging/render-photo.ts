@@ -20,7 +20,7 @@ export interface RenderedPhoto extends Size {
 
 /** Returns a PNG with 8-bit alpha that is trimmed to the mask or, for an opaque result, a JPEG. */
 export async function renderPhoto(original: Photo, options: RenderOptions): Promise<RenderedPhoto> {
-  const photo = options.isEnhanced ? await enhancePhoto(original) : original;
+  const photo = options.isEnhanced ? await enhancePhoto(original, options.mask) : original;
   const { width, height } = photo;
   const mask = options.mask ?? photo.ownMask;
   if (!mask) {

@@ -62,6 +62,15 @@ describe('enhancePhoto', () => {
     expect(extractColors(enhanced, null).map(getColorName)).toEqual(['black']);
   });
 
+  it('does not turn a faded black garment grey in a dim room', async () => {
+    const dimRoom = scaleLight(await drawGarmentOnBed('#535355'), [0.35, 0.35, 0.35]);
+
+    const enhanced = await enhancePhoto(dimRoom);
+
+    expect(extractColors(dimRoom, null).map(getColorName)).toEqual(['black']);
+    expect(extractColors(enhanced, null).map(getColorName)).toEqual(['black']);
+  });
+
   it('reduces noise', async () => {
     const random = createSeededRandom(1);
     const original = await drawPhoto('grey');

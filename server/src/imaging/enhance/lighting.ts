@@ -15,7 +15,7 @@ export function convertToLinear(value: number): number {
   return encoded <= 0.04045 ? encoded / 12.92 : ((encoded + 0.055) / 1.055) ** 2.4;
 }
 
-function convertFromLinear(linear: number): number {
+export function convertFromLinear(linear: number): number {
   const encoded = linear <= 0.0031308 ? linear * 12.92 : 1.055 * linear ** (1 / 2.4) - 0.055;
   return Math.round(Math.min(1, encoded) * 255);
 }
