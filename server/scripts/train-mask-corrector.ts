@@ -1,9 +1,10 @@
-// Trains the perceptron that corrects masks. The dataset has no masks, so the network's confident
+// Trains the perceptron that reviews masks. The dataset has no masks, so the network's confident
 // masks serve as the truth, and corrupted copies of them as the input.
 import { writeFile } from 'node:fs/promises';
 import { CORRECTOR_URL, reviewMask } from '../src/imaging/cutout/review-mask.js';
 import { computeAmbiguity, computeIou } from '../src/imaging/cutout/mask-metrics.js';
 import { computePixelFeatures, FEATURE_GRID } from '../src/imaging/cutout/pixel-features.js';
+import { FIRST_VIEW } from '../src/imaging/cutout/predict-mask.js';
 import { encodePerceptron, type Perceptron } from '../src/imaging/network/perceptron.js';
 import { resizePhoto, type Photo } from '../src/imaging/photo.js';
 import { binarizePlane, resizePlane, type Plane } from '../src/imaging/planes/plane.js';
@@ -19,7 +20,7 @@ const MAX_PHOTOS_PER_SENDER = 40;
 const CORRUPTIONS_PER_PHOTO = 2;
 const PIXELS_PER_MASK = 250;
 
-const MIN_RIGHT_IOU = 0.92;
+const MIN_CORRECT_IOU = 0.92;
 
 interface TrustedPhoto {
   photo: Photo;
@@ -38,11 +39,12 @@ async function readTrustedPhotos(
   for await (const entry of readLabelledPhotos(photoDirectory, cacheDirectory)) {
     const senderCount = countsBySender.get(entry.label.sender_id) ?? 0;
     if (senderCount >= MAX_PHOTOS_PER_SENDER) continue;
-    if (computeAmbiguity(entry.probability) > MAX_TRUTH_AMBIGUITY) continue;
+    const probability = await entry.predictMask(entry.photo, FIRST_VIEW);
+    if (computeAmbiguity(probability) > MAX_TRUTH_AMBIGUITY) continue;
     countsBySender.set(entry.label.sender_id, senderCount + 1);
     photos.push({
       photo: await resizePhoto(entry.photo, FEATURE_GRID),
-      truth: binarizePlane(resizePlane(entry.probability, FEATURE_GRID)),
+      truth: binarizePlane(resizePlane(probability, FEATURE_GRID)),
       fold: entry.fold,
     });
   }
@@ -66,17 +68,17 @@ function createExamples({ photo, truth }: TrustedPhoto): Example[] {
 function printValidation(corrector: Perceptron, photos: readonly TrustedPhoto[]): void {
   const counts = { corrupted: 0, repaired: 0, damaged: 0 };
   for (const { photo, truth } of photos) {
-    const isRight = (mask: Plane): boolean => computeIou(mask, truth) >= MIN_RIGHT_IOU;
-    if (!isRight(reviewMask(corrector, photo, truth))) counts.damaged++;
+    const isCorrect = (mask: Plane): boolean => computeIou(mask, truth) >= MIN_CORRECT_IOU;
+    if (!isCorrect(reviewMask(corrector, photo, truth))) counts.damaged++;
     const corrupted = corruptMask({ photo, truth, random });
-    if (isRight(corrupted)) continue;
+    if (isCorrect(corrupted)) continue;
     counts.corrupted++;
-    if (isRight(reviewMask(corrector, photo, corrupted))) counts.repaired++;
+    if (isCorrect(reviewMask(corrector, photo, corrupted))) counts.repaired++;
   }
   console.log(
     `Held-out senders: repaired ${counts.repaired} of ${counts.corrupted} corrupted masks`,
   );
-  console.log(`Held-out senders: damaged ${counts.damaged} of ${photos.length} right masks`);
+  console.log(`Held-out senders: damaged ${counts.damaged} of ${photos.length} correct masks`);
 }
 
 const [photoDirectory, cacheDirectory] = readPathArguments('photo_directory', 'cache_directory');

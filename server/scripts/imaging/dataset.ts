@@ -3,7 +3,7 @@ import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { parse } from 'csv-parse/sync';
 import { z } from 'zod';
-import { FIRST_VIEW, loadMaskPredictor } from '../../src/imaging/cutout/predict-mask.js';
+import { loadMaskPredictor, type PredictMask } from '../../src/imaging/cutout/predict-mask.js';
 import { decodeMask, decodePhoto, encodeMask, type Photo } from '../../src/imaging/photo.js';
 import {
   convertMaskToPlane,
@@ -12,7 +12,7 @@ import {
 } from '../../src/imaging/planes/plane.js';
 import { CATEGORIES } from '../../src/wardrobe/vocabulary.js';
 
-const FOLD_COUNT = 5;
+export const FOLDS = [0, 1, 2, 3, 4];
 /** The senders that the mask corrector and the lighting estimators are not trained on. */
 export const VALIDATION_FOLD = 0;
 
@@ -28,8 +28,8 @@ export interface LabelledPhoto {
   label: Label;
   fold: number;
   photo: Photo;
-  /** The network's first mask, before any correction. */
-  probability: Plane;
+  /** Caches by view, so it must be given `photo` or a resized copy of it. */
+  predictMask: PredictMask;
 }
 
 export async function readLabels(photoDirectory: string): Promise<Label[]> {
@@ -39,7 +39,7 @@ export async function readLabels(photoDirectory: string): Promise<Label[]> {
 
 /** All photos of one sender share a fold, because they share a background and a camera. */
 export function getFold(label: Label): number {
-  return label.sender_id % FOLD_COUNT;
+  return label.sender_id % FOLDS.length;
 }
 
 /** Keeps the first `maxCount` labels of each sender; a few senders supplied half of the photos. */
@@ -56,16 +56,28 @@ export async function* readLabelledPhotos(
   photoDirectory: string,
   cacheDirectory: string,
 ): AsyncGenerator<LabelledPhoto> {
-  await mkdir(cacheDirectory, { recursive: true });
+  const maskDirectory = path.join(cacheDirectory, path.basename(photoDirectory));
   const predictMask = await loadMaskPredictor({ threadCount: 2 });
   for (const label of await readLabels(photoDirectory)) {
-    const photo = await decodePhoto(await readFile(path.join(photoDirectory, label.file)));
-    const maskPath = path.join(cacheDirectory, `${label.file}.png`);
-    if (!existsSync(maskPath)) {
-      const mask = convertPlaneToMask(await predictMask(photo, FIRST_VIEW));
-      await writeFile(maskPath, await encodeMask(mask));
-    }
-    const probability = convertMaskToPlane(await decodeMask(await readFile(maskPath)));
-    yield { label, fold: getFold(label), photo, probability };
+    yield {
+      label,
+      fold: getFold(label),
+      photo: await decodePhoto(await readFile(path.join(photoDirectory, label.file))),
+      predictMask: (photo, view) => {
+        const maskPath = path.join(maskDirectory, Object.values(view).join('-'), label.file);
+        return readOrComputeMask(`${maskPath}.png`, () => predictMask(photo, view));
+      },
+    };
   }
+}
+
+async function readOrComputeMask(
+  maskPath: string,
+  computeMask: () => Promise<Plane>,
+): Promise<Plane> {
+  if (!existsSync(maskPath)) {
+    await mkdir(path.dirname(maskPath), { recursive: true });
+    await writeFile(maskPath, await encodeMask(convertPlaneToMask(await computeMask())));
+  }
+  return convertMaskToPlane(await decodeMask(await readFile(maskPath)));
 }

@@ -1,39 +1,44 @@
 import type { Classification } from '../../src/imaging/classifier/classifier.js';
-import type { Label } from './dataset.js';
+import { FOLDS, getFold, type Label } from './dataset.js';
 
 export interface Prediction extends Classification {
   label: Label;
 }
 
-const isCategoryRight = ({ label, garmentClass }: Prediction): boolean =>
+const isCategoryCorrect = ({ label, garmentClass }: Prediction): boolean =>
   label.category === garmentClass.category;
-const isClassRight = ({ label, garmentClass }: Prediction): boolean =>
+const isClassCorrect = ({ label, garmentClass }: Prediction): boolean =>
   label.garment_type === garmentClass.label;
 
-export function printCrossValidation(predictions: readonly Prediction[]): void {
-  printAccuracy('Category, best guess', predictions, isCategoryRight);
+export function printCrossValidation(title: string, predictions: readonly Prediction[]): void {
+  console.log(`${title}, each by the model that was not trained on its sender's fold`);
+  printAccuracy('Category, best guess', predictions, isCategoryCorrect);
   printAccuracy(
     'Category, when certain',
     predictions.filter((entry) => entry.isCategoryCertain),
-    isCategoryRight,
+    isCategoryCorrect,
   );
-  printAccuracy('Garment class, best guess', predictions, isClassRight);
+  printAccuracy('Garment class, best guess', predictions, isClassCorrect);
   printAccuracy(
     'Garment class, when certain',
     predictions.filter((entry) => entry.isClassCertain),
-    isClassRight,
+    isClassCorrect,
   );
+  for (const fold of FOLDS) {
+    const members = predictions.filter(({ label }) => getFold(label) === fold);
+    printAccuracy(`Category, best guess in fold ${fold}`, members, isCategoryCorrect);
+  }
   for (const category of new Set(predictions.map(({ label }) => label.category))) {
     const members = predictions.filter(({ label }) => label.category === category);
-    printAccuracy(`Recall of ${category}`, members, isCategoryRight);
+    printAccuracy(`Recall of ${category}`, members, isCategoryCorrect);
   }
 }
 
 function printAccuracy(
   name: string,
   predictions: readonly Prediction[],
-  isRight: (prediction: Prediction) => boolean,
+  isCorrect: (prediction: Prediction) => boolean,
 ): void {
-  const percentage = (100 * predictions.filter(isRight).length) / predictions.length;
-  console.log(`${name}: ${percentage.toFixed(1)}% of ${predictions.length}`);
+  const percentage = (100 * predictions.filter(isCorrect).length) / predictions.length;
+  console.log(`  ${name}: ${percentage.toFixed(1)}% of ${predictions.length}`);
 }

@@ -13,7 +13,7 @@ export interface ProcessedPhoto {
   classification: Classification;
 }
 
-/** The image work of the removeBg job, without its storage. */
+/** The image work of the analyze and removeBg jobs, without their storage. */
 export async function processPhoto(
   models: ImagingModels,
   bytes: Uint8Array,

@@ -60,7 +60,7 @@ export async function readGarments(photoDirectory: string): Promise<LabelledGarm
     const label = row.garment_type;
     const garmentType =
       GARMENT_TYPE_BY_LABEL[label] ?? GARMENT_TYPES.find((type) => type === label) ?? null;
-    // The dataset files hoodies under outerwear; the app's forms offer them as tops.
+    // The dataset files hoodies under outerwear, but the figure wears one closed, as a top.
     return {
       file: row.file,
       category: garmentType === 'hoodie' ? 'top' : row.category,

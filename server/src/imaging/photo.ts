@@ -46,7 +46,7 @@ export async function resizePhoto(photo: Photo, size: Size): Promise<Photo> {
   return { width, height, rgb, ownMask };
 }
 
-export function resizeMask(mask: Mask, { width, height }: Size): Promise<Mask> {
+function resizeMask(mask: Mask, { width, height }: Size): Promise<Mask> {
   const image = openPixels(mask.alpha, mask, 1);
   return readMask(image.resize(width, height, { fit: 'fill', kernel: 'linear' }).extractChannel(0));
 }

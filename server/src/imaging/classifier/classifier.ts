@@ -1,17 +1,19 @@
+import { readFile } from 'node:fs/promises';
 import type { Category } from '../../wardrobe/vocabulary.js';
-import { predictProbabilities, readPerceptron } from '../network/perceptron.js';
 import type { NetworkOptions } from '../network/u2netp.js';
 import type { Mask, Photo } from '../photo.js';
 import { GARMENT_CLASSES, type GarmentClass } from './garment-classes.js';
-import { computeGarmentFeatures, loadGarmentCropper } from './garment-features.js';
+import { loadGarmentCropper } from './garment-crop.js';
+import { computeFeatureVariants } from './garment-features.js';
+import { decodeKernelModel, predictScores } from './kernel-model.js';
 
 export const CLASSIFIER_URL = new URL(
   '../../../assets/models/garment-classifier.bin',
   import.meta.url,
 );
 
-const MIN_CATEGORY_PROBABILITY = 0.7;
-const MIN_CLASS_PROBABILITY = 0.55;
+const MIN_CATEGORY_SCORE = 0.55;
+const MIN_CLASS_SCORE = 0.45;
 
 export interface Classification {
   /** The best guess, even when the classifier is unsure. */
@@ -26,34 +28,34 @@ export interface Classifier {
 
 export async function loadClassifier(options: NetworkOptions): Promise<Classifier> {
   const cropGarment = await loadGarmentCropper(options);
-  const perceptron = await readPerceptron(CLASSIFIER_URL);
+  const model = decodeKernelModel(await readFile(CLASSIFIER_URL));
   return {
     async classify(photo, mask) {
-      const features = computeGarmentFeatures(await cropGarment(photo, mask));
-      return chooseClass(predictProbabilities(perceptron, features));
+      const variants = computeFeatureVariants(await cropGarment(photo, mask));
+      return chooseClass(predictScores(model, variants));
     },
   };
 }
 
-/** Chooses the most probable category first, and then the most probable class within it. */
-export function chooseClass(probabilities: ArrayLike<number>): Classification {
+/** Chooses the category with the highest total score, and then the best class within it. */
+export function chooseClass(scores: ArrayLike<number>): Classification {
   const scored = GARMENT_CLASSES.map((garmentClass, index) => ({
     garmentClass,
-    probability: probabilities[index],
+    score: scores[index],
   }));
   const sumCategory = (category: Category): number =>
     scored
       .filter(({ garmentClass }) => garmentClass.category === category)
-      .reduce((sum, { probability }) => sum + probability, 0);
+      .reduce((sum, { score }) => sum + score, 0);
   const [best] = scored.toSorted(
     (first, second) =>
       sumCategory(second.garmentClass.category) - sumCategory(first.garmentClass.category) ||
-      second.probability - first.probability,
+      second.score - first.score,
   );
-  const isCategoryCertain = sumCategory(best.garmentClass.category) >= MIN_CATEGORY_PROBABILITY;
+  const isCategoryCertain = sumCategory(best.garmentClass.category) >= MIN_CATEGORY_SCORE;
   return {
     garmentClass: best.garmentClass,
     isCategoryCertain,
-    isClassCertain: isCategoryCertain && best.probability >= MIN_CLASS_PROBABILITY,
+    isClassCertain: isCategoryCertain && best.score >= MIN_CLASS_SCORE,
   };
 }

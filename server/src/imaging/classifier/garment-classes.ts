@@ -4,7 +4,7 @@ export interface GarmentClass {
   /** The `garment_type` of the training data. */
   label: string;
   category: Category;
-  /** Null where the label is broader than every garment type, or its type has another category. */
+  /** Null where the label is broader than every garment type. */
   garmentType: GarmentType | null;
   /** Follows the color in a default name. */
   noun: string;
@@ -25,7 +25,7 @@ export const GARMENT_CLASSES: readonly GarmentClass[] = [
   { label: 'dress', category: 'dress', garmentType: 'dress', noun: 'dress' },
   { label: 'outwear', category: 'outerwear', garmentType: 'jacket', noun: 'jacket' },
   { label: 'blazer', category: 'outerwear', garmentType: 'blazer', noun: 'blazer' },
-  { label: 'hoodie', category: 'outerwear', garmentType: null, noun: 'hoodie' },
+  { label: 'hoodie', category: 'outerwear', garmentType: 'hoodie', noun: 'hoodie' },
   { label: 'shoes', category: 'shoes', garmentType: null, noun: 'shoes' },
   { label: 'hat', category: 'accessory', garmentType: 'hat', noun: 'hat' },
 ];

@@ -26,6 +26,14 @@ describe('cleanMask', () => {
     expect(await isKept(BODY + drawRectangle(49, 15, 2, 16), 50, 20)).toBe(false);
   });
 
+  it('removes the bar of a clip hanger', async () => {
+    expect(await isKept(BODY + drawRectangle(5, 31, 16, 2, 'red'), 10, 32)).toBe(false);
+  });
+
+  it("keeps a tie of the garment's own color beside the shoulder", async () => {
+    expect(await isKept(BODY + drawRectangle(5, 31, 16, 2, 'navy'), 10, 32)).toBe(true);
+  });
+
   it('keeps shoulder straps', async () => {
     expect(
       await isKept(BODY + drawRectangle(30, 15, 2, 16) + drawRectangle(68, 15, 2, 16), 31, 20),

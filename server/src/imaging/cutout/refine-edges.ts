@@ -1,7 +1,7 @@
 import { OPAQUE, type Mask, type Photo } from '../photo.js';
 import { blurPlane } from '../planes/filters.js';
 import { fitGuidedFilter } from '../planes/guided-filter.js';
-import { clamp, interpolate, samplePlane, splitChannels, type Plane } from '../planes/plane.js';
+import { clamp, interpolate, samplePlane, type Plane } from '../planes/plane.js';
 
 const FILTER_OPTIONS = { radius: 2, regularization: 4e-4 };
 const BAND_RADIUS = 2;
@@ -17,7 +17,7 @@ const ALPHA_RAMP = { start: 0.5, end: 0.8 };
  */
 export function refineEdges(photo: Photo, coarsePhoto: Photo, coarseMask: Plane): Mask {
   const { width, height, rgb } = photo;
-  const model = fitGuidedFilter(splitChannels(coarsePhoto), coarseMask, FILTER_OPTIONS);
+  const model = fitGuidedFilter(coarsePhoto, coarseMask, FILTER_OPTIONS);
   const neighborhood = blurPlane(coarseMask, BAND_RADIUS).values;
   const scaleX = coarseMask.width / width;
   const scaleY = coarseMask.height / height;
@@ -36,11 +36,12 @@ export function refineEdges(photo: Photo, coarsePhoto: Photo, coarseMask: Plane)
     return Math.round(clamp(ramp, 0, 1) * OPAQUE);
   }
 
+  const cellColumns = Int32Array.from({ length: width }, (_, x) => Math.floor((x + 0.5) * scaleX));
   const alpha = new Uint8Array(width * height);
   for (let y = 0; y < height; y++) {
     const cellRowStart = Math.floor((y + 0.5) * scaleY) * coarseMask.width;
     for (let x = 0; x < width; x++) {
-      const coverage = neighborhood[cellRowStart + Math.floor((x + 0.5) * scaleX)];
+      const coverage = neighborhood[cellRowStart + cellColumns[x]];
       if (coverage < SETTLED_TOLERANCE) continue;
       alpha[y * width + x] = coverage > 1 - SETTLED_TOLERANCE ? OPAQUE : computeEdgeAlpha(x, y);
     }

@@ -49,6 +49,15 @@ describe('segmentPhoto', () => {
     expect(getAlpha(50, 70)).toBe(0);
   });
 
+  it('does not add floor that only one view has included', async () => {
+    const { getAlpha } = await segmentWith(SHIRT, (view) => {
+      if (view === FIRST_VIEW) return TORSO;
+      return view === EXTRA_VIEWS[2] ? SHIRT + drawRectangle(10, 60, 80, 35) : SHIRT;
+    });
+
+    expect(getAlpha(20, 85)).toBe(0);
+  });
+
   it('reports low confidence when the views disagree', async () => {
     const { confidence } = await segmentWith(SHIRT, (view) =>
       view === EXTRA_VIEWS[0] ? SHIRT : TORSO,

@@ -1,33 +1,27 @@
 import type { Perceptron } from '../network/perceptron.js';
 import { resizePhoto, type Photo } from '../photo.js';
-import { createPlane, resizePlane, sumPlane, type Plane } from '../planes/plane.js';
+import { openPlane } from '../planes/filters.js';
+import { mapPlane, resizePlane, sumPlane, type Plane } from '../planes/plane.js';
+import { findRegions } from '../planes/regions.js';
 import { cleanMask } from './clean-mask.js';
-import { correctMask, findLargeChanges } from './correct-mask.js';
 import { computeAmbiguity, computeIou } from './mask-metrics.js';
 import { FEATURE_GRID } from './pixel-features.js';
 import { EXTRA_VIEWS, FIRST_VIEW, MASK_GRID, type PredictMask } from './predict-mask.js';
 import { refineEdges } from './refine-edges.js';
 import { reviewMask } from './review-mask.js';
 import type { Segmentation } from './segmenter.js';
+import { averageCandidates, clearDisputedBackground, type Candidate } from './vote-on-mask.js';
 
 const MAX_SINGLE_PASS_AMBIGUITY = 0.09;
-// Sharpens the vote: a view whose agreement is 0.8 weighs a quarter of one that agrees fully.
-const AGREEMENT_EXPONENT = 6;
-const AMBIGUITY_OFFSET = 0.1;
-// A second round sees the colors of the parts that the first one restored.
-const CORRECTION_ROUND_COUNT = 2;
+// A disagreement with the review that is smaller than this share of the garment is a speck.
+const MIN_DISAGREEMENT_SHARE = 0.008;
 
 export interface SegmentationModels {
   predictMask: PredictMask;
   corrector: Perceptron;
 }
 
-interface Candidate {
-  probability: Plane;
-  review: Plane;
-}
-
-/** Runs the network once, and on further views only when the first mask is in doubt. */
+/** Runs the network once, and on further views only when the first mask is uncertain. */
 export async function segmentPhoto(
   { predictMask, corrector }: SegmentationModels,
   photo: Photo,
@@ -41,14 +35,12 @@ export async function segmentPhoto(
 
   const candidates = [createCandidate(await predictMask(coarsePhoto, FIRST_VIEW))];
   let [{ probability }] = candidates;
-  if (isInDoubt(candidates[0])) {
-    for (const view of EXTRA_VIEWS)
-      candidates.push(createCandidate(await predictMask(photo, view)));
-    const spread = computeSpread(candidates);
-    probability = averageCandidates(candidates);
-    for (let round = 0; round < CORRECTION_ROUND_COUNT; round++) {
-      probability = await correctMask(coarsePhoto, { ...createCandidate(probability), spread });
+  if (isUncertain(candidates[0])) {
+    for (const view of EXTRA_VIEWS) {
+      candidates.push(createCandidate(await predictMask(coarsePhoto, view)));
     }
+    const vote = averageCandidates(candidates, featurePhoto);
+    probability = clearDisputedBackground(createCandidate(vote));
   }
   const coarseMask = cleanMask(coarsePhoto, probability);
   return {
@@ -57,33 +49,16 @@ export async function segmentPhoto(
   };
 }
 
-function isInDoubt({ probability, review }: Candidate): boolean {
+function isUncertain({ probability, review }: Candidate): boolean {
   if (computeAmbiguity(probability) > MAX_SINGLE_PASS_AMBIGUITY) return true;
-  return sumPlane(findLargeChanges(resizePlane(probability, review), review)) > 0;
-}
-
-function computeVoteWeight({ probability, review }: Candidate): number {
-  const agreement = computeIou(resizePlane(probability, review), review);
-  return agreement ** AGREEMENT_EXPONENT / (computeAmbiguity(probability) + AMBIGUITY_OFFSET);
-}
-
-function averageCandidates(candidates: readonly Candidate[]): Plane {
-  const weights = candidates.map(computeVoteWeight);
-  const totalWeight = weights.reduce((sum, weight) => sum + weight, Number.EPSILON);
-  return createPlane(MASK_GRID, (index) =>
-    candidates.reduce(
-      (sum, { probability }, rank) =>
-        sum + (probability.values[index] * weights[rank]) / totalWeight,
-      0,
-    ),
+  const mask = resizePlane(probability, review);
+  const disagreement = mapPlane(mask, (value, index) =>
+    Number(value > 0.5 !== review.values[index] > 0.5),
   );
-}
-
-function computeSpread(candidates: readonly Candidate[]): Plane {
-  return createPlane(MASK_GRID, (index) => {
-    const values = candidates.map(({ probability }) => probability.values[index]);
-    return Math.max(...values) - Math.min(...values);
-  });
+  // Opening removes the slivers along the outline.
+  return findRegions(openPlane(disagreement, 1), 1).some(
+    (region) => region.length >= MIN_DISAGREEMENT_SHARE * sumPlane(mask),
+  );
 }
 
 /** Returns the mean IoU of the final mask and what the network predicted for each view. */

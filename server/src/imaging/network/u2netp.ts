@@ -9,17 +9,17 @@ export interface NetworkOptions {
   threadCount: number;
 }
 
-/** Runs the network on a photo at its own size. Returns the channels of each output. */
-export type RunNetwork = (photo: Photo) => Promise<Plane[][]>;
+/** Runs the network on a photo at its own size. Returns the channels of the output. */
+export type RunNetwork = (photo: Photo) => Promise<Plane[]>;
 
 export async function loadU2netp(
-  outputNames: readonly string[],
+  outputName: string,
   { threadCount }: NetworkOptions,
 ): Promise<RunNetwork> {
   // onnxruntime reads this variable while it loads, so the import has to follow it.
   process.env.ORT_DISABLE_TELEMETRY = '1';
   const { InferenceSession, Tensor } = await import('onnxruntime-node');
-  const session = await InferenceSession.create(await createU2netpGraph(outputNames), {
+  const session = await InferenceSession.create(await createU2netpGraph(outputName), {
     intraOpNumThreads: threadCount,
     // Idle threads that spin take the CPU from the stages between two runs.
     extra: { session: { intra_op: { allow_spinning: '0' } } },
@@ -28,11 +28,10 @@ export async function loadU2netp(
   return async (photo) => {
     const input = new Tensor(normalizePixels(photo), [1, 3, photo.height, photo.width]);
     const outputs = await session.run({ [INPUT_NAME]: input });
-    return outputNames.map((name) => {
-      const { data, dims } = outputs[name];
-      if (!(data instanceof Float32Array)) throw new TypeError(`output ${name} must be float32`);
-      return splitTensor(data, dims);
-    });
+    const { data, dims } = outputs[outputName];
+    if (!(data instanceof Float32Array))
+      throw new TypeError(`output ${outputName} must be float32`);
+    return splitTensor(data, dims);
   };
 }
 
