@@ -21,6 +21,8 @@ export async function loadU2netp(
   const { InferenceSession, Tensor } = await import('onnxruntime-node');
   const session = await InferenceSession.create(await createU2netpGraph(outputName), {
     intraOpNumThreads: threadCount,
+    // A memory pattern reserves a block per input size, which adds over 200 MB for the views.
+    enableMemPattern: false,
     // Idle threads that spin take the CPU from the stages between two runs.
     extra: { session: { intra_op: { allow_spinning: '0' } } },
   });
