@@ -45,7 +45,6 @@ module.exports = defineConfig(
   },
   {
     files: ['**/*.{ts,tsx}'],
-    ignores: ['e2e/**'],
     rules: { '@typescript-eslint/no-explicit-any': 'error' },
   },
   {

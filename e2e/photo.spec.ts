@@ -2,15 +2,15 @@ import type { Page } from '@playwright/test';
 
 import type { Item, Session } from '../src/domain/entities';
 import { getButton, JOB_WAIT } from './support/controls';
-import { requestApi } from './support/devApi';
+import { requestSync } from './support/devApi';
 import { API_URL } from './support/environment';
 import { expect, test } from './support/fixtures';
 import { addCutoutItem, dragOn, openRepair } from './support/photo';
 
 async function readServerState(session: Session): Promise<{ item: Item; usedJobCount: number }> {
-  const body = await requestApi('/sync', { cursor: null, mutations: [] }, session.token);
-  const { row } = body.changes.find((change: { entity: string }) => change.entity === 'item');
-  return { item: row, usedJobCount: body.entitlement.usedJobCount };
+  const { changes, entitlement } = await requestSync(session);
+  const [item] = changes.flatMap((change) => (change.entity === 'item' && change.row) || []);
+  return { item, usedJobCount: entitlement.usedJobCount };
 }
 
 async function readMaskCenter(page: Page, session: Session): Promise<number> {

@@ -1,15 +1,15 @@
 import type { Session } from '../src/domain/entities';
 import { getButton, JOB_WAIT } from './support/controls';
-import { requestApi } from './support/devApi';
+import { requestSync } from './support/devApi';
 import { expect, test } from './support/fixtures';
 import { openTripPlan, openWeekPlan, requestPlan } from './support/suggestions';
 import { launchWithDemoCloset } from './support/wardrobe';
 
 /** The outfit id of each planned date, as the server has it. */
-async function readPlans({ token }: Session): Promise<Record<string, string>> {
-  const { changes } = await requestApi('/sync', { cursor: null, mutations: [] }, token);
-  const entries = changes.filter((change: any) => change.entity === 'planEntry' && change.row);
-  return Object.fromEntries(entries.map(({ row }: any) => [row.date, row.outfitId]));
+async function readPlans(session: Session): Promise<Record<string, string>> {
+  const { changes } = await requestSync(session);
+  const entries = changes.flatMap((change) => (change.entity === 'planEntry' && change.row) || []);
+  return Object.fromEntries(entries.map(({ date, outfitId }) => [date, outfitId]));
 }
 
 test('plans the open days of the week and keeps the existing plans', async ({ app, page }) => {

@@ -1,16 +1,17 @@
 import type { Page } from '@playwright/test';
 
 import { getButton } from '../support/controls';
+import type { SyncResponse } from '../support/devApi';
 import { API_URL } from '../support/environment';
 import { expect } from '../support/fixtures';
 import { generatePreview, openDemoOutfit, removePiece } from '../support/modelPreview';
 import { scene } from './scene';
 
 /** Overrides fields of the server's answers for `route`, to hold a state that is otherwise brief. */
-async function overrideResponse(
+async function overrideResponse<Body extends object>(
   page: Page,
   route: string,
-  edit: (body: any) => object,
+  edit: (body: Body) => object,
 ): Promise<void> {
   await page.route(API_URL + route, async (request) => {
     const response = await request.fetch();
@@ -73,7 +74,7 @@ scene('model-preview-locked', async ({ app, page, capture }) => {
 });
 
 scene('model-preview-quota', async ({ app, page, capture }) => {
-  await overrideResponse(page, '/sync', (body) => ({
+  await overrideResponse<SyncResponse>(page, '/sync', (body) => ({
     ...body,
     entitlement: { ...body.entitlement, usedJobCount: body.entitlement.monthlyJobLimit },
   }));

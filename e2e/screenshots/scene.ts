@@ -19,7 +19,7 @@ const RENDER_DELAY_MS = 500;
 async function waitForRendering(page: Page): Promise<void> {
   await page.waitForTimeout(RENDER_DELAY_MS);
   await page.waitForFunction(() =>
-    [...document.images].every(
+    Array.from(document.images).every(
       (image) => image.complete || !image.checkVisibility() || image.loading === 'lazy',
     ),
   );

@@ -5,14 +5,13 @@ import type { Page } from '@playwright/test';
 import { PREVIEW_SETTINGS } from '../../dev/browser/previewSettings';
 import type { StoreFault } from '../../dev/browser/simulateStoreFaults';
 import type { Item, Session } from '../../src/domain/entities';
-import type { Change } from '../../src/domain/mutations/mutation';
 import type { AppDriver } from './AppDriver';
 import { pressButton } from './controls';
-import { requestApi } from './devApi';
+import { requestApi, requestSync } from './devApi';
 
-async function listServerItems({ token }: Session): Promise<Item[]> {
-  const { changes } = await requestApi('/sync', { cursor: null, mutations: [] }, token);
-  return changes.flatMap((change: Change) => (change.entity === 'item' && change.row) || []);
+async function listServerItems(session: Session): Promise<Item[]> {
+  const { changes } = await requestSync(session);
+  return changes.flatMap((change) => (change.entity === 'item' && change.row) || []);
 }
 
 /** Gives the account the demo closet, and copies of its items until it has `itemCount`. */
@@ -29,7 +28,7 @@ export async function fillCloset(session: Session, itemCount: number): Promise<v
       createdAt: new Date(Date.now() + index).toISOString(),
     },
   }));
-  await requestApi('/sync', { cursor: null, mutations }, session.token);
+  await requestSync(session, mutations);
 }
 
 /** Buys the selected plan on the open Paywall, and closes it. */

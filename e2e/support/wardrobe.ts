@@ -7,13 +7,13 @@ import type { MutationInput } from '../../src/domain/mutations/mutation';
 import { PROFILE_ROW_ID } from '../../src/domain/mutations/profileRules';
 import { buildItemCreate, buildOutfitCreate, buildPieces } from '../../test/factories';
 import type { AppDriver } from './AppDriver';
-import { createAccount, requestApi, type TestPlan } from './devApi';
+import { createAccount, requestApi, requestSync, type TestPlan } from './devApi';
 import { API_URL, ROOT_DIRECTORY } from './environment';
 
 /** Applies `inputs` on the server, as another device of the account would. */
-export async function sendMutations({ token }: Session, inputs: MutationInput[]): Promise<void> {
+export async function sendMutations(session: Session, inputs: MutationInput[]): Promise<void> {
   const mutations = inputs.map((input) => ({ id: randomUUID(), ...input }));
-  const { results } = await requestApi('/sync', { cursor: null, mutations }, token);
+  const { results } = await requestSync(session, mutations);
   expect(results).toMatchObject(inputs.map(() => ({ status: 'applied' })));
 }
 
