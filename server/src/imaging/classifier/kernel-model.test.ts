@@ -1,11 +1,19 @@
 import { describe, expect, it } from 'vitest';
-import { decodeKernelModel, encodeKernelModel, predictScores } from './kernel-model.js';
+import { computeSquaredDistance, decodeKernelModel, encodeKernelModel, predictScores } from './kernel-model.js';
 
 const MODEL = {
   bandwidth: 100,
   examples: [Uint8ClampedArray.of(0, 0, 0), Uint8ClampedArray.of(50, 50, 50)],
   weights: [Float32Array.of(1, 0), Float32Array.of(0, 1)],
 };
+
+describe('computeSquaredDistance', () => {
+  it('counts every element of a length that is not a multiple of 4', () => {
+    const values = Uint8ClampedArray.of(1, 2, 3, 4, 5, 6);
+
+    expect(computeSquaredDistance(values, new Uint8ClampedArray(6))).toBe(91);
+  });
+});
 
 describe('predictScores', () => {
   it('favors the class of the nearest example', () => {
