@@ -40,7 +40,12 @@ export const baseConfig = {
       name: 'API',
       command: process.env.E2E_KEEP_DATABASE ? 'npm run dev' : 'npm run dev:reset && npm run dev',
       cwd: `${ROOT_DIRECTORY}/server`,
-      env: { PORT: String(API_PORT), DATABASE_URL: getDatabaseUrl(), DATA_DIRECTORY, TZ: TIME_ZONE },
+      env: {
+        PORT: String(API_PORT),
+        DATABASE_URL: getDatabaseUrl(),
+        DATA_DIRECTORY,
+        TZ: TIME_ZONE,
+      },
       url: `${API_URL}/health`,
       reuseExistingServer: !process.env.CI,
       timeout: SERVER_START_TIMEOUT_MS,

@@ -1,5 +1,10 @@
 import { describe, expect, it } from 'vitest';
-import { computeSquaredDistance, decodeKernelModel, encodeKernelModel, predictScores } from './kernel-model.js';
+import {
+  computeSquaredDistance,
+  decodeKernelModel,
+  encodeKernelModel,
+  predictScores,
+} from './kernel-model.js';
 
 const MODEL = {
   bandwidth: 100,
