@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { useTheme } from '../../contexts/ThemeContext';
+import { useScaledWindowHeight } from '../../hooks/useScaledWindowHeight';
 import type { IllustrationLayer } from './illustrationLayers';
 import { ILLUSTRATION_VARIANTS, type IllustrationVariant } from './illustrationVariants';
 
@@ -19,8 +20,8 @@ const BACKDROP_PATH = 'M24 92C16 48 56 12 104 12s84 30 78 76s-40 64-86 64s-66-24
 /** Decorative line art, hidden from screen readers. */
 export function Illustration({ variant, maxWidth = 220 }: Props): ReactElement {
   const { colors } = useTheme();
-  const { height, fontScale } = useWindowDimensions();
-  const width = Math.min(maxWidth, (height / fontScale) * WIDTH_PER_WINDOW_HEIGHT);
+  const windowHeight = useScaledWindowHeight();
+  const width = Math.min(maxWidth, windowHeight * WIDTH_PER_WINDOW_HEIGHT);
   const fillColors = {
     paper: colors.background,
     accent: colors.illustrationAccent,

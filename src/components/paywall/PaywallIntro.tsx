@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { useScaledWindowHeight } from '../../hooks/useScaledWindowHeight';
 import { spacing } from '../../styles/layout';
 import { Text } from '../common/Text';
 import { CutoutComparison } from '../illustrations/CutoutComparison';
@@ -13,11 +14,11 @@ interface Props {
 const MIN_HEIGHT_FOR_PICTURE = 740;
 
 export function PaywallIntro({ reasonText }: Props): ReactElement {
-  const { height, fontScale } = useWindowDimensions();
+  const windowHeight = useScaledWindowHeight();
 
   return (
     <>
-      {height / fontScale >= MIN_HEIGHT_FOR_PICTURE && (
+      {windowHeight >= MIN_HEIGHT_FOR_PICTURE && (
         <View style={styles.picture}>
           <CutoutComparison />
         </View>

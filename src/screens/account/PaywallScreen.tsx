@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '../../components/common/Banner';
 import { Button } from '../../components/common/Button';
@@ -14,6 +14,7 @@ import { PurchaseNotice } from '../../components/paywall/PurchaseNotice';
 import { RenewalTerms } from '../../components/paywall/RenewalTerms';
 import { useIsTablet } from '../../hooks/useIsTablet';
 import { usePurchaseFlow } from '../../hooks/usePurchaseFlow';
+import { useScaledWindowHeight } from '../../hooks/useScaledWindowHeight';
 import { useStorePlans } from '../../hooks/useStorePlans';
 import { useSubscription } from '../../hooks/useSubscription';
 import type { ScreenProps } from '../../navigation/routes';
@@ -30,8 +31,8 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): Re
   const { outcome, runningRequest, sendRequest } = usePurchaseFlow();
   const [preferredPlan, setPreferredPlan] = useState<PaidPlan>('yearly');
   const isTablet = useIsTablet();
-  const { height, fontScale } = useWindowDimensions();
-  const areBenefitsFirst = height / fontScale >= MIN_HEIGHT_FOR_LEADING_BENEFITS;
+  const windowHeight = useScaledWindowHeight();
+  const areBenefitsFirst = windowHeight >= MIN_HEIGHT_FOR_LEADING_BENEFITS;
 
   const isChangingPlan = reason === 'changePlan';
   // A pending payment can be approved while this screen is open.
